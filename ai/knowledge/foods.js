@@ -1,0 +1,38 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { mapNutrients } from '../../core/nutrients.js';
+import { nameKey } from './name-key.js';
+import { parseEntries } from './parse-entries.js';
+import { diets } from './vocabulary.js';
+
+const FOLDER = new URL('./foods/', import.meta.url);
+
+export const namesOf = (food) => [food.name, ...food.otherNames];
+
+function cookRecipe(food, findFood) {
+  const parts = food.recipe.map(({ name, grams }) => ({ grams, food: findFood(name) }));
+  for (const part of parts) if (part.food?.recipe && !part.food.per100g) cookRecipe(part.food, findFood);
+  if (parts.some((part) => !part.food?.per100g)) return;
+  const weight = parts.reduce((sum, { grams }) => sum + grams, 0);
+  const foods = [food, ...parts.map((part) => part.food)];
+  const allergens = new Set(foods.flatMap((each) => each.allergens));
+  food.per100g = mapNutrients(
+    (key) => parts.reduce((sum, part) => sum + part.food.per100g[key] * part.grams, 0) / weight,
+  );
+  food.allergens = [...allergens].filter((id) => !(id.endsWith('?') && allergens.has(id.slice(0, -1))));
+  food.diet = diets.findLast((diet) => foods.some((each) => each.diet === diet));
+}
+
+function readKnowledge() {
+  const foods = readdirSync(FOLDER)
+    .sort()
+    .flatMap((file) => parseEntries(readFileSync(new URL(file, FOLDER), 'utf8'), file));
+  const byName = new Map(foods.flatMap((food) => namesOf(food).map((name) => [nameKey(name), food])));
+  const findFood = (name) => byName.get(nameKey(name));
+  for (const food of foods) if (food.recipe) cookRecipe(food, findFood);
+  return { foods, findFood };
+}
+
+let knowledge;
+
+/** Every entry, and `findFood(name)` for an exact name. Read on first use. */
+export const loadKnowledge = () => (knowledge ??= readKnowledge());

@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { fields } from './fields.js';
+import { limits } from './limits.js';
+
+const estimateSchema = z.object({
+  name: fields.name,
+  qty: fields.qty,
+  unit: fields.unit,
+  kcal: fields.kcal.nullable(),
+  protein_g: fields.macroG.nullable(),
+  carb_g: fields.macroG.nullable(),
+  fat_g: fields.macroG.nullable(),
+  confidence: fields.confidence,
+  // What was assumed: "2 large, 50 g each".
+  note: fields.text(limits.note).optional(),
+  // The weight of the whole quantity.
+  grams: z.number().nonnegative().optional(),
+  // Allergen ids; a trailing "?" means "often contains".
+  allergens: z.array(fields.text(20)).max(30).optional(),
+});
+
+/** `alternatives` (close foods) and `portions` (other amounts) are whole estimates, so one tap swaps them in. */
+export const aiItemSchema = estimateSchema.extend({
+  phrase: fields.text(limits.mealText).optional(),
+  alternatives: z.array(estimateSchema).max(6).optional(),
+  portions: z.array(estimateSchema).max(6).optional(),
+});
+
+export const parseMealRequestSchema = z.object({
+  text: fields.mealText,
+  allergies: fields.preferences.default([]),
+  catalogMatches: z
+    .array(z.object({ phrase: fields.text(limits.mealText), name: fields.text(limits.name * 2) }))
+    .max(limits.itemsPerMeal)
+    .default([]),
+});
+
+export const parseMealReplySchema = z.object({
+  items: z.array(aiItemSchema).max(limits.itemsPerMeal),
+  // Phrases of `catalogMatches` that were only part of a longer food, which `items` now covers.
+  overruledMatches: z.array(z.string()).default([]),
+});
+
+const valueKey = z.enum(['qty', 'kcal', 'protein_g', 'carb_g', 'fat_g']);
+
+/** One printed column of a label. `heading` names its basis: "Per 100 g". */
+const labelColumnSchema = estimateSchema.extend({
+  unit: z.enum(['g', 'ml', 'piece']),
+  heading: fields.text(limits.name),
+  doubtful: z.array(valueKey),
+  kcalFromKj: z.boolean(),
+});
+
+/** The item is the best column, and `columns` lists every column read, that one first. */
+export const readLabelReplySchema = z.object({
+  items: z.array(labelColumnSchema.extend({ columns: z.array(labelColumnSchema) })).max(1),
+});
+
+export const nutrientsFromAi = (item) => ({
+  kcal: item.kcal,
+  proteinG: item.protein_g,
+  carbG: item.carb_g,
+  fatG: item.fat_g,
+});
+
+export const nutrientsToAi = (source) => ({
+  kcal: source.kcal ?? null,
+  protein_g: source.proteinG ?? null,
+  carb_g: source.carbG ?? null,
+  fat_g: source.fatG ?? null,
+});

@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { aiItemSchema } from './ai-items.js';
+import { fields } from './fields.js';
+import { limits } from './limits.js';
+
+/** The app sends this many earlier messages, and the agent reads no more. */
+export const CHAT_HISTORY_LENGTH = 12;
+
+export const chatRequestSchema = z.object({
+  message: fields.chatMessage,
+  context: z.object({
+    now: z.iso.datetime({ local: true, offset: true, error: 'Give the local time, like 2026-03-18T17:30' }),
+    timeZone: fields.text(64).optional(),
+    history: z
+      .array(
+        z.object({ role: z.enum(['user', 'agent']), text: fields.text(8000), state: z.unknown().optional() }),
+      )
+      .max(200)
+      .default([]),
+    // Changes on the phone that the server lacks, so that the agent can say it left them out.
+    unsyncedChanges: z.number().int().nonnegative().default(0),
+  }),
+});
+
+/** A button that opens Meal review: filled in with `items`, or else by estimating `text`. */
+const offerSchema = z.object({
+  title: fields.name,
+  text: fields.mealText,
+  type: fields.mealType.optional(),
+  date: fields.day.optional(),
+  items: z
+    .array(
+      aiItemSchema.extend({
+        source: z.enum(['catalog', 'dish', 'ai', 'manual']).optional(),
+        refId: z.string().optional(),
+      }),
+    )
+    .max(limits.itemsPerMeal)
+    .optional(),
+});
+
+export const chatReplySchema = z.object({
+  markdown: z.string().min(1),
+  state: z.unknown().optional(),
+  offers: z.array(offerSchema).default([]),
+  // Messages that the user is likely to send next, shown as chips.
+  followUps: z.array(fields.chatMessage).default([]),
+});

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { limits } from './limits.js';
+import { formatNumber } from './numbers.js';
+
+// Each input's rule and message, declared once for the forms and the API.
+
+const between = (min, max, unit = '') => {
+  const message = `Enter ${formatNumber(min)} to ${formatNumber(max)}${unit}`;
+  return z.number('Enter a number').min(min, message).max(max, message);
+};
+const whole = (schema) => schema.int('Enter a whole number');
+const atMost = (max) => z.string().max(max, `Use at most ${formatNumber(max)} characters`);
+const words = (max, ifEmpty) => z.string(ifEmpty).trim().min(1, ifEmpty).pipe(atMost(max));
+
+export const mealTypes = ['breakfast', 'lunch', 'dinner', 'snack'];
+
+export const fields = {
+  id: z.guid('Not a valid id'),
+  instant: z.iso.datetime({ offset: true, error: 'Not a valid date and time' }),
+  day: z.iso.date('Enter a date'),
+  time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time like 07:30'),
+  email: z
+    .string('Enter your email')
+    .trim()
+    .toLowerCase()
+    .max(254)
+    .pipe(z.email('Enter a valid email address')),
+  password: z
+    .string('Enter a password')
+    .min(8, 'Use at least 8 characters')
+    .max(200, 'Use at most 200 characters'),
+  text: atMost,
+  name: words(limits.name, 'Enter a name'),
+  mealText: words(limits.mealText, 'Describe what you ate'),
+  chatMessage: words(limits.chatMessage, 'Type a message'),
+  mealType: z.enum(mealTypes),
+  confidence: z.enum(['low', 'med', 'high']),
+  qty: z
+    .number('Enter an amount')
+    .gt(0, 'Enter more than 0')
+    .max(limits.qty, `Enter at most ${formatNumber(limits.qty)}`),
+  // A unit such as "100 g" would multiply the quantity a second time.
+  unit: words(limits.unit, 'Enter a unit').refine((unit) => !/\d/.test(unit), 'Put the number in the amount'),
+  kcal: between(0, limits.kcal, ' kcal'),
+  macroG: between(0, limits.macroG, ' g'),
+  preferences: z
+    .array(words(limits.preference, 'Enter a word'))
+    .max(limits.preferences, `List at most ${limits.preferences}`),
+  goal: z.enum(['cut', 'bulk', 'balanced'], 'Choose a goal'),
+  birthYear: whole(
+    z.number('Enter a year').min(1900, 'Enter a year like 1990').max(2100, 'Enter a year like 1990'),
+  ),
+  heightCm: between(50, 275, ' cm'),
+  weightKg: between(15, 500, ' kg'),
+  kcalTarget: whole(between(500, 15000, ' kcal')),
+  macroTargetG: whole(between(0, 2500, ' g')),
+};

@@ -1,0 +1,17 @@
+export const limits = {
+  qty: 5000,
+  kcal: 5000,
+  macroG: 500,
+  mealText: 500,
+  chatMessage: 1000,
+  name: 120,
+  unit: 30,
+  note: 300,
+  itemsPerMeal: 100,
+  componentsPerDish: 100,
+  preferences: 100,
+  preference: 60,
+  recordsPerSync: 500,
+  imageBytes: 10 * 1024 * 1024,
+  imagePixels: 50_000_000,
+};

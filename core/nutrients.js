@@ -1,0 +1,56 @@
+import { roundTo } from './numbers.js';
+
+export const macroKeys = ['proteinG', 'carbG', 'fatG'];
+export const nutrientKeys = ['kcal', ...macroKeys];
+
+export const nutrientInfo = {
+  kcal: { label: 'Calories', short: 'kcal', unit: 'kcal', targetKey: 'kcalTarget' },
+  proteinG: { label: 'Protein', short: 'P', unit: 'g', targetKey: 'proteinTargetG' },
+  carbG: { label: 'Carbs', short: 'C', unit: 'g', targetKey: 'carbTargetG' },
+  fatG: { label: 'Fat', short: 'F', unit: 'g', targetKey: 'fatTargetG' },
+};
+
+export const kcalPerGram = { proteinG: 4, carbG: 4, fatG: 9 };
+
+export const mapNutrients = (valueOf) => ({
+  kcal: valueOf('kcal'),
+  proteinG: valueOf('proteinG'),
+  carbG: valueOf('carbG'),
+  fatG: valueOf('fatG'),
+});
+
+const isKnown = (value) => typeof value === 'number';
+
+export const nutrientsOf = (source) => mapNutrients((key) => source[key] ?? null);
+
+export const scaleNutrients = (source, factor) =>
+  mapNutrients((key) => (isKnown(source[key]) ? roundTo(source[key] * factor, 2) : null));
+
+/**
+ * Sums the known values. `unknown` lists the nutrients that some item lacks,
+ * and a nutrient that every item lacks is null.
+ */
+export function totalNutrients(items) {
+  const unknown = [];
+  const totals = mapNutrients((key) => {
+    const known = items.filter((item) => isKnown(item[key]));
+    if (known.length < items.length) unknown.push(key);
+    if (known.length === 0 && items.length > 0) return null;
+    // Whole hundredths add exactly, so the order of items never changes a total.
+    return known.reduce((sum, item) => sum + Math.round(item[key] * 100), 0) / 100;
+  });
+  return { ...totals, unknown, incomplete: unknown.length > 0 };
+}
+
+/** Null unless all three macros are known. */
+export const energyOfMacros = (source) =>
+  macroKeys.every((key) => isKnown(source[key]))
+    ? macroKeys.reduce((sum, key) => sum + source[key] * kcalPerGram[key], 0)
+    : null;
+
+/** Fibre, alcohol and label rounding explain a gap of up to 15% or 10 kcal. */
+export function energyDisagrees(source) {
+  const fromMacros = energyOfMacros(source);
+  if (fromMacros === null || !isKnown(source.kcal)) return false;
+  return Math.abs(fromMacros - source.kcal) > Math.max(10, 0.15 * source.kcal);
+}

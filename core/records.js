@@ -1,0 +1,129 @@
+import * as z from 'zod';
+import { fields } from './fields.js';
+import { limits } from './limits.js';
+
+const unknownByDefault = (schema) => schema.nullable().default(null);
+const stamp = { updatedAt: fields.instant };
+
+const nutrients = {
+  kcal: unknownByDefault(fields.kcal),
+  proteinG: unknownByDefault(fields.macroG),
+  carbG: unknownByDefault(fields.macroG),
+  fatG: unknownByDefault(fields.macroG),
+};
+
+const targets = {
+  goal: fields.goal,
+  kcalTarget: fields.kcalTarget,
+  proteinTargetG: fields.macroTargetG,
+  carbTargetG: fields.macroTargetG,
+  fatTargetG: fields.macroTargetG,
+};
+
+export const profileSchema = z.object({
+  ...targets,
+  sex: z.enum(['f', 'm', 'other']).nullish(),
+  birthYear: fields.birthYear.nullish(),
+  heightCm: fields.heightCm.nullish(),
+  weightKg: fields.weightKg.nullish(),
+  activity: z.enum(['low', 'moderate', 'high']),
+  allergies: fields.preferences.default([]),
+  likes: fields.preferences.default([]),
+  dislikes: fields.preferences.default([]),
+  mealTimes: z
+    .array(z.object({ type: fields.mealType, time: fields.time }))
+    .max(12)
+    .default([]),
+  ...stamp,
+});
+
+export const settingsSchema = z.object({
+  healthExport: z.boolean().default(false),
+  reminderOn: z.boolean().default(false),
+  reminderTime: fields.time.default('20:00'),
+  units: z.enum(['metric', 'imperial']).default('metric'),
+  ...stamp,
+});
+
+/** Its id is its date, so two devices that set a target on one day meet in one record. */
+export const datedTargetSchema = z.object({ id: fields.day, date: fields.day, ...targets, ...stamp });
+
+export const foodSchema = z.object({
+  id: fields.id,
+  name: fields.name,
+  brand: fields.text(limits.name).nullish(),
+  servingQty: fields.qty,
+  servingUnit: z.enum(['g', 'ml', 'piece']),
+  ...nutrients,
+  source: z.enum(['manual', 'label']).default('manual'),
+  labelPhotoUri: fields.text(300).nullish(),
+  ...stamp,
+});
+
+/** `qty` is in the food's serving unit. `food` is a copy kept once the food itself is deleted. */
+const componentSchema = z.object({
+  foodId: fields.id,
+  qty: fields.qty,
+  food: foodSchema.omit({ id: true, source: true, labelPhotoUri: true, updatedAt: true }).nullish(),
+});
+
+export const dishSchema = z.object({
+  id: fields.id,
+  name: fields.name,
+  components: z.array(componentSchema).max(limits.componentsPerDish),
+  servings: fields.qty.default(1),
+  cookedWeightG: z
+    .number('Enter a number')
+    .gt(0, 'Enter more than 0')
+    .max(50_000, 'Enter at most 50,000')
+    .nullish(),
+  ...stamp,
+});
+
+export const mealItemSchema = z.object({
+  id: fields.text(64).optional(),
+  name: fields.name,
+  qty: fields.qty,
+  unit: fields.unit,
+  ...nutrients,
+  source: z.enum(['catalog', 'dish', 'ai', 'manual']),
+  refId: fields.text(64).nullish(),
+  confidence: fields.confidence.nullish(),
+  note: fields.text(limits.note).nullish(),
+  // The values that a change of quantity rescales from, so that rounding never builds up.
+  basis: z.object({ qty: fields.qty, ...nutrients }).nullish(),
+  // The words that the item came from, and whether the user then changed its values.
+  phrase: fields.text(limits.mealText).nullish(),
+  corrected: z.boolean().nullish(),
+  allergens: z.array(fields.text(20)).max(30).nullish(),
+});
+
+export const mealSchema = z.object({
+  id: fields.id,
+  date: fields.day,
+  time: fields.time,
+  type: fields.mealType,
+  rawText: fields.text(limits.mealText).default(''),
+  status: z.enum(['draft', 'saved']),
+  items: z
+    .array(mealItemSchema)
+    .max(limits.itemsPerMeal, `A meal holds at most ${limits.itemsPerMeal} items`),
+  // A draft's words that still await an estimate.
+  pendingText: fields.text(limits.mealText).nullish(),
+  // The only device that may change this meal's health samples.
+  exportedBy: fields.text(64).nullish(),
+  createdAt: fields.instant.optional(),
+  ...stamp,
+});
+
+export const deletionSchema = z.object({ id: fields.id.or(fields.day), deleted: z.literal(true), ...stamp });
+
+/** What sync carries, by its key on the wire. An account has one of each `single` kind. */
+export const recordKinds = {
+  profile: { schema: profileSchema, single: true },
+  settings: { schema: settingsSchema, single: true },
+  targets: { schema: datedTargetSchema },
+  foods: { schema: foodSchema },
+  dishes: { schema: dishSchema },
+  meals: { schema: mealSchema },
+};
