@@ -1,0 +1,48 @@
+import { limits } from '../../core/limits.js';
+import { LabelError } from './label-error.js';
+
+const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
+const STORED_SIDE = 1600;
+const READ_SIDE = 2600;
+
+const notImage = (cause) => {
+  throw new LabelError('notImage', { cause });
+};
+
+/** Refuses bad input from its header alone, and returns a sharp pipeline for the rest. */
+export async function openPhoto(bytes) {
+  if (bytes.length > limits.imageBytes) throw new LabelError('tooLarge');
+  if (bytes.length === 0) notImage();
+  const { default: sharp } = await import('sharp');
+  // No photo is opened twice, so libvips' cache would only hold memory.
+  sharp.cache(false);
+  const photo = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
+  const { format, width, height } = await photo.metadata().catch(notImage);
+  if (!PHOTO_FORMATS.includes(format)) notImage();
+  if (width * height > limits.imagePixels) throw new LabelError('tooLarge');
+  return photo;
+}
+
+const upright = (photo, side) =>
+  photo
+    .autoOrient()
+    .flatten({ background: 'white' })
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .toColourspace('srgb');
+
+/** An upright JPEG for storage. sharp writes no metadata unless asked to. */
+export async function cleanPhoto(bytes) {
+  return upright(await openPhoto(bytes), STORED_SIDE)
+    .jpeg({ quality: 80 })
+    .toBuffer()
+    .catch(notImage);
+}
+
+/** Upright RGB pixels: `{width, height, data}`. */
+export async function decodePhoto(bytes) {
+  const { data, info } = await upright(await openPhoto(bytes), READ_SIDE)
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(notImage);
+  return { width: info.width, height: info.height, data };
+}
