@@ -1,0 +1,91 @@
+import { isMeasure, shapeUnits } from './units.js';
+
+const isWord = (term) => term.role === 'word';
+const opensAmount = (term) =>
+  term.role === 'number' ||
+  term.role === 'unit' ||
+  term.role === 'size' ||
+  ['whole', 'more'].includes(term.value);
+
+/** Cuts the terms at links and negations: `[{links, negation, terms}]`. */
+function cutAtLinks(terms) {
+  const clauses = [{ links: [], terms: [] }];
+  for (const term of terms) {
+    let clause = clauses.at(-1);
+    const endsSwap = clause.negation === 'swapped' && ['for', 'to'].includes(term.word);
+    if (term.role !== 'link' && term.role !== 'negation' && !endsSwap) {
+      clause.terms.push(term);
+      continue;
+    }
+    const isOnlyChatter = clause.terms.every(({ role, value }) => role === 'filler' || value === 'the');
+    const isPending =
+      clause.negation === 'plan' && !['.', ',', '?'].includes(term.value) && term.word !== 'but';
+    if (!isOnlyChatter || (clause.negation && !isPending) || term.value === '?') {
+      clauses.push((clause = { links: [], terms: [] }));
+    } else if (clause.terms.length > 0) {
+      // In "in the morning, toast" the first link led only to chatter.
+      clause.links = clause.links.filter((link) => ['.', ',', 'also', ')'].includes(link));
+      clause.terms = [];
+    }
+    if (term.role === 'negation') clause.negation = term.value;
+    else clause.links.push(endsSwap ? 'also' : term.value);
+  }
+  return clauses;
+}
+
+// A shape such as "bar" is a unit before its food, and otherwise part of the name.
+function settleShapes(terms) {
+  return terms.map((term, index) => {
+    if (term.role !== 'unit' || !shapeUnits.has(term.value)) return term;
+    const [before, after] = [terms[index - 1], terms[index + 1]];
+    const isLeading = before?.role !== 'word' && ['word', 'detail'].includes(after?.role);
+    const isBare = !terms.some(isWord) && !['roll', 'nugget', 'wedge', 'bar', 'patty'].includes(term.value);
+    const isAfterCount = before?.role === 'number' && !before.isArticle && !after && index > 1;
+    const isPer = before?.value === 'per';
+    const isUnit =
+      (after?.value === 'of' && index + 2 < terms.length) || isLeading || isBare || isAfterCount || isPer;
+    return isUnit ? term : { ...term, role: 'word' };
+  });
+}
+
+/** Where run-on text such as "banana 2 rice cakes" or "rice 100g chicken 150g" starts a new food. */
+function cutRunOn(terms) {
+  const lastWord = terms.findLastIndex(isWord);
+  const firstWord = terms.findIndex(isWord);
+  const isFigure = ({ role, isArticle }) => role === 'number' && !isArticle;
+  const amountsFollow = !terms.slice(0, firstWord).some(isFigure) && terms.slice(lastWord).some(isFigure);
+  const runs = [[]];
+  terms.forEach((term, index) => {
+    const run = runs.at(-1);
+    const before = terms[index - 1];
+    const wordAt = run.findIndex(isWord);
+    const next = terms[index + 1];
+    const isTrailing =
+      before?.value === 'times' ||
+      before?.value === 'weighing' ||
+      before?.role === 'number' ||
+      (next?.role === 'energy' && !terms.slice(index).some(({ value }) => value === 'of')) ||
+      (term.role === 'unit' && (isMeasure(term.value) || next?.value !== 'of'));
+    const hasTail = wordAt >= 0 && run.slice(wordAt).some(isFigure);
+    const startsByAmount =
+      opensAmount(term) && index < lastWord && !isTrailing && (!amountsFollow || term.isArticle);
+    const startsByWord =
+      hasTail && (isWord(term) || (term.role === 'detail' && index < lastWord)) && before.value !== 'per';
+    const isNewEmoji = term.isEmoji && before?.isEmoji && before.start !== term.start;
+    const isSizeInName =
+      term.role === 'size' && run.some(opensAmount) && !run.some(({ role }) => role === 'size');
+    if (wordAt >= 0 && ((startsByAmount && !isSizeInName) || startsByWord || isNewEmoji)) runs.push([term]);
+    else run.push(term);
+  });
+  return runs;
+}
+
+/** The terms in runs that each hold at most one food and its amount: `[{links, negation, terms}]`. */
+export const readClauses = (terms) =>
+  cutAtLinks(terms).flatMap((clause) =>
+    cutRunOn(settleShapes(clause.terms)).map((run, index) =>
+      index === 0
+        ? { ...clause, terms: run }
+        : { links: [], negation: clause.negation === 'plan' ? 'plan' : undefined, terms: run },
+    ),
+  );

@@ -1,0 +1,158 @@
+import { hasCue, readAmount, totalAmount } from './amounts.js';
+import { readClauses } from './clauses.js';
+import { compoundNames } from './grammar.js';
+import { applyRemark, readSharers } from './remarks.js';
+import { readTerms } from './terms.js';
+import { tokenize, wordsOf } from './tokens.js';
+import { runFinder } from './word-lists.js';
+
+const LINKS_BY_STRENGTH = [
+  'also',
+  '.',
+  'made',
+  'fried',
+  'with',
+  'on',
+  'in',
+  'from',
+  'or',
+  ':',
+  '(',
+  'and',
+  ',',
+];
+
+const isNaming = ({ role }) => role === 'word' || role === 'detail';
+const isSpoken = ({ role, value }) => role !== 'filler' && !(role === 'cue' && ['the', 'of'].includes(value));
+
+function draft({ links, negation, terms }) {
+  const sharers = readSharers(terms);
+  const amount = readAmount(terms.filter((term) => term !== sharers?.figure));
+  const hasFood = terms.some(({ role }) => role === 'word');
+  const share = hasFood ? (sharers?.count ?? (hasCue(terms, 'shared') ? 2 : null)) : null;
+  const isLeft = hasFood && hasCue(terms, 'left');
+  return {
+    links,
+    link: LINKS_BY_STRENGTH.find((link) => links.includes(link)) ?? null,
+    negation: negation ?? (isLeft ? 'left' : null),
+    terms,
+    amount,
+    hasFood,
+    hasChatter: terms.some(({ isChatter }) => isChatter),
+    sharers: share,
+    fraction: share ? 1 / share : 1,
+    times: hasFood && hasCue(terms, 'twice') ? 2 : 1,
+  };
+}
+
+// A plan, a wish or a question runs on through its list: "planning on steak and fries tomorrow".
+function spreadNegation(drafts) {
+  const isListed = ({ links }) =>
+    links.every((link) => ['and', 'with', 'or', 'on', 'in', 'made'].includes(link));
+  drafts.forEach((each, index) => {
+    const before = drafts[index - 1];
+    if (before?.negation === 'plan' && isListed(each)) each.negation = 'plan';
+    if (before?.negation && each.link === 'or') each.negation = before.negation;
+    if (!hasCue(each.terms, 'later')) return;
+    for (let at = index; at >= 0; at -= 1) {
+      drafts[at].negation = 'plan';
+      if (!isListed(drafts[at])) break;
+    }
+  });
+}
+
+/** Folds each clause without a food into the phrase that it speaks of. */
+function foldRemarks(drafts) {
+  const phrases = [];
+  let groupTimes = 1;
+  drafts.forEach((each, index) => {
+    const next = drafts[index + 1];
+    const { amount, terms } = each;
+    const eaten = phrases.filter(({ negation }) => !negation);
+    if (each.links.includes(')')) groupTimes = 1;
+    each.times *= groupTimes;
+    if (each.hasFood) return phrases.push(each);
+    if (each.negation) return terms.some(isNaming) && phrases.push(each);
+    if (next?.links.includes('(') && hasCue(terms, 'times')) return (groupTimes = amount.count ?? 1);
+    // "A cup of plain, light popcorn" and "Calories: 450".
+    const isOpening =
+      (amount.count || amount.measure || amount.container) &&
+      isNaming(terms.at(-1)) &&
+      each.links.length + Number(index === 0) > 0;
+    const isLabel = next?.link === ':' && ['energy', 'macro'].includes(terms.at(-1)?.role) && !amount.stated;
+    const leads =
+      next && [',', 'and'].includes(next.link) && next.links.length === 1 && next.amount.count === null;
+    if (isLabel || (isOpening && leads && !next.amount.measure && !next.negation)) {
+      drafts[index + 1] = draft({ ...each, terms: [...terms, ...next.terms] });
+      return undefined;
+    }
+    const isNewEnergy =
+      amount.stated?.kcal >= 0 &&
+      (eaten.length === 0 ||
+        eaten.at(-1).amount.stated?.kcal >= 0 ||
+        terms.some(({ value }) => value === 'of'));
+    if (isNewEnergy || (eaten.length === 0 && amount.stated)) return phrases.push(each);
+    const isApplied = eaten.length > 0 && applyRemark(eaten, each);
+    const last = eaten.at(-1);
+    if (last && (isApplied || terms.some(isNaming))) last.remarks = [...(last.remarks ?? []), ...terms];
+    // "2 teas, each with milk": the cue belongs to what follows.
+    if (next && !isApplied && hasCue(terms, 'each')) next.isPerEach = true;
+    return undefined;
+  });
+  return phrases;
+}
+
+function finish(
+  { link, links, negation, terms, remarks = [], amount, fraction, times, isPerEach, statesTotal },
+  text,
+) {
+  const spoken = [...terms, ...remarks].filter(isSpoken);
+  const [start, end] = [spoken[0].start, spoken.at(-1).end];
+  const isOpen = text.slice(start, end).split('(').length > text.slice(start, end).split(')').length;
+  const closedEnd = isOpen && text[end] === ')' ? end + 1 : end;
+  return {
+    text: text.slice(start, closedEnd),
+    start,
+    end: closedEnd,
+    words: terms.filter(isNaming).map(({ word }) => word),
+    amount: totalAmount(amount, fraction * times),
+    stated: amount.stated,
+    link,
+    negation,
+    // The rest is for the estimator.
+    links,
+    terms,
+    remarks,
+    statesTotal,
+    isWeighedAfter: Boolean(amount.measure?.isTrailing),
+    isPerEach: isPerEach || (!amount.stated && (hasCue(terms, 'each') || hasCue(terms, 'per'))),
+  };
+}
+
+/** As `splitPhrases`, from tokens and with the caller's own `{findName, roleOf}`; see `readTerms`. */
+export function readPhrases(text, tokens, lexicon) {
+  const drafts = readClauses(readTerms(tokens, lexicon)).map(draft);
+  spreadNegation(drafts);
+  return foldRemarks(drafts).map((phrase) => finish(phrase, text));
+}
+
+/** Prepares names that have to stay whole, such as the user's own foods, for `splitPhrases`. */
+export const nameFinder = (names) =>
+  runFinder([...names, ...compoundNames].map((name) => [wordsOf(name), name]));
+
+const findCompound = nameFinder([]);
+
+/**
+ * Splits a meal's text into one phrase per food, in order:
+ *
+ * - `text`, `start`, `end`: the slice of the text, amount included.
+ * - `words`: the food's words, comparable with `wordsOf(name)`. Empty for "450 kcal" alone.
+ * - `amount.quantity`, `amount.unit`: null when not given. A weight or volume wins, so "2 x 150g pots" is 300 g,
+ *   with `amount.count` 2 and `amount.container` "pot". `amount.size` is "small", "large" and so on.
+ * - `amount.fraction`: multiply by it. 0.5 for "ate half", 2 for "twice", otherwise 1.
+ * - `stated`: null, or the user's own `{kcal, proteinG, carbG, fatG}`, with `per: {quantity, unit}` unless they are totals.
+ * - `link`: how it follows the phrase before: "and", ",", "with", "made", "on", "in" and so on, or null.
+ * - `negation`: null if it was eaten. Otherwise "without", "instead", "swapped", "left" or "plan".
+ */
+export const splitPhrases = (text, findName = findCompound) =>
+  readPhrases(text, tokenize(text), { findName });

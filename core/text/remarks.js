@@ -1,0 +1,89 @@
+import { hasCue } from './amounts.js';
+
+// A remark is a clause without a food, which speaks of the foods before it: "ate half", "250 g total", "2 of each".
+
+const isFigure = ({ role, isArticle }) => role === 'number' && !isArticle;
+
+/** The phrases of the latest dish: the last food, and those that it came with. */
+function latestDish(phrases) {
+  const start = phrases.findLastIndex(
+    ({ link }) => !['with', 'made', 'on', 'in', 'fried', 'from'].includes(link),
+  );
+  return phrases.slice(Math.max(start, 0));
+}
+
+/** How many people had a share, if the terms say. */
+export function readSharers(terms) {
+  const at = terms.findIndex(
+    ({ role, value }) => role === 'cue' && (value === 'people' || value === 'serves'),
+  );
+  const figure = terms[at]?.value === 'serves' ? terms[at + 1] : terms[at - 1];
+  if (!figure || !isFigure(figure) || figure.value < 2) return null;
+  return { figure, count: figure.value + Number(['friend', 'other'].includes(terms[at].word)) };
+}
+
+function applyShare(phrases, { terms, amount }) {
+  const { count, container, measure } = amount;
+  const dish = latestDish(phrases);
+  const [head] = dish;
+  const isLeft = hasCue(terms, 'left');
+  const keep = (share) => dish.forEach((phrase) => (phrase.fraction = isLeft ? 1 - share : share));
+  if (count < 1 && !container && !measure) keep(count);
+  else if (measure && head.amount.measure?.unit === measure.unit)
+    keep(measure.quantity / head.amount.measure.quantity);
+  else if (head.sharers && !measure) keep(count / head.sharers);
+  else if (count < head.amount.count && (container ?? head.amount.container) === head.amount.container) {
+    keep(count / head.amount.count);
+  } else if (container && !isLeft)
+    Object.assign(head.amount, { count, container, measure, size: amount.size });
+  else return false;
+  return true;
+}
+
+function fillAmount(phrase, { count, container, size, measure, isCounted }, terms) {
+  const { amount } = phrase;
+  if (measure && !amount.measure) {
+    amount.measure = { ...measure, isEach: hasCue(terms, 'each') || count > 1, isTrailing: true };
+  }
+  if (isCounted && hasCue(terms, 'times')) phrase.times *= count;
+  else if ((isCounted || container) && !amount.isCounted) Object.assign(amount, { count, isCounted });
+  amount.container ??= container;
+  amount.size ??= size;
+}
+
+/** Applies a remark to the phrases before it. Gives whether it said anything about them. */
+export function applyRemark(phrases, remark) {
+  const { terms, amount, links } = remark;
+  const last = phrases.at(-1);
+  const sharers = readSharers(terms);
+  const hasAmount = amount.isCounted || amount.measure;
+  if (sharers || hasCue(terms, 'shared')) {
+    const count = sharers?.count ?? (amount.count > 1 ? amount.count : 2);
+    for (const phrase of latestDish(phrases)) Object.assign(phrase, { sharers: count, fraction: 1 / count });
+  } else if (amount.stated) {
+    const owner = latestDish(phrases)[0];
+    owner.amount.stated = { ...owner.amount.stated, ...amount.stated };
+    if (hasCue(terms, 'each')) owner.amount.stated.per ??= { quantity: 1, unit: null };
+    owner.statesTotal ||= hasCue(terms, 'total');
+    fillAmount(last, amount, terms);
+  } else if (hasCue(terms, 'twice')) {
+    for (const phrase of latestDish(phrases)) phrase.times *= 2;
+  } else if (hasCue(terms, 'more') && !remark.hasChatter) {
+    const [head] = latestDish(phrases);
+    head.times *= 1 + (amount.count ?? 1) / (head.amount.count ?? 1);
+  } else if (hasCue(terms, 'each') && hasAmount) {
+    const bare = phrases.slice(phrases.findLastIndex(({ amount }) => amount.isCounted || amount.measure) + 1);
+    for (const phrase of bare.length > 0 ? bare : [last]) fillAmount(phrase, amount, terms);
+  } else if (hasAmount && (hasCue(terms, 'left') || (links.includes('also') && !hasCue(terms, 'weighing')))) {
+    return applyShare(phrases, remark);
+  } else if (hasAmount && hasCue(terms, 'times') && links.includes(')')) {
+    const opening = phrases.findLastIndex((phrase) => phrase.links.includes('('));
+    for (const phrase of phrases.slice(Math.max(opening, 0))) phrase.times *= amount.count ?? 1;
+  } else if (
+    amount.measure ||
+    ((hasAmount || amount.size) && !remark.hasChatter && !links.includes('with'))
+  ) {
+    fillAmount(last, amount, terms);
+  } else return false;
+  return true;
+}

@@ -1,0 +1,92 @@
+import { grammar, marks, sentenceEnds } from './grammar.js';
+import { readPart, readQuantity } from './number-words.js';
+import { wordsOf } from './tokens.js';
+import { isMeasure } from './units.js';
+import { meaningsOf, runFinder } from './word-lists.js';
+
+const findGrammar = runFinder(
+  Object.entries(grammar).flatMap(([role, table]) =>
+    meaningsOf(table).map(([words, value]) => [wordsOf(words), { role, value }]),
+  ),
+);
+
+const MACROS = new Map(
+  meaningsOf({ proteinG: 'protein, prot, p', carbG: 'carb, carbohydrate, c', fatG: 'fat, f' }),
+);
+const LABELS = new Set(['day', 'week', 'number', 'table', 'till', 'until']);
+
+/** Whether a word has a part of its own to play, so that a name holding it has to be known to stay whole. */
+export const isGrammar = (token) =>
+  Boolean(findGrammar([token], 0) || readQuantity([token], 0)) || !/^[^,.;:()+=/!?-]/.test(token.word);
+
+function readTerm(tokens, index, previous) {
+  const { word, isAside } = tokens[index];
+  if (isAside) return { role: 'filler', length: 1 };
+  if (sentenceEnds.has(word)) return { role: 'link', value: word === '?' ? '?' : '.', length: 1 };
+  if (Object.hasOwn(marks, word)) return { role: 'link', value: marks[word], length: 1 };
+  // "A cup and a half".
+  const part = word === 'and' && previous?.role === 'unit' && readPart(tokens, index + 1);
+  if (part && !isMeasure(previous.value) && tokens[index + 1].word === 'a') {
+    return { role: 'extra', value: part.value, length: part.next - index };
+  }
+  const run = findGrammar(tokens, index);
+  const number = readQuantity(tokens, index);
+  if (number && number.next - index >= (run?.length ?? 0)) {
+    const { next, ...rest } = number;
+    return { role: 'number', ...rest, length: next - index };
+  }
+  return run && { ...run.value, length: run.length };
+}
+
+// Some terms show their part only beside their neighbours.
+function settle(term, index, terms) {
+  const [before, after] = [terms[index - 1], terms[index + 1]];
+  const become = (role, value) => Object.assign(term, { role, value });
+  if (term.role === 'number' && !term.isArticle) {
+    const isClock = before?.word === 'at' && (!after || after.role === 'link' || after.role === 'filler');
+    if (after?.role === 'tally' || isClock || (LABELS.has(before?.word) && after?.role !== 'unit'))
+      become('filler');
+  } else if (term.role === 'tally') {
+    become('filler');
+  } else if (term.word === 'burned' && after?.role === 'word') {
+    become('filler');
+  } else if (term.word === 'c' && before?.role === 'number' && after?.role === 'word' && before.value < 5) {
+    become('unit', 'cup');
+  } else if (term.role === 'word' && MACROS.has(term.word) && !term.isInName) {
+    const lead = terms[index - (before?.value === 'of' ? 2 : 1)];
+    const isAfterAmount = lead?.value === 'g' || (lead?.role === 'number' && !lead.isArticle);
+    const isBeforeAmount =
+      after?.role === 'number' && terms.slice(0, index).some(({ role }) => role === 'energy');
+    if ((isAfterAmount && after?.role !== 'word') || isBeforeAmount) become('macro', MACROS.get(term.word));
+  }
+}
+
+/**
+ * Gives each run of tokens a `role` and a `value`. Whatever is left over may name a food, and has the role
+ * that `roleOf(token)` gives: "word", "detail" (it only describes one) or "filler".
+ * `findName(tokens, index)` gives the `{length}` of a known name, which stays whole.
+ */
+export function readTerms(tokens, { findName, roleOf = () => 'word' }) {
+  const terms = [];
+  for (let index = 0; index < tokens.length;) {
+    const name = findName(tokens, index);
+    const { length, ...term } = readTerm(tokens, index, terms.at(-1)) ?? { length: 0 };
+    // In "20 g bar" and "2 cups" the word is a unit, whatever else it names.
+    const isCounted = term.role === 'unit' && isMeasure(term.value) && terms.at(-1)?.word.match(/^\d/);
+    if (name && name.length >= Math.max(length, 2) && !isCounted) {
+      const run = tokens.slice(index, index + name.length);
+      terms.push(
+        ...run.map((token, at) => ({ ...token, role: 'word', isInName: true, continuesName: at > 0 })),
+      );
+      index += name.length;
+    } else if (length > 0) {
+      terms.push({ ...tokens[index], ...term, end: tokens[index + length - 1].end });
+      index += length;
+    } else {
+      terms.push({ ...tokens[index], role: roleOf(tokens[index]) });
+      index += 1;
+    }
+  }
+  terms.forEach(settle);
+  return terms;
+}

@@ -1,0 +1,95 @@
+import { listOf, setOf } from './word-lists.js';
+
+const GRAMS = new Map(Object.entries({ mg: 0.001, g: 1, kg: 1000, oz: 28.35, lb: 453.6 }));
+const MEASURED_ML = { ml: 1, cl: 10, dl: 100, l: 1000, 'fl oz': 29.57 };
+const KITCHEN_ML = { tsp: 5, dessertspoon: 10, tbsp: 15, cup: 240, pint: 568, quart: 946, gallon: 3785 };
+const MILLILITRES = new Map(Object.entries({ ...MEASURED_ML, ...KITCHEN_ML }));
+
+/** Read off a scale or a label, as against "cup" or "slice". */
+export const isMeasure = (unit) => GRAMS.has(unit) || Object.hasOwn(MEASURED_ML, unit);
+
+/** Null unless `unit` is a weight, or a volume and `density` (g per ml) is given. */
+export function toGrams(quantity, unit, density) {
+  if (GRAMS.has(unit)) return quantity * GRAMS.get(unit);
+  return density && MILLILITRES.has(unit) ? quantity * MILLILITRES.get(unit) * density : null;
+}
+
+/** Null unless `unit` is a volume, or a weight and `density` (g per ml) is given. */
+export function toMillilitres(quantity, unit, density) {
+  if (MILLILITRES.has(unit)) return quantity * MILLILITRES.get(unit);
+  return density && GRAMS.has(unit) ? (quantity * GRAMS.get(unit)) / density : null;
+}
+
+/** Units that name a food's shape. They are units only before the food: "a bar of chocolate", "a protein bar". */
+export const shapeUnits = setOf(`
+  bar stick roll patty fillet link ball cube cone strip square wedge ring round head ear clove leaf stalk sprig spear
+  floret loaf block sheet skewer rack chunk segment section shot drink drop tablet capsule pot bowl plate pat knob
+  bite tube nugget finger kernel pod
+`);
+
+const PLAIN_UNITS = setOf(`
+  slice cup glass mug can bottle carton jar tub box bag pouch container scoop handful pinch dash splash drizzle
+  sprinkle dollop smear squeeze squirt sip rasher sliver bunch punnet tray bucket basket ladle katori pitcher jug
+  pint quart gallon schooner sleeve slab
+`);
+
+/** Each unit with the ways that people write it. */
+export const unitSpellings = {
+  ...Object.fromEntries([...PLAIN_UNITS, ...shapeUnits].map((unit) => [unit, unit])),
+  mg: 'mg, milligram',
+  g: 'g, gs, gr, gm, grm, gram, gramme',
+  kg: 'kg, kilo, kilogram',
+  oz: 'oz, ounce',
+  lb: 'lb, pound',
+  ml: 'ml, millilitre, milliliter, cc',
+  cl: 'cl, centilitre, centiliter',
+  dl: 'dl, decilitre, deciliter',
+  l: 'l, lt, ltr, litre, liter',
+  'fl oz': 'floz',
+  tsp: 'tsp, teaspoon, tea spoon, teaspoonful, tspn',
+  dessertspoon: 'dessertspoon, dessert spoon, desert spoon, dsp',
+  tbsp: 'tbsp, tbs, tb, tbl, tblsp, tablespoon, table spoon, tablespoonful',
+  spoon: 'spoon, spoonful',
+  cup: 'cup, cupful',
+  can: 'can, tin',
+  bowl: 'bowl, bowlful',
+  plate: 'plate, plateful, platter',
+  handful: 'handful, handfull, hand full, fistful',
+  bite: 'bite, mouthful, forkful, nibble, taste',
+  sip: 'sip, swig, gulp',
+  sprinkle: 'sprinkle, sprinkling, dusting',
+  piece: 'piece, pc, pce',
+  serving: 'serving, portion, helping, order',
+  side: 'side of, side order',
+  packet: 'packet, pack, package, sachet, pkt, pkg, envelope',
+  little: 'a little, a bit of, a little bit, bit of, a touch of, a hint of, a tiny bit, a tad, a drop of',
+};
+
+export const sizeSpellings = {
+  mini: 'mini, miniature, tiny, bite size, bite sized, bitesize',
+  'fun-size': 'fun size, fun sized, funsize, snack size, snack sized, treat size',
+  small: 'small, sm, sml, smallish, little, kid size, child size, wee, modest, scant',
+  medium: 'medium, med, mid size, medium size',
+  regular: 'regular, reg, normal, standard, average',
+  large: 'large, lg, lrg, big, generous, hefty',
+  'extra-large': 'extra large, xl, x large, huge, giant, jumbo, massive, enormous, very large, very big',
+  'king-size': 'king size, king sized, share size, sharing size',
+  individual: 'individual, single serving, single serve, personal',
+  thin: 'thin, very thin',
+  thick: 'thick',
+  heaped: 'heaped, heaping, rounded',
+};
+
+const DENSITIES = listOf(`
+  ice cream 0.55, peanut butter 1.08, oil 0.92, butter 0.96, honey 1.42, syrup 1.33, jam 1.35, sugar 0.85, flour 0.53,
+  oat 0.34, granola 0.47, muesli 0.36, cereal 0.14, rice 0.67, pasta 0.58, powder 0.45, milk 1.03, yogurt 1.04,
+  kefir 1.03, cream 1, juice 1.04, smoothie 1.05, shake 1.05, soup 1.02, sauce 1.05, ketchup 1.15, mayonnaise 0.93,
+  hummus 1.02, water 1, coffee 1, tea 1, cola 1.04, soda 1.04, beer 1, wine 0.99
+`).map((entry) => entry.match(/^(.+) (\S+)$/).slice(1));
+
+/** Grams per millilitre for a food's words, judged by the last of them ("oat milk" is a milk), or null. */
+export function densityOf(words) {
+  const name = ` ${words.join(' ')}`;
+  const found = DENSITIES.find(([ending]) => name.endsWith(` ${ending}`));
+  return found ? Number(found[1]) : null;
+}
