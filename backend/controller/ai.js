@@ -1,0 +1,35 @@
+import { parseMealReplySchema, parseMealRequestSchema, readLabelReplySchema } from '../../core/ai-items.js';
+import { chatReplySchema, chatRequestSchema } from '../../core/chat.js';
+import { imageRoute, readImage } from '../http/image-upload.js';
+import { refusalSchema } from '../validation/common.js';
+
+export async function aiRoutes(app, { ai }) {
+  app.post('/ai/parse-meal', {
+    config: { limits: ['estimate'] },
+    schema: {
+      summary: 'Estimate a meal from its description',
+      body: parseMealRequestSchema,
+      response: { 200: parseMealReplySchema },
+    },
+    handler: ({ body }) => ai.parseMeal(body),
+  });
+
+  app.post(
+    '/ai/read-label',
+    imageRoute({
+      config: { limits: ['labelScan'] },
+      schema: { summary: 'Read a photo of a nutrition label', response: { 200: readLabelReplySchema } },
+      handler: async (request) => ai.readLabel(await readImage(request)),
+    }),
+  );
+
+  app.post('/ai/chat', {
+    config: { limits: ['chat'] },
+    schema: {
+      summary: 'Ask the agent, with a trial or subscription',
+      body: chatRequestSchema,
+      response: { 200: chatReplySchema, 402: refusalSchema },
+    },
+    handler: ({ userId, body }) => ai.chat(userId, body),
+  });
+}

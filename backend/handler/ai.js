@@ -1,0 +1,30 @@
+import { parseMealReplySchema, readLabelReplySchema } from '../../core/ai-items.js';
+import { chatReplySchema } from '../../core/chat.js';
+
+// Loaded once the server is listening, so that it need not wait for the food knowledge.
+const loadEstimator = () => import('../../ai/estimator/index.js');
+const loadAgent = () => import('../../ai/agent/index.js');
+
+/** Every answer is checked against the schema that the app reads it with. */
+export const createAi = ({ billing, diaries, labelPhotos }) => ({
+  async warm() {
+    await (await loadEstimator()).warmEstimator();
+    await (await loadAgent()).warmAgent();
+  },
+
+  async parseMeal(request) {
+    const { estimateMeal } = await loadEstimator();
+    return parseMealReplySchema.parse(await estimateMeal(request));
+  },
+
+  async readLabel(bytes) {
+    return readLabelReplySchema.parse(await labelPhotos.read(bytes));
+  },
+
+  async chat(userId, { message, context }) {
+    await billing.requireChat(userId);
+    const { answerMessage } = await loadAgent();
+    const diary = await diaries.diaryOf(userId);
+    return chatReplySchema.parse(await answerMessage({ message, context, diary }));
+  },
+});

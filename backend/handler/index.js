@@ -1,0 +1,61 @@
+import { createAppleGrants } from '../service/apple-grants.js';
+import { createBackground } from '../service/background.js';
+import { createIdentityProviders } from '../service/identity-providers.js';
+import { createLabelPhotos } from '../service/label-photos.js';
+import { createMailer } from '../service/mail.js';
+import { createTokens } from '../service/tokens.js';
+import { createAccounts } from './accounts.js';
+import { createAi } from './ai.js';
+import { createBilling } from './billing.js';
+import { createBrowserSignIn } from './browser-sign-in.js';
+import { createDiarySnapshots } from './diary-snapshots.js';
+import { createMedia } from './media.js';
+import { createPasswordReset } from './password-reset.js';
+import { createProviderSignIn } from './provider-sign-in.js';
+import { createSignIns } from './sign-ins.js';
+import { createSync } from './sync.js';
+import { createUpkeep } from './upkeep.js';
+
+/** Wires the handlers to each other and to the services that they use. */
+export async function createHandlers(context) {
+  const shared = {
+    ...context,
+    appleGrants: createAppleGrants(context),
+    background: createBackground(context),
+    labelPhotos: createLabelPhotos(),
+    providers: createIdentityProviders(context),
+    sendMail: createMailer(context),
+    tokens: await createTokens(context),
+  };
+  const signIns = createSignIns(shared);
+  const providerSignIn = createProviderSignIn({ ...shared, signIns });
+  const billing = createBilling(shared);
+  const media = createMedia(shared);
+  const diaries = createDiarySnapshots(shared);
+  const ai = createAi({ ...shared, billing, diaries });
+  const upkeep = createUpkeep({ ...shared, media });
+
+  return {
+    accounts: createAccounts({ ...shared, signIns, diaries }),
+    ai,
+    billing,
+    browserSignIn: createBrowserSignIn({ ...shared, signIns, providerSignIn }),
+    media,
+    passwordReset: createPasswordReset({ ...shared, signIns }),
+    providerSignIn,
+    signIns,
+    sync: createSync(shared),
+    upkeep,
+
+    start() {
+      shared.background.run('load the estimator and the agent', ai.warm);
+      upkeep.start();
+    },
+
+    async stop() {
+      upkeep.stop();
+      await shared.background.finish();
+      await shared.labelPhotos.close();
+    },
+  };
+}

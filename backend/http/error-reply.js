@@ -1,0 +1,34 @@
+import { Refusal } from '../errors.js';
+import { KB, MB } from '../validation/limits.js';
+import { describeIssue } from '../validation/messages.js';
+
+const formatSize = (bytes) => (bytes < MB ? `${bytes / KB} KB` : `${bytes / MB} MB`);
+
+/** Null for a fault of the server's own. */
+function toRefusal(error, request) {
+  if (error instanceof Refusal) return error;
+  if (error.validation) {
+    const [{ instancePath, message }] = error.validation;
+    const path = instancePath.split('/').filter(Boolean);
+    return new Refusal(400, describeIssue({ path, message }), { field: path[0] });
+  }
+  if (error.statusCode === 413) {
+    return new Refusal(
+      413,
+      `The request is too large. The limit is ${formatSize(request.routeOptions.bodyLimit)}.`,
+    );
+  }
+  if (error.statusCode === 415) return new Refusal(415, 'Send the request as JSON.');
+  if (error.code?.endsWith?.('_JSON_BODY')) return new Refusal(400, 'The request is not valid JSON.');
+  if (error.statusCode < 500) return new Refusal(error.statusCode, 'The request could not be read.');
+  return null;
+}
+
+/** Every error leaves as `{message}`, and only our own words are ever shown. */
+export function replyWithError(error, request, reply) {
+  const refusal = toRefusal(error, request);
+  if (!refusal) request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
+  const { statusCode, message, details } =
+    refusal ?? new Refusal(500, 'Something went wrong on the server. Please try again.');
+  reply.code(statusCode).send({ message, ...details });
+}

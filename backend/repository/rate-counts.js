@@ -1,0 +1,17 @@
+/** Adds one to the count of `key`, starting a new window if the last has ended. */
+export const countRequest = (db, key, { now, windowMs }) =>
+  db
+    .insertInto('rateCounts')
+    .values({ key, count: 1, expiresAt: now + windowMs })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet((eb) => {
+        const ifOpen = (value, column) =>
+          eb.case().when('rateCounts.expiresAt', '>', now).then(value).else(eb.ref(column)).end();
+        return {
+          count: ifOpen(eb('rateCounts.count', '+', 1), 'excluded.count'),
+          expiresAt: ifOpen(eb.ref('rateCounts.expiresAt'), 'excluded.expiresAt'),
+        };
+      }),
+    )
+    .returning(['count', 'expiresAt'])
+    .executeTakeFirstOrThrow();

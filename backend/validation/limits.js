@@ -1,0 +1,8 @@
+// Limits that only the server needs. Those that the app shares are in core/limits.js.
+
+export const KB = 1024;
+export const MB = 1024 * KB;
+
+export const bodyLimits = { json: 1 * MB, auth: 32 * KB, sync: 16 * MB };
+export const pageLimits = { records: 500, characters: 2 * MB };
+export const PHOTOS_PER_USER = 1000;
