@@ -1,49 +1,45 @@
-import { Worker } from 'node:worker_threads';
+import { fork } from 'node:child_process';
 import { LabelError } from './label-error.js';
 
-export const STOP = 'stop';
-
 /**
- * Terminating a thread in the middle of an inference aborts the whole process, so a worker is asked
- * to exit between two of them. Only one that is too stuck to hear is terminated.
+ * Runs jobs one at a time in a worker, which starts with the first job and answers each with
+ * `{result}`, or `{refusal}` holding a LabelError reason.
+ *
+ * The worker is a process, not a thread: stopping a thread during an inference aborts the whole
+ * server, and ONNX Runtime cannot be loaded into a second thread to replace the first.
  */
-function retire(worker, graceMs) {
-  if (worker.threadId === -1) return;
-  const lastResort = setTimeout(() => worker.terminate(), graceMs);
-  worker.postMessage(STOP);
-  return new Promise((resolve) => worker.once('exit', resolve)).then(() => clearTimeout(lastResort));
-}
-
-/**
- * Runs jobs one at a time in a worker thread, which starts with the first job.
- * The worker answers each message with `{result}`, or `{refusal}` holding a LabelError reason,
- * and exits on `STOP`.
- */
-export function createWorkerQueue(script, { maxJobs, timeoutMs, graceMs = 10_000 }) {
+export function createWorkerQueue(script, { maxJobs, timeoutMs }) {
   const jobs = [];
   let worker = null;
   let timer = null;
   let closed = false;
 
   function startWorker() {
-    // The parent's flags (--test, --watch, --input-type) are not meant for this script.
-    const started = new Worker(script, { execArgv: [] });
-    const ifCurrent = (handle) => (event) => worker === started && handle(event);
-    started.on('message', ifCurrent(answer));
-    started.on('error', ifCurrent(abandon));
-    started.on(
-      'exit',
-      ifCurrent((code) => abandon(new Error(`The label worker exited with code ${code}`))),
-    );
-    // While a job runs, its timer keeps the process alive.
+    const started = fork(script, {
+      // The parent's flags (--test, --watch, --inspect) are not meant for this script.
+      execArgv: [],
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
+    const on = (event, handle) => started.on(event, (...details) => worker === started && handle(...details));
+    on('message', answer);
+    on('error', abandon);
+    on('exit', (code, signal) => abandon(new Error(`The label worker ended with ${signal ?? code}`)));
+    // While a job runs, its timer keeps this process alive.
     started.unref();
+    started.channel?.unref();
     return started;
+  }
+
+  function stopWorker() {
+    worker?.kill('SIGKILL');
+    worker = null;
   }
 
   function startJob() {
     worker ??= startWorker();
     timer = setTimeout(() => abandon(new LabelError('busy')), timeoutMs);
-    worker.postMessage(jobs[0].input);
+    if (worker.connected) worker.send(jobs[0].input);
   }
 
   function finishJob(settle) {
@@ -54,12 +50,6 @@ export function createWorkerQueue(script, { maxJobs, timeoutMs, graceMs = 10_000
 
   function answer({ result, refusal }) {
     finishJob((job) => (refusal ? job.reject(new LabelError(refusal)) : job.resolve(result)));
-  }
-
-  function stopWorker() {
-    const stopping = worker;
-    worker = null;
-    return stopping && retire(stopping, graceMs);
   }
 
   function abandon(error) {
@@ -76,8 +66,8 @@ export function createWorkerQueue(script, { maxJobs, timeoutMs, graceMs = 10_000
     async close() {
       closed = true;
       clearTimeout(timer);
+      stopWorker();
       for (const job of jobs.splice(0)) job.reject(new LabelError('busy'));
-      await stopWorker();
     },
   };
 }

@@ -1,19 +1,19 @@
-import { parentPort } from 'node:worker_threads';
 import { LabelError } from './label-error.js';
 import { loadOcr } from './ocr/engine.js';
 import { decodePhoto } from './photo.js';
 import { scanPhoto } from './scan.js';
-import { STOP } from './worker-queue.js';
 
-const ocr = await loadOcr();
+const loading = loadOcr();
 
-parentPort.on('message', async (bytes) => {
-  if (bytes === STOP) process.exit();
+process.on('disconnect', () => process.exit());
+
+process.on('message', async (bytes) => {
   try {
-    parentPort.postMessage({ result: await scanPhoto(ocr, await decodePhoto(bytes)) });
+    const [ocr, photo] = await Promise.all([loading, decodePhoto(bytes)]);
+    process.send({ result: await scanPhoto(ocr, photo) });
   } catch (error) {
     // Any other error ends this worker, and the queue starts a fresh one.
     if (!(error instanceof LabelError)) throw error;
-    parentPort.postMessage({ refusal: error.reason });
+    process.send({ refusal: error.reason });
   }
 });
