@@ -1,3 +1,5 @@
+import { allergenWords, avoidedFoods } from './allergen-words.js';
+
 export const allergenLabels = {
   peanut: 'Peanut',
   'tree-nut': 'Tree nuts',
@@ -17,11 +19,112 @@ export const allergenLabels = {
 
 export const allergenIds = Object.keys(allergenLabels);
 
+const ABOUT_THE_ALLERGY =
+  /\b(i|im|am|have|a|an|my|all|any|to|of|no|non|free|raw|cows?|very|severe(ly)?|mild(ly)?|allerg\w*|intoleran\w*|sensitiv\w*|disease|products?|seeds?)\b/g;
+const PART_BREAK = /[,;/+|():.!?]|\s(?:and|or|with|on|in|plus|then|but)\s/;
+const REMEMBERED_ALLERGIES = 500;
+
+const plain = (text) =>
+  text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’*\\]/g, '')
+    .replace(/&/g, ' and ')
+    .replace(/[\s"_\-\u2010-\u2015]+/g, ' ');
+
+/** Matches any item of the lists as whole words, singular or plural. */
+function anyOf(...lists) {
+  const items = lists.filter(Boolean).flatMap((list) => list.split(', '));
+  const forms = items.map((item) => item.replace(/([^aeiou])y$/, '$1(?:y|ie)'));
+  return new RegExp(items.length > 0 ? `\\b(?:${forms.join('|')})(?:e?s)?\\b` : '$^.', 'g');
+}
+
+const says = (text, pattern) => text.search(pattern) >= 0;
+
+let patterns;
+
+function compilePatterns() {
+  const compile = ([id, { called, members, holds, often, unlike, freeIf }]) => ({
+    id,
+    called: anyOf(called),
+    members: anyOf(members),
+    holds: anyOf(holds, members),
+    often: anyOf(often),
+    unlike: anyOf(unlike),
+    freeIf: anyOf(freeIf),
+  });
+  return {
+    allergens: Object.entries(allergenWords).map(compile),
+    foods: avoidedFoods.map(([called, holds, often]) => ({
+      called: anyOf(called),
+      holds: anyOf(holds),
+      often: anyOf(often),
+    })),
+  };
+}
+
+function literalRule(term) {
+  const stem = term.replace(/ies$/, 'y').replace(/(o|ch|sh)es$|([^su])s$/, '$1$2');
+  const holds = anyOf(`${term}, ${stem}`);
+  // Word boundaries mean nothing in scripts other than Latin.
+  return { holds: /^[\w ]+$/.test(term) ? holds : new RegExp(term, 'g') };
+}
+
+function rulesForTerm(term) {
+  const { allergens, foods } = (patterns ??= compilePatterns());
+  const named = allergens
+    .filter((rule) => says(term.replace(rule.unlike, ''), rule.called))
+    .map((rule) => (term.includes('lact') ? { ...rule, suits: /\blactose free\b/g } : rule));
+  // Someone allergic to cashews is warned of other tree nuts too, though less firmly.
+  const related = allergens
+    .filter((rule) => !named.some(({ id }) => id === rule.id) && says(term, rule.members))
+    .map((rule) => ({ ...rule, isRelative: true }));
+  const others = foods.filter((rule) => says(term, rule.called));
+  const isWholeName = named.some((rule) => term.replace(rule.called, '').trim() === '');
+  return [...named, ...related, ...others, ...(isWholeName ? [] : [literalRule(term)])];
+}
+
+const rulesByAllergy = new Map();
+
+function rulesFor(allergy) {
+  if (rulesByAllergy.size > REMEMBERED_ALLERGIES) rulesByAllergy.clear();
+  if (!rulesByAllergy.has(allergy)) {
+    const terms = plain(allergy)
+      .split(PART_BREAK)
+      .map((part) => part.replace(ABOUT_THE_ALLERGY, ' ').replace(/[\s[\]{}^$]+/g, ' '))
+      .map((term) => term.trim());
+    rulesByAllergy.set(allergy, terms.filter(Boolean).flatMap(rulesForTerm));
+  }
+  return rulesByAllergy.get(allergy);
+}
+
+/** A name without the parts that say they are free of the allergen: "gluten-free bread", "no egg". */
+function withoutDenials(text, { freeIf, suits, unlike }) {
+  let rest = text.replace(/\b(?:no|without) \w+/g, ' ');
+  for (const marker of [freeIf, suits].filter((pattern) => pattern && says(rest, pattern))) {
+    rest = rest
+      .split(PART_BREAK)
+      .filter((part) => !says(part, marker))
+      .join(', ');
+  }
+  return (unlike ? rest.replace(unlike, ' ') : rest).replace(/\b\w+ free\b(?! range)/g, ' ');
+}
+
+const [ABSENT, LIKELY, CERTAIN] = [0, 1, 2];
+
+function presence(rule, name, allergens) {
+  const text = withoutDenials(name, rule);
+  const listed = rule.suits && says(name, rule.suits) ? [] : allergens;
+  if (listed.includes(rule.id) || says(text, rule.holds)) return rule.isRelative ? LIKELY : CERTAIN;
+  return listed.includes(`${rule.id}?`) || (rule.often && says(text, rule.often)) ? LIKELY : ABSENT;
+}
+
 /** Which of the user's `allergies` a food holds, judged by its name and any known allergen ids: `[{allergy, certain}]`. */
 export function findAllergies({ name, allergens }, allergies) {
+  if (allergies.length === 0) return [];
+  const text = plain(name);
   return allergies.flatMap((allergy) => {
-    const id = allergenIds.find((each) => allergenLabels[each].toLowerCase() === allergy.toLowerCase());
-    const certain = name.toLowerCase().includes(allergy.toLowerCase()) || Boolean(allergens?.includes(id));
-    return certain || allergens?.includes(`${id}?`) ? [{ allergy, certain }] : [];
+    const level = Math.max(ABSENT, ...rulesFor(allergy).map((rule) => presence(rule, text, allergens ?? [])));
+    return level === ABSENT ? [] : [{ allergy, certain: level === CERTAIN }];
   });
 }
