@@ -31,13 +31,13 @@ export async function loadOcr() {
   const recogniser = await ort.InferenceSession.create(models.recognitionPath, sessionOptions);
   const alphabet = ['', ...(await readFile(models.dictionaryPath, 'utf8')).trimEnd().split(/\r?\n/), ' '];
 
-  /** The boxes of text in an area of the photo, which is looked at in about `pixels` pixels. */
-  async function findBoxes(photo, area, pixels) {
+  /** The boxes of text in an area of the photo, which is looked at in about `pixels` pixels, `widen` times as wide. */
+  async function findBoxes(photo, area, pixels, widen = 1) {
     const scale = Math.min(
-      Math.sqrt(pixels / (area.width * area.height)),
+      Math.sqrt(pixels / (area.width * widen * area.height)),
       2000 / Math.max(area.width, area.height),
     );
-    const [width, height] = [multipleOf(32, area.width * scale), multipleOf(32, area.height * scale)];
+    const [width, height] = [multipleOf(32, area.width * widen * scale), multipleOf(32, area.height * scale)];
     const { data } = crop(photo, area, width, height);
     const found = await detector.run(new Image(width, height, 3, new Uint8Array(data.buffer)));
     const inPhoto = ({ x, y }) =>

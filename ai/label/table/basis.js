@@ -1,0 +1,141 @@
+import { cheapest } from '../geometry.js';
+import { gramsOfMacros, kcalOf, proportionOf } from './checks.js';
+import { findServings, findUnweighedServing, UNLED_COST } from './serving.js';
+import { isAmount } from './tokens.js';
+
+const ONE_SERVING = { qty: 1, unit: 'piece', isSure: false };
+
+/** No food holds more macros than its weight, or more energy than pure fat. Syrup weighs more than its millilitres. */
+function canHold({ qty, unit }, { values }) {
+  const grams = unit === 'ml' ? 1.4 * qty : 1.03 * qty + 0.5;
+  return gramsOfMacros(values) <= grams && (kcalOf(values) ?? 0) <= 9.2 * grams + 5;
+}
+
+/** The mentions of "100 g" or "100 ml" that could head a column. */
+function findHundreds(tokens, isCell, readingsOf) {
+  const isHundred = ({ digits, unit, before }) =>
+    (digits === '100' && (unit === 'g' || unit === 'ml')) ||
+    (unit === null &&
+      (digits === '1009' || (/^100\d?$/.test(digits) && /(per|pour|pro|por|je|每) ?$/i.test(before))));
+  return tokens.filter((token) => isAmount(token) && !isCell(token) && readingsOf(token).some(isHundred));
+}
+
+/** The stated serving that is `proportion.ratio` times 100. */
+const servingInProportion = (servings, { holds, ratio, error }) =>
+  holds ? servings.find(({ qty }) => Math.abs(qty / (100 * ratio) - 1) <= 0.015 + error) : undefined;
+
+/** Which column is per 100 g, by the ratio between columns, the place of the heading, and custom. */
+function findHundredColumn({ columns, rows }, { hundreds, servings, tokens, isAmerican }) {
+  const top = cheapest(rows, ({ name }) => name.y).amounts[0];
+  const heads = (token) => token.y < top.y + top.height && top.y - token.y < 7 * top.height;
+  const head = cheapest(hundreds.filter(heads), (token) => Math.abs(token.y - top.y));
+  const servingHead = cheapest(
+    tokens.filter(
+      (token) =>
+        token.key === 'perServing' && heads(token) && head && Math.abs(token.y - head.y) < 1.5 * top.height,
+    ),
+    (token) => Math.abs(token.y - head.y),
+  );
+  const nearest = (token) => cheapest(columns, ({ x }) => Math.abs(x - token.x));
+  const isProteinFirst =
+    rows.find(({ key }) => key === 'protein')?.name.y < rows.find(({ key }) => key === 'fat')?.name.y;
+  const stated = servings.find(({ leadCost, qty }) => leadCost < 1 && qty !== 100);
+
+  function evidenceFor(column) {
+    if (!canHold({ qty: 100, unit: 'ml' }, column)) return -Infinity;
+    const match = columns
+      .filter((other) => other !== column)
+      .map((other) => servingInProportion(servings, proportionOf(column.values, other.values)))
+      .find(Boolean);
+    const isUnderServingHead =
+      columns.length === 1 &&
+      servingHead &&
+      Math.abs(servingHead.x - column.x) < Math.abs(head.x - column.x) &&
+      servings.some((serving) => serving.qty !== 100 && canHold(serving, column));
+    return (
+      (match ? (match.leadCost < UNLED_COST ? 4 : 2.5) : 0) +
+      (head && nearest(head) === column && !isUnderServingHead ? 2 : 0) +
+      (hundreds.length > 0 && !isUnderServingHead ? 1 : 0) +
+      (column === columns.at(isProteinFirst ? -1 : 0) ? 0.5 : 0) +
+      (isAmerican ? -2.6 : columns.length > 1 || !stated || !canHold(stated, column) ? 0.1 : -1)
+    );
+  }
+  const column = cheapest(columns, (candidate) => -evidenceFor(candidate));
+  const evidence = column ? evidenceFor(column) : 0;
+  if (evidence <= 0) return null;
+  const isContested =
+    columns.length === 1 &&
+    servings.some((serving) => serving.leadCost < 2.5 && serving.qty !== 100 && canHold(serving, column));
+  const unit = (head ?? hundreds[0])?.unit ?? servings[0]?.unit;
+  return {
+    column,
+    basis: {
+      kind: 'hundred',
+      qty: 100,
+      unit: unit === 'ml' ? 'ml' : 'g',
+      isSure: evidence >= 3 && !isContested && hundreds.length > 0,
+      token: head ?? hundreds[0],
+    },
+  };
+}
+
+function servingBasis(column, hundredColumn, { servings, rows }) {
+  const proportion = hundredColumn && proportionOf(hundredColumn.values, column.values);
+  const confirmed = proportion && servingInProportion(servings, proportion);
+  if (confirmed)
+    return { ...confirmed, isSure: confirmed.leadCost < UNLED_COST || confirmed.agreement > 0.8 };
+  const stated = servings.find(
+    (serving) =>
+      serving.leadCost < UNLED_COST && canHold(serving, column) && !(hundredColumn && serving.qty === 100),
+  );
+  if (stated) {
+    const hasRival = servings.some(
+      (other) =>
+        other.token !== stated.token &&
+        other.qty !== stated.qty &&
+        other.leadCost < stated.leadCost + 0.5 &&
+        canHold(other, column),
+    );
+    return {
+      ...stated,
+      isSure: !hundredColumn && !hasRival && stated.leadCost < 2 && stated.agreement > 0.85,
+    };
+  }
+  return { ...ONE_SERVING, ...findUnweighedServing(rows) };
+}
+
+/** The table's columns, each with its `basis`: `{kind, qty, unit, isSure, token}`. */
+export function withBases(table, rows, readingsOf) {
+  const tokens = rows.flat();
+  const cells = new Set(table.columns.flatMap((column) => Object.values(column.cells)));
+  const isCell = (token) => cells.has(token);
+  const servings = findServings(rows, isCell, readingsOf);
+  const isServingSize = (token) =>
+    servings.some((serving) => serving.token === token && serving.leadCost < 1);
+  const hundreds = findHundreds(tokens, isCell, readingsOf).filter((token) => !isServingSize(token));
+  const printsKj = table.columns.some((column) => column.values.kj);
+  const isAmerican =
+    !printsKj &&
+    (table.energy?.key === 'calories' ||
+      (tokens.some(({ text }) => /nutrition ?facts/i.test(text)) && table.energy?.key !== 'energy'));
+
+  const hundred = findHundredColumn(table, { hundreds, servings, tokens, isAmerican });
+  const serving = table.columns.find((column) => column !== hundred?.column);
+  return table.columns.map((column) => {
+    if (column === hundred?.column) return { ...column, basis: hundred.basis };
+    if (column === serving)
+      return {
+        ...column,
+        basis: { ...servingBasis(column, hundred?.column, { servings, rows }), kind: 'serving' },
+      };
+    const { holds, ratio } = proportionOf(serving.values, column.values);
+    const isPrepared = tokens.some(({ key }) => key === 'prepared');
+    return {
+      ...column,
+      basis: {
+        ...ONE_SERVING,
+        kind: holds && ratio > 1.4 && !hundred ? 'container' : isPrepared ? 'prepared' : 'other',
+      },
+    };
+  });
+}

@@ -1,0 +1,158 @@
+import { cheapest, median, sum } from '../geometry.js';
+import { couldBeGrams, isEnergyAmount } from './amounts.js';
+import { isAmount } from './tokens.js';
+import { energyRows, macroRows } from './vocabulary.js';
+
+const DAILY_ENERGY = [2000, 2500, 8400, 8700];
+const DETAIL_ROWS = ['saturates', 'sugars', 'fibre', 'polyols'];
+const MAX_COLUMNS = 4;
+
+// Footnotes give a whole day's intake: "Total Fat, less than 65g".
+const isDailyGrams = (amount) =>
+  (amount.isBound && amount.value >= 20) || amount.value === 300 || amount.value === 375;
+const isDailyEnergy = (amount) =>
+  amount.unit !== 'kj' ? DAILY_ENERGY.includes(amount.value) : amount.value > 8000;
+
+const gramsOf = (entry) => entry.amounts.filter(couldBeGrams);
+const energiesOf = (entry) =>
+  entry.amounts.filter(
+    (amount) => (isEnergyAmount(amount) || amount.unit === null) && !isDailyEnergy(amount),
+  );
+
+const distance = (a, b) => Math.hypot((a.x - b.x) / 3, a.y - b.y) / Math.min(a.height, b.height);
+
+/** Energy often takes two rows, kilojoules then calories. */
+function energyEntries(entries) {
+  const found = [];
+  entries.forEach((entry, i) => {
+    if (!energyRows.includes(entry.key)) return;
+    const hints = entry.key === 'calories' ? ['kcal'] : entry.unitWords;
+    const lines = [
+      energiesOf(entry).map((amount) => ({
+        ...amount,
+        hint: hints.length === 1 ? hints[0] : null,
+        source: amount,
+      })),
+    ];
+    const below = entries[i + 1];
+    if (
+      below?.key === null &&
+      below.amounts.every(({ unit }) => unit === null || unit === '%') &&
+      entry.key === 'energy'
+    ) {
+      lines.push(energiesOf(below).map((amount) => ({ ...amount, hint: null, source: amount })));
+    }
+    const amounts = lines.flat();
+    if (amounts.length === 0) return;
+    const previous = found.at(-1);
+    const unitOf = ([first]) => first.unit ?? first.hint;
+    const continues =
+      previous &&
+      distance(previous.amounts[0], amounts[0]) < 4 &&
+      unitOf(previous.amounts) !== unitOf(amounts);
+    if (continues) previous.amounts.push(...amounts);
+    else found.push({ ...entry, amounts });
+  });
+  return found;
+}
+
+/** US panels set the calories in large type, which may stand above, below or before the word. */
+function looseCalories(tokens) {
+  const numbers = tokens.filter((token) => isAmount(token) && token.unit === null && !isDailyEnergy(token));
+  return tokens
+    .filter((token) => token.key === 'calories')
+    .slice(0, 2)
+    .flatMap((name) =>
+      numbers
+        .filter((amount) => distance(name, amount) < 4 && /^\W*$/.test(amount.before))
+        .sort((a, b) => b.height - a.height)
+        .slice(0, 2)
+        .map((amount) => ({
+          key: 'calories',
+          name,
+          amounts: [{ ...amount, hint: 'kcal', source: amount }],
+          cost: 1.5,
+        })),
+    );
+}
+
+/** Each way to pick one entry for energy and each macro: a page may name them again in claims and footnotes. */
+function pickings(entries, tokens) {
+  const macroOptions = macroRows.map((key) =>
+    entries.filter(
+      (entry) => entry.key === key && gramsOf(entry).length > 0 && !isDailyGrams(gramsOf(entry)[0]),
+    ),
+  );
+  const options = [[...energyEntries(entries).slice(0, 3), ...looseCalories(tokens)], ...macroOptions];
+  const isolation = (entry) =>
+    sum(options.map((list) => Math.min(30, ...list.map((other) => distance(entry.name, other.name)))));
+  return options
+    .map((list, i) => (i === 0 ? list : list.toSorted((a, b) => isolation(a) - isolation(b)).slice(0, 2)))
+    .reduce(
+      (picks, list) =>
+        picks.flatMap((pick) => (list.length > 0 ? list : [null]).map((entry) => [...pick, entry])),
+      [[]],
+    );
+}
+
+/** Gives each column its amount: in order when the row is complete, and otherwise by position. */
+export function spread(amounts, columnXs) {
+  if (amounts.length === columnXs.length || columnXs.length === 1) return columnXs.map((_, i) => amounts[i]);
+  const columnOf = (amount) => cheapest(columnXs, (x) => Math.abs(x - amount.x));
+  return columnXs.map((x) =>
+    cheapest(
+      amounts.filter((amount) => columnOf(amount) === x),
+      (amount) => Math.abs(x - amount.x),
+    ),
+  );
+}
+
+function toDraft([energy, ...macros], entries) {
+  const found = macros.filter(Boolean);
+  if (found.length === 0) return [];
+  const printsUnits = found.flatMap(gramsOf).filter(({ unit }) => unit === 'g').length >= found.length / 2;
+  const count = Math.min(MAX_COLUMNS, median(found.map((entry) => gramsOf(entry).length)));
+  const fullRows = found.map(gramsOf).filter((amounts) => amounts.length >= count);
+  const exactRows = fullRows.filter((amounts) => amounts.length === count);
+  const columnXs = Array.from({ length: count }, (_, i) =>
+    median((exactRows.length > 0 ? exactRows : fullRows).map((amounts) => amounts[i].x)),
+  );
+  const details = DETAIL_ROWS.map((key) =>
+    cheapest(
+      entries.filter(
+        (entry) => entry.key === key && gramsOf(entry).length > 0 && !isDailyGrams(gramsOf(entry)[0]),
+      ),
+      (entry) => distance(entry.name, found[0].name),
+    ),
+  );
+
+  const columns = columnXs.map((x) => ({ x, cells: {}, percents: {} }));
+  for (const entry of [...found, ...details.filter(Boolean)]) {
+    spread(gramsOf(entry), columnXs).forEach((amount, i) => {
+      if (!amount) return;
+      columns[i].cells[entry.key] = amount;
+      const next = entry.amounts[entry.amounts.indexOf(amount) + 1];
+      if (next?.unit === '%') columns[i].percents[entry.key] = next.value;
+    });
+  }
+
+  const picked = [energy, ...found].filter(Boolean);
+  const gaps = picked.map((entry) =>
+    Math.min(
+      40,
+      ...picked.filter((other) => other !== entry).map((other) => distance(entry.name, other.name)),
+    ),
+  );
+  const wrapped = picked.filter(
+    (entry) => Math.abs(entry.amounts[0].y - entry.name.y) > 1.5 * entry.name.height,
+  );
+  const cost =
+    sum(picked.map((entry) => (entry.cost ?? 0) + (entry.isInferred ? 0.8 : 0))) +
+    0.15 * sum(gaps.map((gap) => Math.max(0, gap - 8))) +
+    0.2 * wrapped.length;
+  return [{ columns, energy, rows: picked, printsUnits, cost }];
+}
+
+/** The tables that a list of entries could be: `{columns: [{x, cells, percents}], energy, rows, cost}`. */
+export const draftsOf = (entries, tokens) =>
+  pickings(entries, tokens).flatMap((picking) => toDraft(picking, entries));

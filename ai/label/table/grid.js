@@ -1,0 +1,134 @@
+import { median, sum } from '../geometry.js';
+import { alignRows } from './align.js';
+import { isEnergyAmount } from './amounts.js';
+import { isRowName, joinKeys } from './flow.js';
+import { chainUp } from './text-rows.js';
+import { isAmount, overlapOf } from './tokens.js';
+import { energyRows } from './vocabulary.js';
+
+// Rows by which the names may sit above or below their values, beyond what the text's slope explains.
+const SHIFTS = [0, -0.5, 0.5, -1, 1];
+const MAX_CELLS = 40;
+
+/** Runs of amounts that stand one above another, left to right. */
+function findStacks(amounts) {
+  const links = amounts.flatMap((from) =>
+    amounts.flatMap((to) => {
+      const drop = (to.y - from.y) / from.height;
+      const overlap = overlapOf(from, to) / from.height;
+      const isAlike = (from.unit === '%') === (to.unit === '%');
+      if (drop < 0.4 || drop > 6 || overlap < -0.15 * drop || !isAlike) return [];
+      return [{ from, to, cost: drop + (0.2 * Math.abs(to.x - from.x)) / from.height }];
+    }),
+  );
+  return chainUp(amounts, links)
+    .filter((stack) => stack.length >= 4 && stack[0].unit !== '%')
+    .map((stack) => stack.slice(0, MAX_CELLS))
+    .sort((a, b) => median(a.map(({ x }) => x)) - median(b.map(({ x }) => x)));
+}
+
+const pitchOf = (stack) => median(stack.slice(1).map((cell, i) => cell.y - stack[i].y));
+
+function unitMisfit(a, b) {
+  if (a.unit === null || b.unit === null) return 0;
+  return a.unit === b.unit ? -0.3 : isEnergyAmount(a) && isEnergyAmount(b) ? 0.3 : 1.5;
+}
+
+function nameMisfit({ key }, amount) {
+  if (amount.unit === null || key === 'other') return 0;
+  if (key === null) return 0.7;
+  if (energyRows.includes(key)) return isEnergyAmount(amount) ? -0.7 : 3;
+  if (key === 'sodium') return amount.unit === 'mg' ? -0.5 : 0.5;
+  return amount.unit === 'g' ? 0 : 3;
+}
+
+/** Joins stacks that stand side by side into rows of amounts. */
+function joinStacks([first, ...others], dropBetween) {
+  const pitch = pitchOf(first);
+  const rows = first.map((cell) => [cell]);
+  for (const stack of others) {
+    const offsetOf = (row, cell) =>
+      cell.x > row.at(-1).right ? (cell.y - row.at(-1).y - dropBetween(row.at(-1), cell)) / pitch : Infinity;
+    const pairs = alignRows(rows, stack, offsetOf, (row, cell) => unitMisfit(row.at(-1), cell));
+    if (pairs.length < 3) continue;
+    for (const { first: row, second: cell } of pairs) row.push(cell);
+    // A cell that the earlier columns lack starts a row of its own, below the row of the cell above it.
+    stack.forEach((cell, i) => {
+      const above = rows.findIndex((row) => row.includes(stack[i - 1]));
+      if (above >= 0 && !rows.some((row) => row.includes(cell))) rows.splice(above + 1, 0, [cell]);
+    });
+  }
+  return rows;
+}
+
+/** One name for each line to the left of the amounts. Unknown words count, since they too take up a row. */
+function namesBeside(lines, stack) {
+  const edge = (y) => stack.reduce((a, b) => (Math.abs(b.y - y) < Math.abs(a.y - y) ? b : a)).x;
+  const names = lines.flatMap((line) => {
+    const words = line.tokens.filter((token) => !isAmount(token) && token.x < edge(token.y));
+    if (words.length === 0) return [];
+    const known = words.filter(isRowName);
+    const unitWords = words.flatMap(({ key }) =>
+      key === 'kjUnit' ? ['kj'] : key === 'kcalUnit' ? ['kcal'] : [],
+    );
+    const key = known.map((token) => token.key).reduce(joinKeys, unitWords.length > 0 ? 'energy' : null);
+    return [{ ...words.at(-1), key, unitWords, left: line.left, lineRight: line.right }];
+  });
+  const margin = median(names.filter(({ key }) => key !== null && key !== 'other').map(({ left }) => left));
+  return names.filter((name) => name.lineRight > margin).sort((a, b) => a.y - b.y);
+}
+
+/**
+ * Reads the page as a grid: columns of amounts first, then the names beside them. This holds where
+ * a bend or a tilt puts values level with the wrong name. Gives several lists of entries, with their costs.
+ */
+export function entriesByGrid(lines, dropBetween) {
+  const amounts = lines.flatMap((line) => line.tokens.filter(isAmount));
+  const stacks = findStacks(amounts).slice(0, 6);
+  const stacked = new Set(stacks.flat());
+  // "(358 Cal)" beside its kilojoules, and a row's percentages, belong to no stack.
+  const withNeighbours = (cell) =>
+    amounts.filter(
+      (other) =>
+        other === cell ||
+        (other.line === cell.line && !stacked.has(other) && (isEnergyAmount(other) || isEnergyAmount(cell))),
+    );
+
+  return stacks.slice(0, 2).flatMap((stack, index) => {
+    const rows = joinStacks(stacks.slice(index), dropBetween);
+    const [names, pitch] = [namesBeside(lines, stack), pitchOf(stack)];
+    const offsets = new Map(
+      names.map((name) => [
+        name,
+        new Map(rows.map((row) => [row, (row[0].y - name.y - dropBetween(name, row[0])) / pitch])),
+      ]),
+    );
+    const seen = new Set();
+    return SHIFTS.flatMap((shift) => {
+      const pairs = alignRows(
+        names,
+        rows,
+        (name, row) => offsets.get(name).get(row) - shift,
+        (name, row) => nameMisfit(name, row[0]) + (name.key === null ? 0.3 : 0),
+      );
+      const entries = rows.map((row) => {
+        const name = pairs.find((pair) => pair.second === row)?.first;
+        const key = row.some(isEnergyAmount) ? 'energy' : (name?.key ?? null);
+        return {
+          key,
+          name: name ?? row[0],
+          amounts: row.flatMap(withNeighbours),
+          unitWords: name?.unitWords ?? [],
+        };
+      });
+      const signature = entries.map(({ key }) => key).join();
+      if (seen.has(signature)) return [];
+      seen.add(signature);
+      const drift = sum(pairs.map((pair) => Math.abs(pair.offset + shift))) / (pairs.length || 1);
+      const unpaired = names.filter(
+        (name) => name.key && name.key !== 'other' && !entries.some(({ key }) => key === name.key),
+      );
+      return [{ entries, cost: 0.3 + index + drift + 0.3 * Math.min(4, unpaired.length) }];
+    });
+  });
+}

@@ -1,0 +1,115 @@
+import { limits } from '../../../core/limits.js';
+import { roundTo } from '../../../core/numbers.js';
+import { candidatesOf } from './candidates.js';
+import { isRowName } from './flow.js';
+import { isAmount, overlapOf } from './tokens.js';
+
+const GRAMS_PER_OUNCE = 28.35;
+const ML_PER_FLUID_OUNCE = 29.57;
+// How unlikely an amount is to be the serving, by the term that leads up to it.
+const LEAD_COSTS = { servingSize: 0, perServing: 1, per: 1.2 };
+export const UNLED_COST = 4;
+
+/** Grams or millilitres. In "(289)" the "g" was read as 9. */
+function metricUnitOf(readings) {
+  const unit = readings.find((reading) => reading.unit === 'g' || reading.unit === 'ml')?.unit;
+  const [{ unit: own, digits, before, after }] = readings;
+  return (
+    unit ??
+    (own === null && /\d9$/.test(digits) && (/\( ?$/.test(before) || /^\W*$|^ ?\)/.test(after)) ? 'g' : null)
+  );
+}
+
+/** The tokens that follow a term: the rest of its row, then what stands just below it. */
+function tokensAfter(term, rows, index) {
+  const row = rows[index];
+  const rest = row.slice(row.indexOf(term) + 1);
+  const reach = {
+    left: term.left - term.height,
+    right: Math.max(term.right, rest.at(0)?.right ?? 0) + 6 * term.height,
+  };
+  const below = rows
+    .slice(index + 1, index + 5)
+    .flatMap((tokens) =>
+      tokens.filter(
+        (token) => token.y > term.y && token.y - term.y < 2.6 * term.height && overlapOf(token, reach) > 0,
+      ),
+    );
+  const untilNextTopic = (tokens) => {
+    const end = tokens.findIndex((token) => isRowName(token) || token.key === 'servingCount');
+    return end < 0 ? tokens : tokens.slice(0, end);
+  };
+  return { rest: untilNextTopic(rest), below: untilNextTopic(below) };
+}
+
+/** Every weight or volume outside the table's cells, likeliest serving first: `{qty, unit, cost, agreement, token}`. */
+export function findServings(rows, isCell, readingsOf) {
+  const costs = new Map(
+    rows
+      .flat()
+      .filter((token) => isAmount(token) && !isCell(token))
+      .map((token) => [token, UNLED_COST]),
+  );
+  rows.forEach((row, index) => {
+    for (const term of row.filter(({ key }) => Object.hasOwn(LEAD_COSTS, key))) {
+      const { rest, below } = tokensAfter(term, rows, index);
+      const lead = (tokens, extra) =>
+        tokens.slice(0, term.key === 'servingSize' ? 12 : 6).forEach((token, i) => {
+          if (costs.has(token))
+            costs.set(token, Math.min(costs.get(token), LEAD_COSTS[term.key] + extra + 0.05 * i));
+        });
+      lead(rest, 0);
+      lead(below, 1);
+    }
+  });
+  return [...costs]
+    .flatMap(([token, leadCost]) => {
+      const readings = readingsOf(token);
+      const unit = metricUnitOf(readings);
+      if (!unit) return [];
+      // Brackets alone mark a serving whose heading went unread: "2/3 cup (55g)".
+      const cost = Math.min(leadCost, /\( ?$/.test(token.before) ? 2.5 : Infinity);
+      return candidatesOf(readings, { printsUnits: true, max: limits.qty })
+        .filter(({ value }) => value > 0)
+        .map((candidate) => ({
+          ...candidate,
+          qty: candidate.value,
+          unit,
+          token,
+          leadCost: cost,
+          cost: cost + candidate.cost,
+        }));
+    })
+    .sort((a, b) => a.cost - b.cost);
+}
+
+/** A serving given in ounces, or counted: "1 Bottle", "2 cookies". Cups and spoons count as one serving. */
+export function findUnweighedServing(rows) {
+  const index = rows.findIndex((row) => row.some(({ key }) => key === 'servingSize'));
+  if (index < 0) return null;
+  const { rest, below } = tokensAfter(
+    rows[index].find(({ key }) => key === 'servingSize'),
+    rows,
+    index,
+  );
+  const amounts = [...rest, ...below].filter(
+    (token) => isAmount(token) && token.value > 0 && token.value < 100,
+  );
+  const ounces = amounts.find(({ unit }) => unit === 'oz');
+  if (ounces) {
+    const isFluid = /fl/i.test(ounces.text);
+    return {
+      qty: roundTo(ounces.value * (isFluid ? ML_PER_FLUID_OUNCE : GRAMS_PER_OUNCE)),
+      unit: isFluid ? 'ml' : 'g',
+      token: ounces,
+    };
+  }
+  const [count] = amounts;
+  if (
+    count?.unit !== null ||
+    !/^ ?(?!cup|tb|ts|tablesp|teasp)[a-z]{3}/i.test(count.after) ||
+    /\/$/.test(count.before)
+  )
+    return null;
+  return { qty: count.value, unit: 'piece', token: count };
+}
