@@ -15,10 +15,6 @@ const MACROS = new Map(
 );
 const LABELS = new Set(['day', 'week', 'number', 'table', 'till', 'until']);
 
-/** Whether a word has a part of its own to play, so that a name holding it has to be known to stay whole. */
-export const isGrammar = (token) =>
-  Boolean(findGrammar([token], 0) || readQuantity([token], 0)) || !/^[^,.;:()+=/!?-]/.test(token.word);
-
 function readTerm(tokens, index, previous) {
   const { word, isAside } = tokens[index];
   if (isAside) return { role: 'filler', length: 1 };
@@ -38,6 +34,15 @@ function readTerm(tokens, index, previous) {
   return run && { ...run.value, length: run.length };
 }
 
+// What follows "a bowl of" or "50 g" was eaten, however little it sounds like food.
+function isMeasuredOut(terms, index) {
+  const rest = terms.slice(index);
+  const end = rest.findIndex(({ role, isChatter }) => role !== 'detail' && !isChatter);
+  if (rest[end]?.role === 'word' || /(ly|ing|ed)$/.test(terms[index].word)) return false;
+  const lead = terms.slice(0, index).findLastIndex(({ role }) => role !== 'detail');
+  return terms[lead]?.value === 'of' ? terms[lead - 1]?.role === 'unit' : terms[lead]?.value === 'g';
+}
+
 // Some terms show their part only beside their neighbours.
 function settle(term, index, terms) {
   const [before, after] = [terms[index - 1], terms[index + 1]];
@@ -52,7 +57,9 @@ function settle(term, index, terms) {
     become('filler');
   } else if (term.word === 'c' && before?.role === 'number' && after?.role === 'word' && before.value < 5) {
     become('unit', 'cup');
-  } else if (term.role === 'word' && MACROS.has(term.word) && !term.isInName) {
+  } else if (term.isChatter && isMeasuredOut(terms, index)) {
+    Object.assign(term, { role: 'word', isChatter: false });
+  } else if (['word', 'detail', 'filler'].includes(term.role) && MACROS.has(term.word) && !term.isInName) {
     const lead = terms[index - (before?.value === 'of' ? 2 : 1)];
     const isAfterAmount = lead?.value === 'g' || (lead?.role === 'number' && !lead.isArticle);
     const isBeforeAmount =
@@ -63,7 +70,7 @@ function settle(term, index, terms) {
 
 /**
  * Gives each run of tokens a `role` and a `value`. Whatever is left over may name a food, and has the role
- * that `roleOf(token)` gives: "word", "detail" (it only describes one) or "filler".
+ * that `roleOf(token)` gives: "word", "detail" (it only describes one) or "chatter".
  * `findName(tokens, index)` gives the `{length}` of a known name, which stays whole.
  */
 export function readTerms(tokens, { findName, roleOf = () => 'word' }) {
@@ -83,7 +90,12 @@ export function readTerms(tokens, { findName, roleOf = () => 'word' }) {
       terms.push({ ...tokens[index], ...term, end: tokens[index + length - 1].end });
       index += length;
     } else {
-      terms.push({ ...tokens[index], role: roleOf(tokens[index]) });
+      const role = roleOf(tokens[index]);
+      terms.push({
+        ...tokens[index],
+        role: role === 'chatter' ? 'filler' : role,
+        isChatter: role === 'chatter',
+      });
       index += 1;
     }
   }

@@ -3,7 +3,7 @@ import { readNumber } from '../numbers.js';
 import { emojiNames, spellings } from './spellings.js';
 import { meaningsOf, runFinder } from './word-lists.js';
 
-const LETTER = '[a-z\\u00aa\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af\\u0300-\\u1fff\\u3040-\\ud7ff]';
+const LETTER = '[\\u0300-\\u1fffa-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af\\u3040-\\ud7ff]';
 const TOKEN = new RegExp(
   [
     '(\\d{1,2}(?:[:.]\\d\\d)? ?[ap]\\.?m\\b|\\d{1,2}:\\d\\d\\b|[$£€] ?\\d+(?:\\.\\d+)?|\\d+(?:st|nd|th)\\b)',

@@ -1,0 +1,34 @@
+import { isDish } from './food-kinds.js';
+import { mildWords } from './word-kinds.js';
+
+// An estimate is as sure as its likely error is small, in kcal: a vague pinch of salt is still "high".
+const HIGH_UP_TO = { kcal: 35, share: 0.16 };
+const MEDIUM_UP_TO = { kcal: 70, share: 0.42 };
+
+/** The words that the matched food does not account for, leaving out those that hardly matter. */
+export const strayWords = ({ match }) => match.unexplained.filter((word) => !mildWords.has(word));
+
+function foodError(mention) {
+  const { match, food, included = [] } = mention;
+  const base = isDish(food) && !food.tags.includes('brand') ? 0.13 : 0.07;
+  return base + 0.1 * strayWords(mention).length + 0.2 * match.absent + 0.03 * included.length;
+}
+
+function portionError({ food, amount }, { isWeighed, isKnown, isGuess, unit }) {
+  if (isWeighed) return 0;
+  if (isGuess || amount.isLoose) return 0.3;
+  if (!isKnown) return 0.35;
+  if (food.tags.includes('brand') || ['cup', 'tbsp', 'tsp', 'can'].includes(unit)) return 0.08;
+  return isDish(food) || ['cake', 'pastry', 'meat', 'poultry', 'fish', 'cookie', 'candy'].includes(food.kind)
+    ? 0.25
+    : 0.12;
+}
+
+export function judgeConfidence(mention, portion, kcal) {
+  if (mention.stated?.kcal >= 0) return 'high';
+  if (!mention.match.hasHead || mention.match.absent > 0) return 'low';
+  const share = Math.hypot(foodError(mention), portionError(mention, portion));
+  const isWithin = (limit) => share <= limit.share || share * kcal <= limit.kcal;
+  if (isWithin(HIGH_UP_TO) && !mention.naming.some(({ misspelt }) => misspelt)) return 'high';
+  return isWithin(MEDIUM_UP_TO) ? 'med' : 'low';
+}

@@ -1,0 +1,42 @@
+import { setOf } from '../../core/text/word-lists.js';
+
+export const drinkKinds = setOf('milk water juice soft-drink coffee tea shake beer wine spirit cocktail');
+export const dishKinds = setOf(
+  'soup salad sandwich burger pizza wrap curry stew rice-dish noodle-dish dumpling dish',
+);
+export const breadedKinds = setOf('sandwich burger wrap');
+export const fleshKinds = setOf('meat poultry fish shellfish');
+export const stapleKinds = setOf('grain pasta legume');
+
+/** Eaten on or in something else. */
+export const toppingKinds = setOf('cream herb spice sweetener spread oil sauce dressing dip pickle');
+
+const SAVOURY = `egg meat poultry cured-meat fish shellfish meat-substitute legume vegetable cheese herb spice pickle
+  sauce dressing dip spread oil cream`;
+const SWEET = 'fruit dried-fruit nut seed candy sweetener spread spice cream';
+
+const HOLDS = new Map(
+  [
+    ['sandwich burger pizza', SAVOURY],
+    ['wrap soup curry stew rice-dish noodle-dish dumpling dish', `${SAVOURY} potato grain pasta flour nut`],
+    ['salad', `${SAVOURY} potato grain pasta fruit dried-fruit nut seed`],
+    ['cake cookie bar candy dessert ice-cream cereal porridge pancake yogurt', `${SWEET} flour grain`],
+    ['pastry bread', `${SWEET} flour grain herb cheese`],
+    ['cracker savoury-snack', 'cheese herb spice sauce dressing spread flour grain potato vegetable cream'],
+    ['shake', `${SWEET} vegetable milk yogurt supplement coffee`],
+    ['juice soft-drink tea water cocktail', 'fruit vegetable herb spice'],
+    ['coffee milk', 'nut candy spice sweetener milk'],
+    ['sauce dressing dip spread pickle oil flour', `${SAVOURY} ${SWEET} grain`],
+    ['baby-food', `${SAVOURY} ${SWEET} grain pasta potato`],
+    ['cured-meat', 'meat poultry herb spice sweetener'],
+    ['meat poultry fish shellfish', 'herb spice sauce sweetener'],
+  ].flatMap(([holders, held]) => holders.split(' ').map((kind) => [kind, setOf(held)])),
+);
+
+const EGG_DISH = /omelet|frittata|scramble|quiche/i;
+
+export const isDish = (food) => dishKinds.has(food.kind) || EGG_DISH.test(food.name);
+
+/** Whether `part` can be a filling or flavour of `food`, as in "cucumber sandwich" and "mango ice cream". */
+export const canHold = (food, part) =>
+  Boolean(HOLDS.get(isDish(food) && !HOLDS.has(food.kind) ? 'dish' : food.kind)?.has(part.kind));

@@ -1,0 +1,25 @@
+import { applyCatalogMatches } from './catalog-matches.js';
+import { resolveDishes } from './dishes.js';
+import { loadEnglish } from './english.js';
+import { toItems } from './items.js';
+import { findMentions } from './mentions.js';
+import { readText } from './reading.js';
+import { loadDictionary } from './spelling.js';
+
+/** Reads a meal's text into `{items, overruledMatches}`, as `parseMealReplySchema` describes them. */
+export function estimateMeal({ text, catalogMatches = [] }) {
+  const { mentions, overruledMatches } = applyCatalogMatches(
+    findMentions(readText(text)),
+    text,
+    catalogMatches,
+  );
+  const counted = resolveDishes(mentions).filter(({ isFromCatalog }) => !isFromCatalog);
+  return { items: toItems(counted, text), overruledMatches };
+}
+
+/** Loads and indexes the knowledge, so that the first estimate is as quick as the rest. */
+export function warmEstimator() {
+  loadEnglish();
+  loadDictionary();
+  estimateMeal({ text: '2 scrambled eggs on toast with buter, and a large coffee' });
+}

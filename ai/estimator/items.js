@@ -1,0 +1,119 @@
+import { nutrientsToAi } from '../../core/ai-items.js';
+import { limits } from '../../core/limits.js';
+import { roundTo } from '../../core/numbers.js';
+import { macroKeys, mapNutrients } from '../../core/nutrients.js';
+import { findAlternatives, findOtherPortions } from './choices.js';
+import { judgeConfidence, strayWords } from './confidence.js';
+import { estimateFood, estimateUnknown } from './estimates.js';
+import { findPortion } from './portions.js';
+
+const MOST_PARTS = 4;
+const MOST_WITH_CHOICES = 20;
+const LARGER_UNITS = { mg: 'g', g: 'kg', ml: 'l' };
+
+const clipped = (text, length) => (text.length > length ? `${text.slice(0, length - 1)}…` : text);
+const quoted = (words) => `"${words.join(' ')}"`;
+
+/** How many entries an estimate needs, to stay inside the diary's limits. */
+function partsNeeded({ quantity, unit, values }) {
+  const shares = [values.kcal / limits.kcal, ...macroKeys.map((key) => values[key] / limits.macroG)];
+  return Math.max(
+    1,
+    Math.ceil(Math.max(quantity / limits.qty / (unit in LARGER_UNITS ? 1000 : 1), ...shares)),
+  );
+}
+
+function toItem({ name, quantity, unit, grams, values, allergens, notes }, confidence, parts = 1) {
+  const isLarge = quantity / parts > limits.qty;
+  const qty = quantity / parts / (isLarge ? 1000 : 1);
+  return {
+    name: clipped(name, limits.name),
+    qty: Math.max(roundTo(qty, 3), 0.001),
+    unit: isLarge ? LARGER_UNITS[unit] : unit,
+    ...nutrientsToAi(mapNutrients((key) => (values[key] === null ? null : roundTo(values[key] / parts, 1)))),
+    confidence,
+    note: clipped(notes.filter(Boolean).join('. '), limits.note),
+    ...(grams >= 0 && { grams: roundTo(grams / parts, 1) }),
+    ...(allergens && { allergens }),
+  };
+}
+
+/** An amount beyond what one entry holds becomes several, and one beyond all reason gets no values. */
+function withinLimits(estimate, confidence) {
+  const parts = partsNeeded(estimate);
+  if (parts === 1) return [toItem(estimate, confidence)];
+  if (parts <= MOST_PARTS) {
+    return Array.from({ length: parts }, (_, index) =>
+      toItem(
+        { ...estimate, notes: [`Part ${index + 1} of ${parts} of a very large amount`, ...estimate.notes] },
+        'low',
+        parts,
+      ),
+    );
+  }
+  const notes = ['That amount is too large to be right. Check it'];
+  return [
+    toItem(
+      { name: estimate.name, quantity: 1, unit: 'serving', values: mapNutrients(() => null), notes },
+      'low',
+    ),
+  ];
+}
+
+function readingNotes(mention, text) {
+  const { match, naming, included = [] } = mention;
+  const typo = naming.find(({ misspelt }) => misspelt);
+  const isNearest =
+    match.absent > 0 || !match.hasHead || strayWords(mention).some((word) => mention.words.includes(word));
+  const said = naming.length > 0 ? [text.slice(naming[0].start, naming.at(-1).end)] : mention.words;
+  const counted = included.filter((part) => part.food && !['or', 'from'].includes(part.link));
+  return [
+    ...mention.notes,
+    isNearest && `Nearest match for ${quoted(said)}`,
+    typo && !isNearest && `Read from ${quoted(said)}`,
+    counted.length > 0 &&
+      `Includes ${counted.map((part) => text.slice(part.naming[0].start, part.naming.at(-1).end)).join(', ')}`,
+  ];
+}
+
+function itemsOf(mention, text, hasChoices) {
+  const phrase = text.slice(mention.start, mention.end);
+  if (!mention.food) {
+    const estimate = estimateUnknown(mention, text);
+    return withinLimits(estimate, estimate.confidence).map((item) => ({ ...item, phrase }));
+  }
+  const portion = findPortion(mention);
+  const estimate = estimateFood(mention, portion);
+  const confidence = judgeConfidence(mention, portion, estimate.values.kcal);
+  const items = withinLimits(
+    { ...estimate, notes: [...estimate.notes, ...readingNotes(mention, text)] },
+    confidence,
+  );
+  const offer = (find) =>
+    hasChoices && items.length === 1 && !mention.stated
+      ? find(mention, portion)
+          .filter((choice) => partsNeeded(choice) === 1)
+          .map((choice) => toItem(choice, confidence))
+      : [];
+  return items.map((item) => ({
+    ...item,
+    phrase,
+    alternatives: offer(findAlternatives),
+    portions: offer(findOtherPortions),
+  }));
+}
+
+/** The reply's items. Past the most that a meal holds, the last item names the words that were left out. */
+export function toItems(mentions, text) {
+  const items = mentions
+    .filter(({ amount }) => amount.quantity !== 0 && amount.fraction > 0)
+    .flatMap((mention, index) => itemsOf(mention, text, index < MOST_WITH_CHOICES));
+  if (items.length <= limits.itemsPerMeal) return items;
+  const rest = items.splice(limits.itemsPerMeal - 1);
+  const notes = [`A meal holds ${limits.itemsPerMeal} items. Log these as another meal`];
+  const name = rest.map((item) => item.name).join(', ');
+  return [
+    ...items,
+    toItem({ name, quantity: 1, unit: 'serving', values: mapNutrients(() => null), notes }, 'low'),
+  ];
+}

@@ -1,0 +1,93 @@
+import { compoundNames } from '../../core/text/grammar.js';
+import { wordsOf } from '../../core/text/tokens.js';
+import { runFinder } from '../../core/text/word-lists.js';
+import { loadKnowledge, namesOf } from '../knowledge/foods.js';
+import { joiners, kindredOf, mildWords, nounsOfKind, vagueNouns, variantWords } from './word-kinds.js';
+
+const ENDS_HEAD = new Set(['with', 'without', 'no', 'on', 'in', 'from', ',', '(']);
+
+export const isDescribing = (word) =>
+  mildWords.has(word) || variantWords.has(word) || /^\d.*(%|inch)$/.test(word);
+
+/** The noun that says what a food is: "sandwich" in "toasted ham sandwich with cheese". */
+export function headOf(words) {
+  const end = words.findIndex((word, index) => index > 0 && ENDS_HEAD.has(word));
+  const own = (end > 0 ? words.slice(0, end) : words).filter((word) => !joiners.has(word));
+  const nouns = own.filter((word) => !isDescribing(word));
+  return nouns.findLast((word) => !vagueNouns.has(word)) ?? nouns.at(-1) ?? own.at(-1);
+}
+
+/** The words that count in a match. "Without cheese" becomes "no-cheese". */
+export function keywordsOf(words) {
+  const at = words.findIndex((word) => word === 'without' || word === 'no');
+  const marked =
+    at < 0
+      ? words
+      : [
+          ...words.slice(0, at),
+          ...words
+            .slice(at + 1)
+            .filter((word) => !joiners.has(word))
+            .map((word) => `no-${word}`),
+        ];
+  return [...new Set(marked.filter((word) => !joiners.has(word)))];
+}
+
+function addTo(map, key, value) {
+  if (map.has(key)) map.get(key).push(value);
+  else map.set(key, [value]);
+}
+
+function indexNames(food) {
+  const known = new Set(nounsOfKind(food.kind));
+  if (food.tags.includes('raw') || food.tags.includes('dry')) known.add('raw').add('uncooked').add('dry');
+  return namesOf(food).map((text, index) => {
+    const spoken = wordsOf(text);
+    const words = keywordsOf(spoken);
+    for (const word of words) known.add(word);
+    return { food, spoken, words, head: headOf(spoken), isMain: index === 0, known };
+  });
+}
+
+function build() {
+  const { foods, findFood } = loadKnowledge();
+  const names = foods.filter((food) => food.per100g).flatMap(indexNames);
+  const namesWith = new Map();
+  const namesHeadedBy = new Map();
+  for (const name of names) {
+    for (const word of name.words) addTo(namesWith, word, name);
+    addTo(namesHeadedBy, name.head, name);
+  }
+  // "Pizza with ham" is found by joining phrases, so that "and pineapple" can join it too.
+  const whole = names.filter(
+    ({ spoken }) => !spoken.some((word) => ['with', 'without', ',', '('].includes(word)),
+  );
+  const findName = runFinder([
+    ...whole.map((name) => [name.spoken, name]),
+    ...compoundNames.map((name) => [wordsOf(name), { spoken: wordsOf(name) }]),
+  ]);
+  const weights = new Map(
+    [...namesWith].map(([word, list]) => {
+      if (mildWords.has(word)) return [word, 0.45];
+      if (variantWords.has(word)) return [word, 0.9];
+      return [word, vagueNouns.has(word) ? 0.7 : Math.max(0.9, 1.5 - 0.12 * Math.log(list.length))];
+    }),
+  );
+  for (const word of kindredOf.keys())
+    if (!weights.has(word)) weights.set(word, mildWords.has(word) ? 0.45 : 0.9);
+  return { namesWith, namesHeadedBy, findName, findFood, weights };
+}
+
+let lexicon;
+
+/** The knowledge, indexed by word. Built on first use. */
+export const loadLexicon = () => (lexicon ??= build());
+
+/** The food that exactly these words name. */
+export function foodNamed(words) {
+  const run = loadLexicon().findName(
+    words.map((word) => ({ word })),
+    0,
+  );
+  return run?.length === words.length ? run.value.food : undefined;
+}

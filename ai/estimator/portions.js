@@ -1,0 +1,150 @@
+import { isMeasure, toGrams } from '../../core/text/units.js';
+import { drinkKinds, toppingKinds } from './food-kinds.js';
+import { addonGrams, householdUnits, sizeFactors, sizeFallbacks } from './portion-tables.js';
+
+const NOT_A_COUNT = new Set(['ml', 'addon']);
+const HELPINGS =
+  /^(serving|cup|bowl|plate|handful|glass|mug|bag|packet|package|tablespoon|tbsp|teaspoon|tsp|small-bag|scoop|box|pot|container|can|bottle)$/;
+
+const firstOf = (food, keys) => keys.find((key) => food.portions.has(key));
+const usualKey = (food) => [...food.portions.keys()].find((key) => !NOT_A_COUNT.has(key)) ?? 'addon';
+const usualGrams = (food) => food.portions.get(usualKey(food));
+
+export function densityOf({ portions }) {
+  const spoon = portions.get('tablespoon') ?? portions.get('tbsp');
+  if (portions.has('ml')) return portions.get('ml');
+  if (portions.has('cup')) return portions.get('cup') / 240;
+  return spoon ? spoon / 15 : 0.8;
+}
+
+/** The portion's name as a unit: "large" and "small-bag" become "piece" and "bag". */
+function unitOfKey(key, food) {
+  if (Object.hasOwn(sizeFactors, key) || /\d/.test(key) || key === 'whole') {
+    return food.portions.has('piece') && !drinkKinds.has(food.kind) ? 'piece' : 'serving';
+  }
+  return (
+    { addon: 'serving', tablespoon: 'tbsp', teaspoon: 'tsp' }[key] ??
+    key.replace(/^(extra-large|small|medium|large|thin|thick|mini)-/, '').replaceAll('-', ' ')
+  );
+}
+
+const sizedKeys = (size, unit) =>
+  size ? [size, ...(sizeFallbacks[size] ?? [])].map((each) => (unit ? `${each}-${unit}` : each)) : [];
+
+/** One `unit` of the food: `{grams, isKnown}`, where known means that its entry gives the weight. */
+function weighUnit(food, unit, size) {
+  const rule = householdUnits[unit] ?? { like: ['piece'], share: 1 };
+  const names = [unit, ...(rule.same ?? [])];
+  const isOrder =
+    rule.isOrder &&
+    size &&
+    (unit !== 'cup' || drinkKinds.has(food.kind) || food.kind === 'ice-cream') &&
+    (unit !== 'piece' || food.kind !== 'pizza');
+  const sized = firstOf(food, [
+    ...names.flatMap((name) => sizedKeys(size, name)),
+    ...(isOrder ? sizedKeys(size) : []),
+  ]);
+  if (sized) return { grams: food.portions.get(sized), isKnown: true };
+  const factor = sizeFactors[size] ?? 1;
+  const own = firstOf(food, names);
+  if (own) return { grams: food.portions.get(own) * factor, isKnown: factor === 1 };
+  const like = firstOf(food, rule.like ?? []);
+  if (like) return { grams: food.portions.get(like) * factor };
+  const isPoured = drinkKinds.has(food.kind) || food.kind === 'soup';
+  const ml = isPoured ? (rule.drinkMl ?? rule.ml) : rule.ml;
+  if (ml)
+    return {
+      grams: Math.min(ml * densityOf(food), rule.mostGrams ?? Infinity) * factor,
+      isKnown: rule.isExact && (food.portions.has('cup') || food.portions.has('ml')),
+    };
+  const grams = rule.byKind?.[food.kind] ?? rule.grams ?? usualGrams(food) * (rule.share ?? 1);
+  return { grams: grams * factor };
+}
+
+/** The portion that the food is counted in: "3 cookies", "2 chicken wings". */
+function countedKey(food, words) {
+  const usual = usualKey(food);
+  const said = firstOf(
+    food,
+    words.filter((word) => !NOT_A_COUNT.has(word) && word !== 'whole' && word !== 'cup').reverse(),
+  );
+  if (said || !HELPINGS.test(usual) || drinkKinds.has(food.kind)) return said ?? usual;
+  return (
+    firstOf(food, ['piece', ...food.name.toLowerCase().split(' ').reverse(), 'medium', 'slice']) ?? usual
+  );
+}
+
+function countPieces({ food, words, amount, isPlural, isAddon }) {
+  const { size, count, isWhole } = amount;
+  const counted = countedKey(food, words);
+  const saysPortion = words.includes(counted) && !food.name.toLowerCase().includes(counted);
+  const isWholeOne = (isWhole || (count < 1 && count !== null)) && food.portions.has('whole');
+  // "An almond" is one, and "a fries" or "a salad" is an order.
+  const isOrder = count === null || (count <= 1 && isPlural);
+  const key = isWholeOne && !size ? 'whole' : isOrder && !saysPortion ? usualKey(food) : counted;
+  const sized = firstOf(food, [...sizedKeys(size, key), ...sizedKeys(size)]);
+  const isSizedByName = size && food.name.toLowerCase().includes(size);
+  if (count === null && !size && isAddon && !saysPortion) {
+    const grams =
+      food.portions.get('addon') ??
+      (isAddon === 'inside' || toppingKinds.has(food.kind)
+        ? Math.min(addonGrams[food.kind] ?? Infinity, usualGrams(food))
+        : undefined);
+    if (grams) return { quantity: 1, unit: 'serving', each: grams, isGuess: true };
+  }
+  const isSeveral =
+    count === null &&
+    isPlural &&
+    !HELPINGS.test(key) &&
+    !/s$/.test(food.name) &&
+    !food.tags.includes('brand') &&
+    !drinkKinds.has(food.kind);
+  if (isSeveral && !size && food.portions.has('serving'))
+    return { quantity: 1, unit: 'serving', each: food.portions.get('serving'), isGuess: true };
+  const each =
+    sized && !isSizedByName
+      ? food.portions.get(sized)
+      : food.portions.get(key) * (isSizedByName ? 1 : (sizeFactors[size] ?? 1));
+  return {
+    quantity: count ?? (isSeveral && each < 200 ? 2 : 1),
+    unit: sized && key === 'slice' && food.kind === 'pizza' ? 'pizza' : unitOfKey(key, food),
+    each,
+    isKnown:
+      (count !== null || !HELPINGS.test(key)) &&
+      !isSeveral &&
+      (!size || size === 'regular' || Boolean(sized)),
+    isGuess: count === null && (isSeveral || HELPINGS.test(key)),
+  };
+}
+
+/**
+ * How much of a mention's food was eaten: `{quantity, unit, each}`, where `each` is the grams in one unit.
+ * `isWeighed`, `isKnown` (the entry has that portion) and `isGuess` (no amount was given) say how sure that is.
+ */
+export function findPortion(mention) {
+  const { food, amount } = mention;
+  const { quantity, size } = amount;
+  let { unit } = amount;
+  if (isMeasure(unit)) {
+    if (unit === 'oz' && drinkKinds.has(food.kind) && food.portions.has('ml')) unit = 'fl oz';
+    const density = food.portions.has('ml') || food.portions.has('cup') ? densityOf(food) : 1;
+    return { quantity, unit: amount.unit, each: toGrams(1, unit, density), isWeighed: true };
+  }
+  if (!unit) return countPieces(mention);
+  const { grams, isKnown } = weighUnit(food, unit, size);
+  return { quantity, unit: ['little', 'side'].includes(unit) ? 'serving' : unit, each: grams, isKnown };
+}
+
+/** The other portions that the entry names, as `{quantity, unit, size, each}`. */
+export const namedPortions = (food) =>
+  [...food.portions]
+    .filter(([key]) => !NOT_A_COUNT.has(key) && !/\d/.test(key))
+    .map(([key, each]) => ({
+      quantity: 1,
+      unit: unitOfKey(key, food),
+      size:
+        key === 'whole'
+          ? key
+          : Object.keys(sizeFactors).find((size) => key === size || key.startsWith(`${size}-`)),
+      each,
+    }));

@@ -1,0 +1,47 @@
+import { readPhrases } from '../../core/text/phrases.js';
+import { tokenize } from '../../core/text/tokens.js';
+import { isCommonWord } from './english.js';
+import { foodNamed, isDescribing, loadLexicon } from './lexicon.js';
+import { correctSpelling } from './spelling.js';
+import { chains, vagueNouns } from './word-kinds.js';
+
+const LIST_OPENERS = new Set(['with', 'of', ',', ':', '(']);
+const LINKS = new Set(['and', 'on', 'in']);
+
+/** "Ham and cheese" names a sandwich, but not in "omelette with ham and cheese" or in "2 eggs and bacon". */
+function isReallyAList({ spoken, food, isMain }, tokens, index) {
+  const at = spoken.findIndex((word) => LINKS.has(word));
+  if (at < 1) return false;
+  const { findName } = loadLexicon();
+  const overruns = findName(tokens, index + at + 1)?.length > spoken.length - at - 1;
+  const isPair = foodNamed(spoken.slice(0, at)) && foodNamed(spoken.slice(at + 1));
+  if (!isPair) return false;
+  const isCounted = tokens[index - 1]?.value > 1 && tokens[index + at - 1].isPlural;
+  const isShorthand =
+    !isMain && !food?.name.includes(' and ') === false
+      ? spoken.length < food.name.split(' ').length
+      : !isMain;
+  const isListed = LIST_OPENERS.has(tokens[index - 1]?.word) && tokens[index - 1].word !== 'of';
+  return isCounted || (overruns && !food?.name.includes(' and ')) || (isListed && isShorthand);
+}
+
+function findName(tokens, index) {
+  const run = loadLexicon().findName(tokens, index);
+  if (!run || !isReallyAList(run.value, tokens, index)) return run;
+  const firstPart = run.value.spoken.findIndex((word) => LINKS.has(word));
+  return loadLexicon().findName(tokens.slice(index, index + firstPart), 0);
+}
+
+function roleOf(token) {
+  const { namesWith, namesHeadedBy } = loadLexicon();
+  const { word } = token;
+  if (isDescribing(word)) return token.isPlural && foodNamed([word]) ? 'word' : 'detail';
+  if (foodNamed([word]) || chains.has(word)) return 'word';
+  if (!/[a-z]{2}|[^\0-\x7f]/.test(word)) return namesWith.has(word) ? 'detail' : 'chatter';
+  if (!isCommonWord(token)) return 'word';
+  if (namesHeadedBy.get(word)?.length >= 4 && !vagueNouns.has(word)) return 'word';
+  return namesWith.has(word) ? 'detail' : 'chatter';
+}
+
+/** The text's phrases, read with every known name and with typos mended. */
+export const readText = (text) => readPhrases(text, correctSpelling(tokenize(text)), { findName, roleOf });

@@ -1,0 +1,80 @@
+import { energyOfMacros } from '../../core/nutrients.js';
+import { meaningsOf } from '../../core/text/word-lists.js';
+import { drinkKinds, fleshKinds, stapleKinds } from './food-kinds.js';
+
+// When the text names a variant that has no entry, the nearest entry's values are changed by rule.
+
+const isUncooked = ({ tags }) => tags.includes('raw') || tags.includes('dry');
+const canFry = (food) =>
+  (fleshKinds.has(food.kind) || ['vegetable', 'potato', 'meat-substitute', 'fruit'].includes(food.kind)) &&
+  !/fried|fries|breaded|battered|chip|nugget/i.test(food.name);
+
+/** Each gives `{scale, times, plus}` for a food, or nothing where it does not apply. */
+const CHANGES = {
+  'lower in fat': (food) =>
+    food.kind === 'soft-drink' || food.kind === 'juice'
+      ? { times: { carbG: 0.35 } }
+      : { times: { fatG: 0.55 } },
+  'without fat': () => ({ times: { fatG: 0.08 } }),
+  'without sugar': (food) => ({
+    times: { carbG: drinkKinds.has(food.kind) ? (food.per100g.proteinG > 1 ? 0.5 : 0.03) : 0.6 },
+  }),
+  'with less sugar': () => ({ times: { carbG: 0.7 } }),
+  sweetened: (food) => food.per100g.carbG < 6 && { plus: { carbG: 7 } },
+  lean: (food) => fleshKinds.has(food.kind) && { times: { fatG: 0.65 } },
+  fried: (food) => canFry(food) && { plus: { fatG: 5 } },
+  'coated and fried': (food) => canFry(food) && { scale: 0.8, plus: { carbG: 12, fatG: 10, proteinG: 1.5 } },
+  buttered: () => ({ scale: 0.93, plus: { fatG: 6 } }),
+  'weighed raw': (food) => {
+    if (isUncooked(food)) return undefined;
+    if (fleshKinds.has(food.kind) && !/raw|sashimi/i.test(food.name)) return { scale: 0.75 };
+    return (
+      stapleKinds.has(food.kind) &&
+      food.per100g.kcal < 180 &&
+      food.per100g.kcal > 100 && { scale: 350 / food.per100g.kcal }
+    );
+  },
+  'weighed cooked': (food) =>
+    isUncooked(food) && { scale: fleshKinds.has(food.kind) ? 1.33 : food.per100g.kcal > 280 ? 0.36 : 1 },
+  dried: (food) =>
+    ['fruit', 'vegetable', 'fish', 'shellfish', 'meat'].includes(food.kind) &&
+    food.per100g.kcal < 200 && { scale: Math.min(5, 280 / food.per100g.kcal) },
+};
+
+const CHANGE_OF_WORD = new Map(
+  meaningsOf({
+    'lower in fat': 'light, lowfat, reducedfat, lowcalorie, skinny',
+    'without fat': 'nonfat, skim',
+    'without sugar': 'sugarfree, diet, zero',
+    'with less sugar': 'lowsugar',
+    sweetened: 'sweetened',
+    lean: 'lean, skinless',
+    fried: 'fried, sauteed',
+    'coated and fried': 'battered, breaded, crumbed, tempura',
+    buttered: 'buttered',
+    'weighed raw': 'raw, uncooked, dry',
+    'weighed cooked': 'cooked, boiled, steamed, grilled',
+    dried: 'dried, dehydrated',
+  }),
+);
+
+function change(values, { scale = 1, times = {}, plus = {} }) {
+  const macro = (key) => values[key] * scale * (times[key] ?? 1) + (plus[key] ?? 0);
+  const macros = { proteinG: macro('proteinG'), carbG: macro('carbG'), fatG: macro('fatG') };
+  return {
+    kcal: Math.max(0, values.kcal * scale + energyOfMacros(macros) - energyOfMacros(values) * scale),
+    ...macros,
+  };
+}
+
+/** The food's values per 100 g after the variant `words` that its entry lacks, and the names of those changes. */
+export function applyVariants(food, words) {
+  const asked = new Set(words.map((word) => CHANGE_OF_WORD.get(word)).filter(Boolean));
+  if (asked.has('coated and fried')) asked.delete('fried');
+  if (asked.has('weighed cooked') || asked.has('fried')) asked.delete('weighed raw');
+  const changes = [...asked].filter((name) => CHANGES[name](food));
+  return {
+    per100g: changes.reduce((values, name) => change(values, CHANGES[name](food)), food.per100g),
+    changes,
+  };
+}
