@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { fields } from './fields.js';
 import { limits } from './limits.js';
+import { matchesSchema } from './records.js';
 
 const estimateSchema = z.object({
   name: fields.name,
@@ -29,10 +30,7 @@ export const aiItemSchema = estimateSchema.extend({
 export const parseMealRequestSchema = z.object({
   text: fields.mealText,
   allergies: fields.preferences.default([]),
-  catalogMatches: z
-    .array(z.object({ phrase: fields.text(limits.mealText), name: fields.text(limits.name * 2) }))
-    .max(limits.itemsPerMeal)
-    .default([]),
+  catalogMatches: matchesSchema.default([]),
 });
 
 export const parseMealReplySchema = z.object({

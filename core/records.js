@@ -80,6 +80,18 @@ export const dishSchema = z.object({
   ...stamp,
 });
 
+export const basisSchema = z.object({
+  qty: fields.qty,
+  unit: fields.unit.nullish(),
+  grams: z.number().nonnegative().nullish(),
+  ...nutrients,
+});
+
+/** Words that the phone matched to one of the user's own foods. */
+export const matchesSchema = z
+  .array(z.object({ phrase: fields.text(limits.mealText), name: fields.text(limits.name * 2) }))
+  .max(limits.itemsPerMeal);
+
 export const mealItemSchema = z.object({
   id: fields.text(64).optional(),
   name: fields.name,
@@ -91,8 +103,9 @@ export const mealItemSchema = z.object({
   confidence: fields.confidence.nullish(),
   note: fields.text(limits.note).nullish(),
   // The values that a change of quantity rescales from, so that rounding never builds up.
-  basis: z.object({ qty: fields.qty, ...nutrients }).nullish(),
+  basis: basisSchema.nullish(),
   // The words that the item came from, and whether the user then changed its values.
+  // `corrected: false` takes back an earlier correction of those words.
   phrase: fields.text(limits.mealText).nullish(),
   corrected: z.boolean().nullish(),
   allergens: z.array(fields.text(20)).max(30).nullish(),
@@ -108,8 +121,9 @@ export const mealSchema = z.object({
   items: z
     .array(mealItemSchema)
     .max(limits.itemsPerMeal, `A meal holds at most ${limits.itemsPerMeal} items`),
-  // A draft's words that still await an estimate.
+  // A draft's words that still await an estimate, and the parts of them that need none.
   pendingText: fields.text(limits.mealText).nullish(),
+  pendingMatches: matchesSchema.nullish(),
   // The only device that may change this meal's health samples.
   exportedBy: fields.text(64).nullish(),
   createdAt: fields.instant.optional(),

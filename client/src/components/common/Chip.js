@@ -1,0 +1,58 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { corner, layout, palette, space, tones } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+
+/** With `selected` true or false it is a checkbox; without, a button. */
+export function Chip({ label, detail, icon, selected, ...props }) {
+  const shownIcon = selected ? 'checkmark' : icon;
+  return (
+    <Tappable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      style={[styles.chip, selected && styles.selected]}
+      {...props}
+    >
+      {shownIcon && <Icon name={shownIcon} size={16} tone="green" />}
+      <AppText variant="label" tone={selected ? 'green' : 'ink'} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+      {detail && (
+        <AppText variant="caption" tone="soft">
+          {detail}
+        </AppText>
+      )}
+    </Tappable>
+  );
+}
+
+/** One line of chips that scrolls sideways to the edges of a 16 pt gutter. */
+export const ChipRail = ({ children }) => (
+  <ScrollView
+    horizontal
+    showsHorizontalScrollIndicator={false}
+    keyboardShouldPersistTaps="handled"
+    style={styles.rail}
+    contentContainerStyle={styles.railContent}
+  >
+    {children}
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  chip: {
+    ...layout.row,
+    gap: 6,
+    maxWidth: 250,
+    paddingHorizontal: 14,
+    borderRadius: corner.pill,
+    borderWidth: 1.5,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  selected: { borderColor: tones.green.text, backgroundColor: tones.green.tint },
+  label: { flexShrink: 1 },
+  rail: { flexGrow: 0, marginHorizontal: -space.md },
+  railContent: { gap: space.sm, paddingHorizontal: space.md },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Icon, IconTile } from './Icon';
+import { Tappable } from './Tappable';
+
+/** Icon, title and detail. With `onPress` it is a button, ending in a chevron unless `trailing` is given. */
+export function ListRow({ icon, tone, title, detail, trailing, onPress, style, children, ...props }) {
+  const Row = onPress ? Tappable : View;
+  return (
+    <Row style={[styles.row, style]} {...(onPress && { onPress })} {...props}>
+      {icon && <IconTile icon={icon} tone={tone} size={40} />}
+      <View style={layout.grow}>
+        <AppText variant="label" numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+        {detail && (
+          <AppText variant="caption" tone="soft">
+            {detail}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} />)}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...layout.row, gap: 12, minHeight: 48 },
+  title: { fontSize: 15, lineHeight: 20 },
+});

@@ -1,0 +1,60 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, corner, layout, palette, space } from '../../constants/theme';
+import { Heading } from './AppText';
+import { IconButton } from './Button';
+
+/** A bottom sheet, open while it is rendered. */
+export function Sheet({ title, onClose, children }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.lg }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={styles.sheet}>
+          <View style={styles.handle} />
+          <View style={styles.titleRow}>
+            <Heading style={layout.grow} numberOfLines={3}>
+              {title}
+            </Heading>
+            <IconButton icon="close" label="Close" tone="soft" onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: bottom + space.md }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: palette.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+    backgroundColor: palette.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 48,
+    height: 6,
+    marginTop: 10,
+    borderRadius: 3,
+    backgroundColor: palette.outline,
+  },
+  titleRow: { ...layout.row, paddingLeft: space.md, paddingRight: space.sm },
+  content: { paddingHorizontal: space.md, paddingTop: space.sm, gap: 12 },
+});

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { formatNumber } from '../../../../core/numbers.js';
+import { layout, tones } from '../../constants/theme';
+import { describeDay } from '../../utils/day-words';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { Meter } from '../common/Meter';
+import { DayStatus } from '../home/DayStatus';
+import { MacroMeters } from '../home/MacroMeters';
+import { Breakdown } from './Breakdown';
+
+export function DayTotals({ summary, meals, today, onAdd }) {
+  const [explained, setExplained] = useState(false);
+  const { totals, targets } = summary;
+  const { share, status, gap } = describeDay(summary, today);
+  const target = formatNumber(targets.kcalTarget);
+  if (!totals.logged) {
+    return (
+      <Card>
+        <EmptyState icon="restaurant" title={status.label} hint={`This day's target is ${target} kcal.`} />
+        <Button icon="add" label="Add meal" onPress={onAdd} />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <View style={[layout.wrap, { justifyContent: 'space-between' }]}>
+        <AppText variant="figure" testID="day-kcal">
+          {formatNumber(totals.kcal)}
+          <AppText variant="label" tone="soft">{` / ${target} kcal`}</AppText>
+        </AppText>
+        {totals.kcal !== null && (
+          <AppText variant="label" tone="soft">
+            {gap.amount} {gap.words}
+          </AppText>
+        )}
+      </View>
+      <Meter share={share} colour={tones[status.tone].bright} />
+      <DayStatus status={status} totals={totals} />
+      <MacroMeters totals={totals} targets={targets} />
+      <View style={[layout.wrap, { justifyContent: 'space-between', marginVertical: -8 }]}>
+        <Button
+          kind="link"
+          icon={explained ? 'chevron-up' : 'chevron-down'}
+          label="How calculated"
+          aria-expanded={explained}
+          onPress={() => setExplained(!explained)}
+        />
+        <Button kind="link" icon="add" label="Add meal" onPress={onAdd} />
+      </View>
+      {explained && <Breakdown meals={meals} totals={totals} />}
+    </Card>
+  );
+}

@@ -1,0 +1,131 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fields } from '../../../../core/fields.js';
+import { formatNumber } from '../../../../core/numbers.js';
+import { totalNutrients } from '../../../../core/nutrients.js';
+import { corner, layout, lift, palette, tones } from '../../constants/theme';
+import { useCompletions } from '../../hooks/completions';
+import { IconButton } from '../common/Button';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { TextField } from '../common/TextField';
+
+function Completions({ text, onPickText, onPickMeal }) {
+  const completions = useCompletions(text, { withMeals: Boolean(onPickMeal) });
+  if (completions.length === 0) return null;
+  return (
+    <Card aria-label="Completions" role="group" style={styles.completions}>
+      {completions.map(({ id, name, meal, record, text: completed }) =>
+        meal ? (
+          <ListRow
+            key={id}
+            icon="time"
+            tone="orange"
+            title={name}
+            detail={`Past meal · ${formatNumber(totalNutrients(meal.items).kcal)} kcal`}
+            onPress={() => onPickMeal(meal)}
+          />
+        ) : (
+          <ListRow
+            key={id}
+            icon={record.components ? 'restaurant' : 'bookmark'}
+            title={record.name}
+            detail={record.components ? 'Your dish' : record.brand || 'Your food'}
+            onPress={() => onPickText(completed)}
+          />
+        ),
+      )}
+    </Card>
+  );
+}
+
+/** A field for food in words, with completions. If `onSubmit` rejects, its message shows and the text stays. */
+export function MealComposer({
+  label = 'What did you eat?',
+  initialText = '',
+  onSubmit,
+  onPickMeal,
+  footer,
+  ...input
+}) {
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState();
+  const [busy, setBusy] = useState(false);
+  const field = useRef();
+
+  function change(next) {
+    setText(next);
+    setError(next.trim() ? fields.mealText.safeParse(next).error?.issues[0].message : undefined);
+  }
+
+  async function submit() {
+    const checked = fields.mealText.safeParse(text);
+    if (!checked.success) return setError(checked.error.issues[0].message);
+    setBusy(true);
+    try {
+      await onSubmit(checked.data);
+      change('');
+      field.current?.blur();
+    } catch (failure) {
+      setError(failure.message);
+    }
+    setBusy(false);
+  }
+
+  function pickMeal(meal) {
+    change('');
+    onPickMeal(meal);
+  }
+
+  function pickText(completed) {
+    change(completed);
+    field.current.focus();
+  }
+
+  return (
+    <View style={layout.stack}>
+      <TextField
+        ref={field}
+        aria-label={label}
+        placeholder={label}
+        value={text}
+        error={error}
+        enterKeyHint="go"
+        autoCapitalize="none"
+        autoComplete="off"
+        blurOnSubmit={false}
+        onChangeText={change}
+        onSubmitEditing={busy ? undefined : submit}
+        boxStyle={styles.box}
+        trailing={
+          <IconButton
+            label="Estimate"
+            icon="arrow-forward"
+            tone="onSolid"
+            disabled={busy}
+            onPress={submit}
+            style={styles.go}
+          />
+        }
+        {...input}
+      />
+      {text !== initialText && (
+        <Completions text={text} onPickText={pickText} onPickMeal={onPickMeal && pickMeal} />
+      )}
+      {footer?.(text)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: 60,
+    paddingLeft: 18,
+    paddingRight: 15,
+    borderRadius: corner.card,
+    borderColor: palette.outline,
+    ...lift.card,
+  },
+  go: { borderRadius: 18, backgroundColor: tones.green.text },
+  completions: { paddingVertical: 8, gap: 0 },
+});

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { layout } from '../../constants/theme';
+import { useRecords } from '../../hooks/account';
+import { useOnline } from '../../store/connectivity';
+import { useSyncStatus } from '../../store/sync-schedule';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+/** A quiet line, shown only while changes cannot reach the server. */
+export function SyncLine() {
+  const waiting = useRecords(({ outbox }) => Object.values(outbox).filter(({ problem }) => !problem).length);
+  const isFailing = useSyncStatus(({ failure }) => failure !== null);
+  const online = useOnline();
+  if (online && !(isFailing && waiting > 0)) return null;
+  const changes = waiting > 0 && `${waiting} ${waiting === 1 ? 'change is' : 'changes are'} waiting to sync.`;
+  return (
+    <View style={layout.row}>
+      <Icon name="cloud-offline-outline" size={16} tone="muted" />
+      <AppText variant="caption" tone="muted" style={layout.grow}>
+        {[!online && "You're offline.", changes].filter(Boolean).join(' ')}
+      </AppText>
+    </View>
+  );
+}

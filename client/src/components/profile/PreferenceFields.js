@@ -1,0 +1,67 @@
+import { useField } from 'formik';
+import { View } from 'react-native';
+import { allergenLabels } from '../../../../core/allergens.js';
+import { defaultMealTimes } from '../../../../core/schedule.js';
+import { mealLooks } from '../../constants/labels';
+import { layout } from '../../constants/theme';
+import { AppText, Heading } from '../common/AppText';
+import { Chip } from '../common/Chip';
+import { MomentField } from '../common/MomentField';
+import { WordChips } from './WordChips';
+
+function MealTimes() {
+  const [{ value: slots }, , { setValue }] = useField('mealTimes');
+  return (
+    <View style={layout.stack}>
+      <Heading>Meal times</Heading>
+      <AppText variant="caption" tone="muted">
+        Used to guess which meal you are logging. Untick one that you skip.
+      </AppText>
+      {defaultMealTimes.map((usual) => {
+        const { label } = mealLooks[usual.type];
+        const slot = slots.find(({ type }) => type === usual.type);
+        const toggle = () =>
+          setValue(slot ? slots.filter(({ type }) => type !== usual.type) : [...slots, usual]);
+        const setTime = (time) => setValue(slots.map((each) => (each === slot ? { ...slot, time } : each)));
+        return (
+          <View key={usual.type} style={[layout.row, { justifyContent: 'space-between', minHeight: 48 }]}>
+            <Chip
+              label={label}
+              selected={Boolean(slot)}
+              disabled={slot && slots.length === 1}
+              onPress={toggle}
+            />
+            {slot && <MomentField mode="time" label={`${label} time`} value={slot.time} onChange={setTime} />}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export const PreferenceFields = () => (
+  <View style={{ gap: 24 }}>
+    <WordChips
+      name="allergies"
+      title="Allergies"
+      hint="Flagged in your meals, and left out of suggestions."
+      offered={Object.values(allergenLabels)}
+      addLabel="Another allergy"
+    />
+    <WordChips
+      name="likes"
+      title="Likes"
+      hint="Foods, cuisines or a diet. Suggestions lean towards them."
+      offered={['Chicken', 'Fish', 'Pasta', 'Spicy food', 'Vegetarian', 'Vegan']}
+      addLabel="Something you like"
+    />
+    <WordChips
+      name="dislikes"
+      title="Dislikes"
+      hint="Left out of suggestions."
+      offered={['Mushrooms', 'Olives', 'Pork', 'Tofu']}
+      addLabel="Something you dislike"
+    />
+    <MealTimes />
+  </View>
+);

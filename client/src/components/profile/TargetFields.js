@@ -1,0 +1,77 @@
+import { useFormikContext } from 'formik';
+import { StyleSheet, View } from 'react-native';
+import { formatNumber } from '../../../../core/numbers.js';
+import { energyOfMacros, macroKeys, mapNutrients, nutrientInfo } from '../../../../core/nutrients.js';
+import { layout, tones, typeface } from '../../constants/theme';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { TextField } from '../common/TextField';
+import { suggestionFor, targetKeys, targetsOf, targetTexts, typeTarget } from './goal-form';
+import { TargetWorking } from './TargetWorking';
+
+// Rounding three macros to whole grams explains this much.
+const ROUNDING_KCAL = 20;
+
+export function TargetFields() {
+  const { values, errors, touched, submitCount, setFieldValue, setFieldTouched } = useFormikContext();
+  const suggestion = suggestionFor(values);
+  const texts = targetTexts(values);
+  const targets = targetsOf(values);
+  const fromMacros = energyOfMacros(mapNutrients((key) => targets[nutrientInfo[key].targetKey]));
+  const mismatch = fromMacros !== null && targets.kcalTarget > 0 ? fromMacros - targets.kcalTarget : 0;
+  const isOffered = suggestion && targetKeys.some((key) => targets[key] !== suggestion[key]);
+  const fieldFor = (key) => ({
+    numeric: true,
+    value: texts[key],
+    error: (touched[key] || submitCount > 0) && errors[key],
+    onChangeText: (text) => setFieldValue('ownTargets', typeTarget(values, key, text)),
+    onBlur: () => setFieldTouched(key),
+  });
+
+  return (
+    <>
+      {!suggestion && (
+        <AppText tone="muted">
+          Give your birth year, height and weight for a suggestion, or type your own target.
+        </AppText>
+      )}
+      <TextField
+        label="Daily calories"
+        trailing="kcal"
+        inputStyle={styles.calories}
+        {...fieldFor('kcalTarget')}
+      />
+      <View style={layout.columns}>
+        {macroKeys.map((key) => (
+          <TextField
+            key={key}
+            label={nutrientInfo[key].label}
+            trailing="g"
+            style={layout.grow}
+            {...fieldFor(nutrientInfo[key].targetKey)}
+          />
+        ))}
+      </View>
+      {Math.abs(mismatch) > ROUNDING_KCAL && (
+        <Notice
+          text={`These macros add up to ${formatNumber(fromMacros)} kcal, ${formatNumber(Math.abs(mismatch))} ${mismatch > 0 ? 'more' : 'less'} than your calories.`}
+        />
+      )}
+      {isOffered && (
+        <Notice
+          tone="green"
+          icon="bulb"
+          text={`You have set your own target. The suggestion is ${formatNumber(suggestion.kcalTarget)} kcal, with ${suggestion.proteinTargetG} g of protein.`}
+        >
+          <Button kind="link" label="Use the suggestion" onPress={() => setFieldValue('ownTargets', null)} />
+        </Notice>
+      )}
+      {suggestion && <TargetWorking values={values} suggestion={suggestion} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  calories: { minHeight: 60, fontFamily: typeface.heavy, fontSize: 32, color: tones.green.text },
+});

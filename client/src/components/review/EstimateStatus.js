@@ -1,0 +1,63 @@
+import { useAccount } from '../../hooks/account';
+import { estimateDraft, useEstimates } from '../../store/estimates';
+import { notifyFailure } from '../../store/feedback';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
+import { blankItem } from './rows';
+
+function unmatchedWords({ pendingText, pendingMatches }) {
+  const rest = (pendingMatches ?? []).reduce((text, { phrase }) => text.replace(phrase, ''), pendingText);
+  return rest.replace(/^(?:[\s,+]|(?:and|with)\b)+|(?:[\s,+]|\b(?:and|with))+$/gi, '') || pendingText;
+}
+
+/** What is happening to a draft's words that have no estimate yet. */
+export function EstimateStatus({ draft }) {
+  const account = useAccount();
+  const status = useEstimates((estimates) => estimates[draft.id]);
+  const words = unmatchedWords(draft);
+  const giveUp = (current) =>
+    current?.pendingText
+      ? { ...current, pendingText: null, pendingMatches: null, items: [...current.items, blankItem(words)] }
+      : current;
+  const byHand = (
+    <Button
+      kind="link"
+      label="Enter by hand"
+      onPress={() => account.replica.update('meals', draft.id, giveUp).catch(notifyFailure)}
+    />
+  );
+
+  if (status === 'waiting') {
+    return (
+      <Notice
+        icon="cloud-offline"
+        title="Awaiting estimate"
+        text={`“${words}” is saved as a draft, and will be estimated when you're back online.`}
+      >
+        {byHand}
+      </Notice>
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <Notice
+        tone="red"
+        icon="alert-circle"
+        title="Couldn't estimate"
+        text={`“${words}” is kept as a draft.`}
+      >
+        <Button kind="link" label="Try again" onPress={() => estimateDraft(account, draft)} />
+        {byHand}
+      </Notice>
+    );
+  }
+  return (
+    <Card>
+      <EmptyState busy title="Estimating">
+        {byHand}
+      </EmptyState>
+    </Card>
+  );
+}

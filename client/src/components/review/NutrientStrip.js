@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { nutrientInfo, nutrientKeys } from '../../../../core/nutrients.js';
+import { layout, nutrientTones, palette, TOUCH_TARGET, typeface } from '../../constants/theme';
+import { AppText } from '../common/AppText';
+import { TextField } from '../common/TextField';
+
+/** The four values, editable. A blank one is unknown. */
+export function NutrientStrip({ name, texts, errors, onType }) {
+  return (
+    <View style={[layout.columns, styles.strip]}>
+      {nutrientKeys.map((key) => (
+        <View key={key} style={styles.column}>
+          <AppText
+            variant="tag"
+            centred
+            maxFontSizeMultiplier={1.1}
+            style={{ color: nutrientTones[key].text }}
+          >
+            {key === 'kcal' ? 'kcal' : `${nutrientInfo[key].label} g`}
+          </AppText>
+          <TextField
+            numeric
+            aria-label={`${nutrientInfo[key].label} in ${name}`}
+            placeholder="—"
+            value={texts[key]}
+            invalid={Boolean(errors[key])}
+            onChangeText={(text) => onType(key, text)}
+            boxStyle={styles.box}
+            inputStyle={styles.input}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: 6 },
+  column: { ...layout.grow, gap: 2 },
+  box: {
+    minHeight: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    paddingHorizontal: 2,
+    borderColor: palette.hairline,
+    backgroundColor: palette.inset,
+  },
+  input: { textAlign: 'center', fontFamily: typeface.heavy },
+});

@@ -1,0 +1,135 @@
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { isSaved } from '../../../../core/counting.js';
+import { nameDay } from '../../../../core/days.js';
+import { mealLooks } from '../../constants/labels';
+import { layout } from '../../constants/theme';
+import { useAccount } from '../../hooks/account';
+import { useLeaveGuard } from '../../hooks/leave-guard';
+import { useToday } from '../../store/clock';
+import { estimateWords } from '../../store/estimates';
+import { notify, notifyFailure } from '../../store/feedback';
+import { deleteMeal, saveMeal } from '../../store/meals';
+import { AppText } from '../common/AppText';
+import { Button, IconButton } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { MomentField } from '../common/MomentField';
+import { Screen } from '../common/Screen';
+import { EstimateStatus } from './EstimateStatus';
+import { ItemCard } from './ItemCard';
+import { useReviewForm } from './review-form';
+import { ReviewFooter } from './ReviewFooter';
+import { rowOf } from './rows';
+import { WordsSheet } from './WordsSheet';
+
+export function ReviewEditor({ meal }) {
+  const account = useAccount();
+  const today = useToday();
+  const form = useReviewForm(meal, save);
+  const { values, changeRow, changeRows, setPlace } = form;
+  const leave = useLeaveGuard(isSaved(meal) && form.hasEdits);
+  const [isAdding, setAdding] = useState(false);
+  const [rewordingId, setRewordingId] = useState(null);
+  const rewording = values.rows.find(({ id }) => id === rewordingId);
+
+  async function save(changes) {
+    try {
+      await saveMeal(account, meal, changes);
+      leave();
+      notify(
+        `${mealLooks[changes.type].label} saved${changes.date === today ? '' : ` · ${nameDay(changes.date, today)}`}`,
+      );
+    } catch (error) {
+      notifyFailure(error);
+    }
+  }
+
+  function discard() {
+    leave();
+    deleteMeal(account, meal);
+  }
+
+  const refresh = useCallback(
+    ({ id, item }) =>
+      estimateWords(account, item.phrase, { fresh: true }).then(
+        (items) =>
+          changeRow(id, () =>
+            items.map((fresh) => rowOf({ ...fresh, phrase: item.phrase, corrected: false })),
+          ),
+        () => notify("Couldn't estimate. Check your connection.", { tone: 'red' }),
+      ),
+    [account, changeRow],
+  );
+
+  return (
+    <Screen
+      title={isSaved(meal) ? 'Edit meal' : 'Meal review'}
+      action={
+        isSaved(meal) && <IconButton icon="trash-outline" tone="red" label="Delete meal" onPress={discard} />
+      }
+      footer={
+        <ReviewFooter
+          form={form}
+          isPending={Boolean(meal.pendingText)}
+          onCancel={isSaved(meal) ? leave : discard}
+          onKeepDraft={leave}
+        />
+      }
+    >
+      {meal.rawText !== '' && <AppText tone="muted">“{meal.rawText}”</AppText>}
+      <View style={layout.row}>
+        <MomentField
+          mode="date"
+          label="Date"
+          value={values.date}
+          onChange={(date) => setPlace({ date })}
+          style={{ flex: 3 }}
+        />
+        <MomentField
+          mode="time"
+          label="Time"
+          value={values.time}
+          onChange={(time) => setPlace({ time })}
+          style={{ flex: 2 }}
+        />
+      </View>
+      {values.rows.map((row) => (
+        <ItemCard
+          key={row.id}
+          row={row}
+          submitted={form.submitCount > 0}
+          onChange={changeRow}
+          onMore={setRewordingId}
+          onRefresh={refresh}
+        />
+      ))}
+      {meal.pendingText && <EstimateStatus draft={meal} />}
+      {!meal.pendingText && values.rows.length + meal.items.length === 0 && (
+        <Card>
+          <EmptyState
+            icon="search"
+            title="No food found"
+            hint="Those words name nothing eaten. Add an item, or cancel and try other words."
+          />
+        </Card>
+      )}
+      <Button kind="dashed" icon="add" label="Add item" onPress={() => setAdding(true)} />
+      {isAdding && (
+        <WordsSheet
+          title="Add item"
+          onItems={(items) => changeRows((rows) => [...rows, ...items.map(rowOf)])}
+          onClose={() => setAdding(false)}
+        />
+      )}
+      {rewording && (
+        <WordsSheet
+          title="Reword this item"
+          initialText={rewording.item.phrase ?? rewording.texts.name}
+          onItems={(items) => changeRow(rewording.id, () => items.map(rowOf))}
+          onClose={() => setRewordingId(null)}
+        />
+      )}
+    </Screen>
+  );
+}

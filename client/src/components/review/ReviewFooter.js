@@ -1,0 +1,63 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { formatNumber } from '../../../../core/numbers.js';
+import { totalNutrients } from '../../../../core/nutrients.js';
+import { mealLooks } from '../../constants/labels';
+import { layout } from '../../constants/theme';
+import { AppText } from '../common/AppText';
+import { ButtonPair } from '../common/Button';
+import { MacroLine } from '../common/MacroLine';
+import { Segments } from '../common/Segments';
+import { FieldError } from '../common/TextField';
+import { keptRows } from './rows';
+
+function useKeyboardShown() {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return shown;
+}
+
+/** Meal type, total and the two buttons. The type gives up its room to the keyboard. */
+export function ReviewFooter({ form, isPending, onCancel, onKeepDraft }) {
+  const keyboardShown = useKeyboardShown();
+  const items = keptRows(form.values.rows).map(({ item }) => item);
+  const totals = totalNutrients(items);
+  return (
+    <>
+      {!keyboardShown && (
+        <Segments
+          label="Meal type"
+          options={mealLooks}
+          value={form.values.type}
+          onChange={(type) => form.setPlace({ type })}
+        />
+      )}
+      {items.length > 0 && (
+        <View style={[layout.wrap, { justifyContent: 'space-between', rowGap: 0 }]}>
+          <AppText variant="heading" testID="review-total">
+            {formatNumber(totals.kcal)} kcal
+            {(totals.incomplete || isPending) && (
+              <AppText variant="tag" tone="amber">
+                {' incomplete'}
+              </AppText>
+            )}
+          </AppText>
+          <MacroLine values={totals} />
+        </View>
+      )}
+      <FieldError>{form.submitCount > 0 && form.errors.rows}</FieldError>
+      <ButtonPair
+        onCancel={onCancel}
+        label={isPending ? 'Keep as draft' : 'Save'}
+        busy={form.isSubmitting}
+        onPress={isPending ? onKeepDraft : form.submitForm}
+      />
+    </>
+  );
+}

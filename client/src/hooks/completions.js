@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { distinctMeals, nameMeal } from '../../../core/habits.js';
+import { searchByName } from '../../../core/own-foods/search.js';
+import { latestMeals } from '../store/meal-queries';
+import { useRecords } from './account';
+
+const MEALS_SEARCHED = 600;
+const SHOWN = 4;
+// What precedes the food being typed: earlier foods, then this one's amount.
+const SETTLED =
+  /^(?:.*(?:[,+\n]|\b(?:and|with)\s))?\s*(?:[\d.,/½]+\s*(?:g|ml|oz|x)?\s+|(?:an?|half|two|three|my|of)\s+)*/is;
+
+/** The user's foods and dishes (`{record, text}`) and past meals (`{meal}`) that could finish `text`. */
+export function useCompletions(text, { withMeals }) {
+  const foods = useRecords((state) => state.foods);
+  const dishes = useRecords((state) => state.dishes);
+  const meals = useRecords(useShallow((state) => (withMeals ? latestMeals(state, MEALS_SEARCHED) : [])));
+  const catalog = useMemo(() => [...foods.values(), ...dishes.values()], [foods, dishes]);
+  const pastMeals = useMemo(
+    () =>
+      distinctMeals(meals).map(({ meal }) => ({
+        id: meal.id,
+        name: nameMeal(meal),
+        brand: meal.rawText,
+        meal,
+      })),
+    [meals],
+  );
+
+  return useMemo(() => {
+    const [settled] = SETTLED.exec(text);
+    const typing = text.slice(settled.length).trim();
+    const own =
+      typing.length < 2
+        ? []
+        : searchByName(catalog, typing).filter(({ name }) => name.toLowerCase() !== typing.toLowerCase());
+    const past = text.trim().length < 2 ? [] : searchByName(pastMeals, text).slice(0, SHOWN);
+    const ownShown = own.slice(0, SHOWN - Math.min(past.length, SHOWN / 2));
+    return [
+      ...ownShown.map((record) => ({ id: record.id, record, text: settled + record.name })),
+      ...past,
+    ].slice(0, SHOWN);
+  }, [text, catalog, pastMeals]);
+}

@@ -1,0 +1,24 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { confirm } from '../store/feedback';
+
+const question = {
+  title: 'Discard your changes?',
+  message: 'They have not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+/** Asks before unsaved edits are left behind. Returns `leave()`, which goes back without asking. */
+export function useLeaveGuard(hasEdits) {
+  const navigation = useNavigation();
+  const isLeaving = useRef(false);
+  usePreventRemove(hasEdits, async ({ data }) => {
+    if (isLeaving.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+  return () => {
+    if (isLeaving.current) return;
+    isLeaving.current = true;
+    navigation.goBack();
+  };
+}

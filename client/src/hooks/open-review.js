@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { notifyFailure } from '../store/feedback';
+import { createDraft, draftFromMeal, draftFromWords } from '../store/meals';
+import { useAccount } from './account';
+
+/** The ways into Meal review. `fromWords` rejects with a message for the field; the others show their own failure. */
+export function useOpenReview() {
+  const account = useAccount();
+  const navigation = useNavigation();
+  const isOpening = useRef(false);
+  const existing = (mealId) => navigation.navigate('MealReview', { mealId });
+
+  async function openNew(create) {
+    if (isOpening.current) return;
+    isOpening.current = true;
+    try {
+      existing(await create());
+    } finally {
+      isOpening.current = false;
+    }
+  }
+
+  return {
+    existing,
+    fromWords: (text, place) => openNew(() => draftFromWords(account, text, place)),
+    fromMeal: (meal, place) => openNew(() => draftFromMeal(account, meal, place)).catch(notifyFailure),
+    fromItems: (content, place) => openNew(() => createDraft(account, content, place)).catch(notifyFailure),
+  };
+}

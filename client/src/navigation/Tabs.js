@@ -1,0 +1,41 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/common/Icon';
+import { palette, textStyles, tones } from '../constants/theme';
+import { Diary } from '../screens/Diary';
+import { Home } from '../screens/Home';
+
+const Tab = createBottomTabNavigator();
+const icons = { Home: 'home', Agent: 'sparkles', Diary: 'book' };
+
+export function Tabs() {
+  const { bottom } = useSafeAreaInsets();
+  const optionsFor = ({ route }) => ({
+    headerShown: false,
+    tabBarAccessibilityLabel: route.name,
+    tabBarHideOnKeyboard: true,
+    tabBarLabelPosition: 'below-icon',
+    tabBarActiveTintColor: tones.green.text,
+    tabBarInactiveTintColor: palette.soft,
+    tabBarLabelStyle: textStyles.tag,
+    tabBarStyle: {
+      height: 64 + bottom,
+      paddingTop: 4,
+      backgroundColor: palette.bar,
+      borderColor: palette.hairline,
+    },
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={icons[route.name] + (focused ? '' : '-outline')}
+        size={24}
+        tone={focused ? 'green' : 'soft'}
+      />
+    ),
+  });
+  return (
+    <Tab.Navigator screenOptions={optionsFor} backBehavior="history">
+      <Tab.Screen name="Home" component={Home} />
+      <Tab.Screen name="Diary" component={Diary} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,24 @@
+import { Card } from '../components/common/Card';
+import { PreferenceFields } from '../components/profile/PreferenceFields';
+import {
+  preferenceChangesOf,
+  preferenceFormValues,
+  validatePreferences,
+} from '../components/profile/preferences-form';
+import { ProfileForm } from '../components/profile/ProfileForm';
+import { useProfile } from '../hooks/account';
+
+export function EditPreferences() {
+  return (
+    <ProfileForm
+      title="Food preferences"
+      initialValues={preferenceFormValues(useProfile())}
+      validate={validatePreferences}
+      changesOf={preferenceChangesOf}
+    >
+      <Card>
+        <PreferenceFields />
+      </Card>
+    </ProfileForm>
+  );
+}

@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { formatDay } from '../../../core/days.js';
+import { AppText, Heading } from '../components/common/AppText';
+import { Avatar } from '../components/common/Avatar';
+import { Card } from '../components/common/Card';
+import { ListRow } from '../components/common/ListRow';
+import { Screen } from '../components/common/Screen';
+import { Tappable } from '../components/common/Tappable';
+import { MealRow } from '../components/diary/MealRow';
+import { DraftsCard } from '../components/home/DraftsCard';
+import { EnergyCard } from '../components/home/EnergyCard';
+import { MealComposer } from '../components/home/MealComposer';
+import { SyncLine } from '../components/home/SyncLine';
+import { UsualMeals } from '../components/home/UsualMeals';
+import { layout } from '../constants/theme';
+import { useAccount, useRecords } from '../hooks/account';
+import { useDaySummaries } from '../hooks/days';
+import { useOpenReview } from '../hooks/open-review';
+import { useClock, useToday } from '../store/clock';
+import { latestMeals } from '../store/meal-queries';
+import { describeDay } from '../utils/day-words';
+
+const greetingAt = ({ time }) =>
+  time < '12:00' ? 'Good morning' : time < '18:00' ? 'Good afternoon' : 'Good evening';
+
+export function Home({ navigation }) {
+  const { user } = useAccount();
+  const today = useToday();
+  const greeting = useClock(greetingAt);
+  const [summary] = useDaySummaries(useMemo(() => [today], [today]));
+  const latest = useRecords(useShallow((state) => latestMeals(state, 3)));
+  const review = useOpenReview();
+  const words = describeDay(summary, today);
+  const openProfile = () => navigation.navigate('MyProfile');
+
+  return (
+    <Screen>
+      <View style={layout.row}>
+        <View style={layout.grow}>
+          <AppText variant="overline" tone="muted">
+            {formatDay(today, 'EEEE d MMMM')}
+          </AppText>
+          <Heading level={1} variant="title">
+            {greeting}
+          </Heading>
+          <AppText tone="muted">{words.sentence}</AppText>
+        </View>
+        <Tappable aria-label="Account" onPress={openProfile}>
+          <Avatar email={user.email} size={44} />
+        </Tappable>
+      </View>
+      <MealComposer onSubmit={review.fromWords} onPickMeal={review.fromMeal} />
+      <SyncLine />
+      <UsualMeals onPick={review.fromMeal} />
+      <EnergyCard summary={summary} words={words} />
+      <DraftsCard onOpen={review.existing} />
+      <Card title="Latest meals">
+        {latest.map((meal) => (
+          <MealRow key={meal.id} meal={meal} standalone onPress={() => review.existing(meal.id)} />
+        ))}
+        {latest.length === 0 && (
+          <AppText tone="soft">
+            Type a meal above as you would say it, like “two boiled eggs and toast”.
+          </AppText>
+        )}
+      </Card>
+      <Card>
+        <ListRow
+          icon="person"
+          title="My profile"
+          detail="Goal, foods, dishes and settings"
+          onPress={openProfile}
+        />
+        <ListRow
+          icon="library"
+          tone="blue"
+          title="Guides"
+          detail="Short reads on logging and eating well"
+          onPress={() => navigation.navigate('Guides')}
+        />
+      </Card>
+    </Screen>
+  );
+}

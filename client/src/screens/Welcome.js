@@ -1,0 +1,38 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { EmailForm } from '../components/account/EmailForm';
+import { AppText, Heading } from '../components/common/AppText';
+import { FrostedCard } from '../components/common/Card';
+import { Notice } from '../components/common/Notice';
+import { Screen } from '../components/common/Screen';
+import { DISCLAIMER_SUMMARY } from '../constants/labels';
+import { layout, space } from '../constants/theme';
+import { useSession } from '../store/session';
+
+export function Welcome() {
+  const notice = useSession((state) => state.notice);
+  return (
+    <Screen contentStyle={styles.content}>
+      <View style={layout.centre}>
+        <Image source={require('../../assets/mark.png')} alt="" style={styles.mark} />
+        <Heading level={1} variant="figure" tone="link" centred>
+          Nutrition Diary
+        </Heading>
+        <AppText tone="muted" centred>
+          Type what you ate. Check it. Done.
+        </AppText>
+      </View>
+      {notice && <Notice text={notice} />}
+      <FrostedCard>
+        <EmailForm />
+      </FrostedCard>
+      <AppText variant="caption" tone="muted" centred>
+        {DISCLAIMER_SUMMARY}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  mark: { width: 112, height: 112, marginVertical: -space.md },
+});

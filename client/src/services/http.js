@@ -1,0 +1,31 @@
+import { create } from 'axios';
+
+const TIMEOUT_MS = 15_000;
+
+/** `kind` is unreachable, timeout, refused (4xx, with the server's message) or failed (5xx). */
+export class RequestError extends Error {
+  constructor(kind, message, response) {
+    super(message);
+    Object.assign(this, { kind, status: response?.status, body: response?.data });
+  }
+}
+
+function classify({ response, code }) {
+  if (response?.status < 500)
+    return new RequestError('refused', response.data?.message ?? 'The server refused that.', response);
+  if (response)
+    return new RequestError('failed', 'The server had a problem. Try again in a moment.', response);
+  return code === 'ECONNABORTED' || code === 'ETIMEDOUT'
+    ? new RequestError('timeout', 'The server is taking too long. Try again.')
+    : new RequestError('unreachable', "Can't reach the server. Check your connection and try again.");
+}
+
+/** Returns `send(axiosConfig)`, which gives the reply's body or throws a RequestError. */
+export function createSender(baseURL, options) {
+  const http = create({ baseURL, timeout: TIMEOUT_MS, ...options });
+  return (config) =>
+    http.request(config).then(
+      ({ data }) => data,
+      (error) => Promise.reject(classify(error)),
+    );
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { parseMealReplySchema } from '../../../core/ai-items.js';
+import { itemFromAi } from '../../../core/items.js';
+import { limits } from '../../../core/limits.js';
+import { matchOwnFoods } from '../../../core/own-foods/match.js';
+import { onWake } from './connectivity';
+import { correctionsOf, draftsOf } from './meal-queries';
+import { useSyncStatus } from './sync-schedule';
+
+const ESTIMATE_TIMEOUT_MS = 30_000;
+
+/** By draft id: "working", "waiting" (for a connection) or "failed". */
+export const useEstimates = create(() => ({}));
+
+/** By item id: `{alternatives, portions}` to offer in review. They are not worth storing. */
+export const itemChoices = new Map();
+
+export function adoptItem({ ties = [], ...item }, { alternatives = ties, portions = [] } = {}) {
+  const id = randomUUID();
+  itemChoices.set(id, { alternatives, portions });
+  return { ...item, id };
+}
+
+export const adoptEstimate = (estimate) =>
+  adoptItem(itemFromAi(estimate), {
+    alternatives: estimate.alternatives?.map(itemFromAi),
+    portions: estimate.portions?.map(itemFromAi),
+  });
+
+/** The part of an estimate that needs no server: the user's foods, dishes and earlier corrections. */
+export function matchLocally({ replica }, text, { fresh } = {}) {
+  const state = replica.store.getState();
+  const { items, isComplete } = matchOwnFoods(text, {
+    ...state,
+    corrections: fresh ? [] : correctionsOf(state),
+  });
+  return {
+    items: items.slice(0, limits.itemsPerMeal).map((item) => adoptItem(item)),
+    pendingText: isComplete ? null : text,
+    pendingMatches: isComplete ? null : items.map(({ phrase, name }) => ({ phrase, name })),
+  };
+}
+
+/** Asks the AI for the rest. Returns a function that merges its answer into the items as they are by then. */
+async function askForRest({ replica, request }, { pendingText, pendingMatches }) {
+  const data = {
+    text: pendingText,
+    allergies: replica.store.getState().profile?.allergies ?? [],
+    catalogMatches: pendingMatches ?? [],
+  };
+  const reply = parseMealReplySchema.parse(
+    await request({ method: 'POST', url: '/ai/parse-meal', data, timeout: ESTIMATE_TIMEOUT_MS }),
+  );
+  const placeInText = ({ phrase }) =>
+    pendingText.includes(phrase) ? pendingText.indexOf(phrase) : pendingText.length;
+  return (items) =>
+    [
+      ...items.filter(({ phrase, corrected }) => corrected || !reply.overruledMatches.includes(phrase)),
+      ...reply.items.map(adoptEstimate),
+    ]
+      .sort((a, b) => placeInText(a) - placeInText(b))
+      .slice(0, limits.itemsPerMeal);
+}
+
+/** The items for some words, outside any draft. `fresh` passes over earlier corrections. */
+export async function estimateWords(account, text, options) {
+  const local = matchLocally(account, text, options);
+  return local.pendingText ? (await askForRest(account, local))(local.items) : local.items;
+}
+
+export async function estimateDraft(account, draft) {
+  const mark = (status) => useEstimates.setState({ [draft.id]: status });
+  mark('working');
+  try {
+    const merge = await askForRest(account, draft);
+    const fillIn = (current) =>
+      current?.status === 'draft' && current.pendingText === draft.pendingText
+        ? { ...current, items: merge(current.items), pendingText: null, pendingMatches: null }
+        : current;
+    await account.replica.update('meals', draft.id, fillIn, { yielding: true });
+    mark(undefined);
+  } catch (error) {
+    mark(error.kind === 'unreachable' ? 'waiting' : 'failed');
+  }
+}
+
+/** Estimates each draft as it appears, and again when the server may be back. */
+export function keepEstimatingDrafts(account) {
+  const { store } = account.replica;
+  const estimateThose = (statuses) => () => {
+    for (const draft of draftsOf(store.getState())) {
+      if (draft.pendingText && statuses.includes(useEstimates.getState()[draft.id]))
+        estimateDraft(account, draft);
+    }
+  };
+  const estimateNew = estimateThose([undefined]);
+  useEstimates.setState({}, true);
+  estimateNew();
+  const stops = [
+    store.subscribe(({ months }, before) => months !== before.months && estimateNew()),
+    useSyncStatus.subscribe(({ failure }) => !failure && estimateThose(['waiting'])()),
+    onWake(estimateThose(['waiting', 'failed'])),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,27 @@
+import { followClock } from './clock';
+import { followConnectivity } from './connectivity';
+import { keepEstimatingDrafts } from './estimates';
+import { notifyFailure } from './feedback';
+import { keepSynced } from './sync-schedule';
+
+const HISTORY_DELAY_MS = 500;
+
+function loadHistorySoon({ replica }) {
+  const timer = setTimeout(() => replica.loadHistory().catch(notifyFailure), HISTORY_DELAY_MS);
+  return () => clearTimeout(timer);
+}
+
+/** What runs while an account is signed in. Each job takes the account and returns how to stop it. */
+const jobs = [
+  followClock,
+  followConnectivity,
+  ({ replica }) => replica.followOtherTabs(),
+  loadHistorySoon,
+  keepSynced,
+  keepEstimatingDrafts,
+];
+
+export function startJobs(account) {
+  const stops = jobs.map((start) => start(account));
+  return () => stops.forEach((stop) => stop());
+}

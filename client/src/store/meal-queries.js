@@ -1,0 +1,52 @@
+import { byTime, isSaved, targetsOn, totalMeals } from '../../../core/counting.js';
+import { monthOf } from '../../../core/days.js';
+
+// These read the replica's state. A month's array changes only when the month does, so its index is kept.
+
+const NONE = [];
+const indexes = new WeakMap();
+
+function indexOf(month = NONE) {
+  if (!indexes.has(month)) {
+    const meals = [...month].sort(byTime);
+    const days = new Map();
+    for (const meal of meals) days.set(meal.date, [...(days.get(meal.date) ?? []), meal]);
+    const saved = meals.filter(isSaved).reverse();
+    const corrections = saved.flatMap(({ items, date }) =>
+      items
+        .filter(({ corrected, phrase }) => typeof corrected === 'boolean' && phrase)
+        .map((item) => ({ item, date })),
+    );
+    indexes.set(month, { days, saved, corrections, drafts: meals.filter((meal) => !isSaved(meal)) });
+  }
+  return indexes.get(month);
+}
+
+const newestMonths = ({ months }) =>
+  Object.keys(months)
+    .sort()
+    .reverse()
+    .map((month) => months[month]);
+
+/** A day's meals in order, drafts included. */
+export const mealsOn = ({ months }, day) => indexOf(months[monthOf(day)]).days.get(day) ?? NONE;
+
+export const draftsOf = (state) => newestMonths(state).flatMap((month) => indexOf(month).drafts);
+
+export const correctionsOf = (state) => newestMonths(state).flatMap((month) => indexOf(month).corrections);
+
+/** Saved meals, newest first. */
+export function latestMeals(state, count) {
+  const meals = [];
+  for (const month of newestMonths(state)) {
+    if (meals.length >= count) break;
+    meals.push(...indexOf(month).saved);
+  }
+  return meals.slice(0, count);
+}
+
+export const summariseDay = (state, day) => ({
+  day,
+  totals: totalMeals(mealsOn(state, day)),
+  targets: targetsOn(day, state.targets, state.profile),
+});

@@ -1,0 +1,36 @@
+import { monthOf } from '../../../../core/days.js';
+import { recordKinds } from '../../../../core/records.js';
+
+// Records are stored in shards, so that a save rewrites little and no value nears Android's 2 MB limit.
+
+export const monthShard = (month) => `meals/${month}`;
+export const kindOfShard = (shard) => shard.split('/')[0];
+
+export function shardOf(kind, record) {
+  if (kind === 'meals') return monthShard(monthOf(record.date));
+  return kind === 'foods' || kind === 'dishes' ? `${kind}/${record.id[0]}` : kind;
+}
+
+export const idOf = (kind, record) => (recordKinds[kind].single ? kind : record.id);
+export const refOf = (kind, id) => `${kind}:${id}`;
+
+/** The parts of the screens' state that the `changed` shards feed. The rest keep their identity. */
+export function viewOf(shards, changed, view) {
+  const recordsOf = (kind) =>
+    [...shards].flatMap(([shard, records]) => (kindOfShard(shard) === kind ? records : []));
+  const next = {};
+  for (const kind of new Set(changed.map(kindOfShard))) {
+    if (kind === 'meals') next.months = { ...view.months };
+    else if (recordKinds[kind].single) next[kind] = recordsOf(kind)[0] ?? null;
+    else if (kind === 'targets') next.targets = recordsOf(kind);
+    else next[kind] = new Map(recordsOf(kind).map((record) => [record.id, record]));
+  }
+  for (const shard of changed)
+    if (kindOfShard(shard) === 'meals') next.months[shard.split('/')[1]] = shards.get(shard);
+  return next;
+}
+
+export const outboxEntry = (kind, record) => ({
+  updatedAt: record.updatedAt,
+  shard: record.deleted ? null : shardOf(kind, record),
+});

@@ -1,0 +1,55 @@
+import { create } from 'zustand';
+import { onWake } from './connectivity';
+
+const AFTER_EDIT_MS = 300;
+const IDLE_MS = 60_000;
+const FIRST_RETRY_MS = 1000;
+
+/** `failure` is the last attempt's RequestError; `syncedAt` changes after each success. */
+export const useSyncStatus = create(() => ({ failure: null, syncedAt: null }));
+
+export async function syncNow(account) {
+  try {
+    await account.sync();
+    useSyncStatus.setState({ failure: null, syncedAt: Date.now() });
+    return true;
+  } catch (failure) {
+    useSyncStatus.setState({ failure });
+    return false;
+  }
+}
+
+/** Syncs at once, soon after each edit, on waking and every minute; after a failure, with back-off. */
+export function keepSynced(account) {
+  let timer;
+  let failures = 0;
+  let stopped = false;
+
+  function schedule(delayMs) {
+    clearTimeout(timer);
+    if (!stopped) timer = setTimeout(attempt, delayMs);
+  }
+
+  const hasUnsent = ({ outbox }) => Object.values(outbox).some(({ problem }) => !problem);
+
+  async function attempt() {
+    failures = (await syncNow(account)) ? 0 : failures + 1;
+    if (failures > 0)
+      schedule(Math.min(IDLE_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (1 + Math.random() / 2));
+    else schedule(hasUnsent(account.replica.store.getState()) ? AFTER_EDIT_MS : IDLE_MS);
+  }
+
+  useSyncStatus.setState(useSyncStatus.getInitialState());
+  schedule(0);
+  const stops = [
+    onWake(() => schedule(0)),
+    account.replica.store.subscribe((state, before) => {
+      if (state.outbox !== before.outbox && hasUnsent(state)) schedule(AFTER_EDIT_MS);
+    }),
+  ];
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    for (const stop of stops) stop();
+  };
+}
