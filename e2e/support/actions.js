@@ -1,0 +1,51 @@
+import { expect } from '@playwright/test';
+
+// What a user does, in the words of the screens.
+
+export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: typeof name === 'string' });
+export const shown = (page, text) =>
+  page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const mealField = (page) => field(page, 'What did you eat?');
+export const reviewItems = (page) => page.getByTestId('review-item');
+export const ring = (page) => page.getByRole('img', { name: /^Calories/ });
+
+async function submitLogin(page, { email, password }, action) {
+  await field(page, 'Email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button(page, action).click();
+}
+
+export const createAccount = (page, login) => submitLogin(page, login, 'Create account');
+
+export async function signIn(page, login) {
+  await page.getByRole('radio', { name: 'I have an account' }).click();
+  await submitLogin(page, login, 'Sign in');
+}
+
+export async function describeMeal(page, text) {
+  await mealField(page).fill(text);
+  await mealField(page).press('Enter');
+}
+
+export async function saveReview(page) {
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('review-total')).toBeHidden();
+}
+
+export async function logMeal(page, text) {
+  await describeMeal(page, text);
+  await saveReview(page);
+}
+
+/** Drags from the middle of `locator` by `[x, y]`. */
+export async function drag(page, locator, [x, y]) {
+  await locator.scrollIntoViewIfNeeded();
+  const box = await locator.boundingBox();
+  const from = [box.x + box.width * 0.8, box.y + box.height / 2];
+  await page.mouse.move(...from);
+  await page.mouse.down();
+  await page.mouse.move(from[0] + x, from[1] + y, { steps: 12 });
+  await page.mouse.up();
+}

@@ -1,0 +1,5 @@
+import { findChromium } from '../../scripts/find-program.js';
+
+export const launchOptions = { executablePath: findChromium() };
+
+export const phone = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'Europe/London' };

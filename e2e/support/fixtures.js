@@ -1,0 +1,51 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { succeed } from '../../backend/testing/api-client.js';
+import { startTestApp } from '../../backend/testing/test-app.js';
+import { mealField, signIn } from './actions.js';
+import { aProfile } from './records.js';
+
+export { expect };
+
+// The browser reports every refused or dropped request itself.
+const isNetworkReport = (text) => text.startsWith('Failed to load resource');
+
+export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the first argument's shape.
+  server: async ({}, use) => {
+    const server = await startTestApp({ webFolder: process.env.WEB_DIR });
+    await use(server);
+    await server.close();
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  /** Any error or warning in the console fails the test. */
+  page: async ({ page }, use) => {
+    const complaints = [];
+    page.on('pageerror', (error) => complaints.push(error.stack));
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type()) && !isNetworkReport(message.text()))
+        complaints.push(message.text());
+    });
+    await use(page);
+    expect(complaints).toEqual([]);
+  },
+
+  /** `openApp(records)` makes an onboarded account holding those records, and signs in to Home. */
+  openApp: ({ page, server }, use) =>
+    use(async (records = {}) => {
+      const account = await server.signUp();
+      await succeed(account.call('PUT', '/sync', { profile: aProfile(), ...records }));
+      await page.goto('/');
+      await signIn(page, account.login);
+      await expect(mealField(page)).toBeVisible();
+      return account;
+    }),
+});
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`)).toEqual([]);
+}
