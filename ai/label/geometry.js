@@ -1,10 +1,26 @@
 // A box is `{x, y, width, height, angle}`: its centre, its size, and the direction of its text in radians.
+// A curved line adds `bend`: how far the text lies below the box's axis, at the middles of equal stretches.
 
 /** The point `along` and `down` from a box's centre, in the box's own directions. */
 export function pointIn({ x, y, angle }, along, down = 0) {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   return { x: x + along * cos - down * sin, y: y + along * sin + down * cos };
 }
+
+/** How far the text lies below a box's axis, `along` from its centre. */
+export function bendAt({ bend, width }, along) {
+  if (!bend) return 0;
+  const place = (along / width + 0.5) * bend.length - 0.5;
+  const i = Math.max(0, Math.min(bend.length - 2, Math.floor(place)));
+  return bend[i] + (bend[i + 1] - bend[i]) * (place - i);
+}
+
+/** The same box, read from its other end. */
+export const upsideDown = (box) => ({
+  ...box,
+  angle: box.angle + Math.PI,
+  bend: box.bend?.map((down) => -down).reverse(),
+});
 
 /** The inverse of `pointIn`. */
 export function offsetFrom({ x, y, angle }, point) {

@@ -1,48 +1,84 @@
-import { boxAround, median } from './geometry.js';
-import { findDirection, readBoxes } from './ocr/page.js';
+import { sum, upsideDown } from './geometry.js';
+import { findLabelArea } from './label-area.js';
 import { readTable } from './table/read-table.js';
-import { isAmount, placeLine } from './table/tokens.js';
 
-// Other ways to read a box. Their mistakes differ, so together they outvote a wrong digit.
+const MAX_LINES = 220;
+const OVERVIEW_PIXELS = 800_000;
+const MAX_PIXELS = 1_000_000;
+const FIRST_LOOK = { stretch: 1.2 };
+// Other ways to read a line. Their mistakes differ, so together they outvote a wrong digit.
 const SECOND_LOOKS = [
-  { stretch: 1.7, redraw: true, pad: 0.1 },
-  { stretch: 1, redraw: false, pad: -0.08 },
+  { stretch: 1.7, redraw: true, zoom: 0.95 },
+  { stretch: 1.1, zoom: 1.15 },
 ];
-// Pixels in which text is searched for: in the whole photo, then in each closer look at the label.
-const OVERVIEW_PIXELS = 600_000;
+// Each close-up gives the label's lines this many pixels of height.
 const CLOSE_UPS = [
-  { lineHeight: 30, widen: 1.2 },
-  { lineHeight: 44, widen: 1 },
+  { lineHeight: 30, widen: 1.3 },
+  { lineHeight: 42, widen: 1 },
 ];
 
-const TABLE_TERMS =
-  /^(energy|calories|fat|carb|protein|saturates|sugars|fibre|sodium|title|servingSize|perServing)$/;
+const legibility = (line) => sum(line.certainties.map((certainty) => certainty ** 4));
 
-/** The part of the photo that holds the label's lines, or null if nothing looks like one. */
-function labelArea(lines, reading, angle) {
-  const isClue = (line) => {
-    const { tokens } = placeLine(line, angle);
-    return (
-      tokens.length <= 4 &&
-      tokens.some((token) => TABLE_TERMS.test(token.key) || (isAmount(token) && token.unit !== null))
-    );
-  };
-  const clues = [...new Set([...lines.filter(isClue), ...(reading?.sources ?? [])])].map(({ box }) => box);
-  const neighbours = (box) =>
-    clues.filter(
-      (other) => Math.hypot(other.x - box.x, other.y - box.y) < 8 * Math.min(box.height, other.height),
-    );
-  const crowded = [
-    ...clues.filter((box) => neighbours(box).length >= 3),
-    ...[...(reading?.sources ?? [])].map(({ box }) => box),
-  ];
-  if (crowded.length === 0) return null;
-  const lineHeight = median(crowded.map(({ height }) => height));
-  const tilt = median(crowded.filter((box) => box.width > 2 * box.height).map((box) => box.angle)) ?? angle;
-  return { ...boxAround(crowded, tilt, 4 * lineHeight, 3 * lineHeight), lineHeight };
+/** The detector cannot tell up from down, but the recogniser is much less certain of inverted text. */
+async function turnUpright(ocr, photo, { boxes, angle }) {
+  const samples = boxes
+    .filter(({ width, height }) => width > 3 * height && width < 14 * height)
+    .sort((a, b) => b.height - a.height);
+  let lead = 0;
+  for (const box of samples.slice(0, 8)) {
+    lead += legibility(await ocr.readBox(photo, box)) - legibility(await ocr.readBox(photo, upsideDown(box)));
+    if (Math.abs(lead) > 10) break;
+  }
+  return lead >= 0 ? { boxes, angle } : { boxes: boxes.map(upsideDown), angle: angle + Math.PI };
 }
 
-/** Reads a label from a decoded photo, looking again and closer for as long as the reading is in doubt. */
+/** One pass over the boxes, then more over the lines that the values came from. */
+async function readPages(ocr, photo, { boxes, angle }) {
+  const lines = [];
+  // Table cells are short, so it is the longest lines that a crowded photo loses.
+  for (const box of boxes.toSorted((a, b) => a.width / a.height - b.width / b.height).slice(0, MAX_LINES)) {
+    const line = await ocr.readBox(photo, box, FIRST_LOOK);
+    if (line.text.trim() !== '') lines.push(line);
+  }
+  const sources = readTable([lines], angle)?.sources;
+  const pages = [lines];
+  for (const { zoom, ...look } of sources ? SECOND_LOOKS : []) {
+    const page = [];
+    for (const line of lines) {
+      const box = {
+        ...line.box,
+        width: line.box.width + 0.3 * line.box.height,
+        height: line.box.height / zoom,
+      };
+      page.push(sources.includes(line) ? await ocr.readBox(photo, box, look) : line);
+    }
+    pages.push(page);
+  }
+  return pages;
+}
+
+/** Reads the text that runs in one direction, looking closer for as long as the reading is in doubt. */
+async function readAlong(ocr, photo, overview) {
+  const { angle } = overview;
+  const pages = await readPages(ocr, photo, overview);
+  let reading = readTable(pages, angle);
+  for (const { lineHeight, widen } of CLOSE_UPS) {
+    if (reading?.isSettled) break;
+    const area = findLabelArea(pages.at(-1), reading?.sources ?? [], angle);
+    if (!area) break;
+    const pixels = Math.min(
+      MAX_PIXELS,
+      area.width * area.height * widen * (lineHeight / area.lineHeight) ** 2,
+    );
+    const earlier = reading;
+    pages.push(...(await readPages(ocr, photo, await ocr.findText(photo, area, { pixels, widen, angle }))));
+    reading = readTable(pages, angle);
+    if (!reading && !earlier) break;
+  }
+  return reading;
+}
+
+/** Reads a label from a decoded photo. */
 export async function scanPhoto(ocr, photo) {
   const whole = {
     x: photo.width / 2,
@@ -51,40 +87,12 @@ export async function scanPhoto(ocr, photo) {
     height: photo.height,
     angle: 0,
   };
-  const boxes = await ocr.findBoxes(photo, whole, OVERVIEW_PIXELS);
-  const angle = await findDirection(ocr, photo, boxes);
-  const pages = [];
-  let reading = null;
-
-  async function study(found) {
-    const lines = await readBoxes(ocr, photo, found, angle);
-    pages.push(lines);
-    const sources = readTable([lines], angle)?.sources;
-    for (const { pad, ...look } of sources ? SECOND_LOOKS : []) {
-      const page = [];
-      for (const line of lines) {
-        const box = {
-          ...line.box,
-          width: line.box.width + 0.3 * line.box.height,
-          height: line.box.height * (1 + pad),
-        };
-        page.push(sources.has(line) ? await ocr.readBox(photo, box, look) : line);
-      }
-      pages.push(page);
-    }
-    reading = readTable(pages, angle);
-  }
-
-  await study(boxes);
-  for (const { lineHeight, widen } of CLOSE_UPS) {
-    if (reading?.item.confidence === 'high') break;
-    const area = labelArea(pages.at(-1), reading, angle);
-    if (!area) break;
-    const pixels = Math.min(
-      1_000_000,
-      area.width * area.height * widen * (lineHeight / area.lineHeight) ** 2,
-    );
-    await study(await ocr.findBoxes(photo, area, pixels, widen));
-  }
+  const pixels = Math.min(OVERVIEW_PIXELS, 4 * photo.width * photo.height);
+  const look = async (angle) => turnUpright(ocr, photo, await ocr.findText(photo, whole, { pixels, angle }));
+  const overview = await look();
+  // A label may be printed across the rest of the pack's text.
+  const reading =
+    (await readAlong(ocr, photo, overview)) ??
+    (await readAlong(ocr, photo, await look(overview.angle + Math.PI / 2)));
   return { items: reading ? [reading.item] : [] };
 }

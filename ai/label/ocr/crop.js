@@ -1,6 +1,6 @@
-import { pointIn } from '../geometry.js';
+import { bendAt, pointIn } from '../geometry.js';
 
-/** Samples a turned box of the photo into upright RGB pixels of the given size. */
+/** Samples a turned or bent box of the photo into upright RGB pixels of the given size. */
 export function crop(photo, box, width, height) {
   const [stepX, stepY] = [box.width / width, box.height / height];
   // Shrinking averages several samples a pixel, or thin strokes and decimal points would vanish.
@@ -10,14 +10,18 @@ export function crop(photo, box, width, height) {
   const source = photo.data;
   const [lastX, lastY, stride] = [photo.width - 1, photo.height - 1, photo.width * 3];
   const data = new Uint8ClampedArray(width * height * 3);
+  const bends = Float32Array.from({ length: width * samples }, (_, step) =>
+    bendAt(box, ((step + 0.5) / samples) * stepX - box.width / 2),
+  );
   const totals = new Float32Array(width * 3);
 
   for (let row = 0; row < height; row++) {
     totals.fill(0);
     for (let subRow = 0; subRow < samples; subRow++) {
-      const down = (row + (subRow + 0.5) / samples) * stepY;
+      const level = (row + (subRow + 0.5) / samples) * stepY;
       for (let step = 0; step < width * samples; step++) {
         const along = ((step + 0.5) / samples) * stepX;
+        const down = level + bends[step];
         const x = Math.min(lastX, Math.max(0, corner.x + along * cos - down * sin - 0.5));
         const y = Math.min(lastY, Math.max(0, corner.y + along * sin + down * cos - 0.5));
         const left = x | 0;

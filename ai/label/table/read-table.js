@@ -49,7 +49,8 @@ function readPage(lines, allLines) {
     {
       item,
       cost: table.cost + amountCost,
-      sources: new Set([...cells, ...table.rows.map(({ name }) => name)].map(({ line }) => line)),
+      isSettled: item.confidence === 'high' || (item.unit === 'piece' && item.doubtful.length === 0),
+      sources: [...new Set([...cells, ...table.rows.map(({ name }) => name)].map(({ line }) => line))],
     },
   ];
 }

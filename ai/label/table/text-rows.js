@@ -1,8 +1,8 @@
 /** How far text drops between two points of the page. The long lines nearby show how the label tilts and bends there. */
 export function createDropGauge(lines) {
-  const guides = lines.filter(
-    (line) => line.right - line.left > 2 * line.height && Math.abs(line.slope) < 0.7,
-  );
+  const guides = lines
+    .flatMap((line) => line.stretches)
+    .filter((line) => line.right - line.left > 2 * line.height && Math.abs(line.slope) < 0.7);
   function slopeAt(x, y) {
     let [total, weights] = [0, 1e-9];
     for (const line of guides) {
@@ -45,7 +45,8 @@ export function textRows(lines, dropBetween) {
       const gap = to.left - from.right;
       if (to.x <= from.x || gap < -height || Math.abs(to.y - from.y) > height + 0.4 * (to.x - from.x))
         return [];
-      const miss = Math.abs(to.y - from.y - dropBetween(from, to)) / height;
+      const [end, start] = [from.stretches.at(-1), to.stretches[0]];
+      const miss = Math.abs(start.y - end.y - dropBetween(end, start)) / height;
       return miss < 0.6 ? [{ from, to, cost: miss + (0.12 * gap) / Math.min(from.height, to.height) }] : [];
     }),
   );

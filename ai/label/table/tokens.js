@@ -1,4 +1,4 @@
-import { offsetFrom, pointIn, wrapAngle } from '../geometry.js';
+import { bendAt, offsetFrom, pointIn } from '../geometry.js';
 import { findAmounts, repairDigits } from './amounts.js';
 import { findTerms, withoutAccents } from './terms.js';
 
@@ -56,7 +56,7 @@ const splitLines = new WeakMap();
  */
 export function placeLine(line, angle) {
   const { box, places, certainties } = line;
-  const onPage = (along) => offsetFrom({ x: 0, y: 0, angle }, pointIn(box, along));
+  const onPage = (along) => offsetFrom({ x: 0, y: 0, angle }, pointIn(box, along, bendAt(box, along)));
   const span = (from, to) => {
     const middle = onPage((from + to) / 2);
     return {
@@ -69,10 +69,15 @@ export function placeLine(line, angle) {
   };
   const alongAt = (index) => (places[index] - 0.5) * box.width;
   const margin = box.height / 4;
+  const pieces = Math.ceil((box.bend?.length ?? 1) / 2);
   if (!splitLines.has(line)) splitLines.set(line, splitLine(line));
   return {
     ...span(-box.width / 2, box.width / 2),
-    slope: Math.tan(wrapAngle(box.angle - angle, Math.PI)),
+    stretches: Array.from({ length: pieces }, (_, i) => {
+      const [from, to] = [i, i + 1].map((step) => (step / pieces - 0.5) * box.width);
+      const [start, end] = [onPage(from), onPage(to)];
+      return { ...span(from, to), slope: (end.down - start.down) / (end.along - start.along) };
+    }),
     tokens: splitLines.get(line).map((token) => ({
       ...token,
       ...span(alongAt(token.start) - margin, alongAt(token.end - 1) + margin),
