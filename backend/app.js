@@ -6,6 +6,7 @@ import { openDatabase } from './database/open.js';
 import { MINUTE_MS } from './durations.js';
 import { createHandlers } from './handler/index.js';
 import { applyBrowserPolicy } from './http/browser-policy.js';
+import { dropIdleConnectionsOnClose } from './http/connections.js';
 import { replyWithError } from './http/error-reply.js';
 import { loggerOptions, logRequests } from './http/logging.js';
 import { applyRateLimits } from './http/rate-limits.js';
@@ -34,6 +35,7 @@ export async function buildApp({ settings, clock = Date.now, print = console.log
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
   logRequests(app);
+  dropIdleConnectionsOnClose(app);
   await applyBrowserPolicy(app, settings);
   requireSignIn(app, handlers.signIns);
   await applyRateLimits(app, context);

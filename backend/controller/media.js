@@ -1,5 +1,5 @@
 import { imageRoute, readImage } from '../http/image-upload.js';
-import { photoParamsSchema, photoReplySchema } from '../validation/media.js';
+import { jpegReply, photoParamsSchema, photoReplySchema } from '../validation/media.js';
 
 export async function mediaRoutes(app, { media }) {
   app.post(
@@ -12,7 +12,11 @@ export async function mediaRoutes(app, { media }) {
   );
 
   app.get('/media/labels/:id', {
-    schema: { summary: 'Get one of your label photos, as a JPEG', params: photoParamsSchema },
+    schema: {
+      summary: 'Get one of your label photos, as a JPEG',
+      params: photoParamsSchema,
+      response: { 200: jpegReply },
+    },
     async handler({ userId, params }, reply) {
       const jpeg = await media.load(userId, params.id);
       return reply.type('image/jpeg').send(jpeg);

@@ -7,6 +7,7 @@ import {
   identityTokenSchema,
   providerSchema,
   providersReplySchema,
+  redirectSchema,
 } from '../validation/auth.js';
 
 const FORM = 'application/x-www-form-urlencoded';
@@ -38,7 +39,7 @@ export async function providerRoutes(app, { providerSignIn, browserSignIn }) {
       summary: "Receive the provider's answer, and redirect the browser to the app",
       consumes: [FORM],
       body: browserCallbackSchema,
-      response: {},
+      response: { 303: redirectSchema },
       handler: async ({ body }, reply) => reply.redirect(await browserSignIn.receive(provider, body), 303),
     });
   }

@@ -1,24 +1,31 @@
+import { sql } from 'kysely';
+import { isPostgres } from '../database/dialect.js';
+
 /**
- * Reserves the user's next `count` positions and gives the last, or nothing if the user is gone.
- * The row stays locked until the transaction ends, so positions are in commit order.
+ * Reserves the next `count` positions of each user that exists, and gives the last of them by user id.
+ * The users stay locked until the transaction ends, so positions are in commit order.
  */
-export async function reservePositions(db, userId, count) {
-  const user = await db
+export async function reservePositions(db, userIds, count) {
+  // Locked in one order, so that two processes never wait for each other. SQLite has only one writer.
+  const toLock = isPostgres(db)
+    ? db.selectFrom('users').select('id').where('id', 'in', userIds).orderBy('id').forNoKeyUpdate()
+    : userIds;
+  const users = await db
     .updateTable('users')
     .set((eb) => ({ lastPosition: eb('lastPosition', '+', count) }))
-    .where('id', '=', userId)
-    .returning('lastPosition')
-    .executeTakeFirst();
-  return user?.lastPosition;
+    .where('id', 'in', toLock)
+    .returning(['id', 'lastPosition'])
+    .execute();
+  return new Map(users.map(({ id, lastPosition }) => [id, lastPosition]));
 }
 
-export const findRecords = (db, userId, ids) =>
-  db
-    .selectFrom('records')
-    .select(['kind', 'id', 'clamps', 'body'])
-    .where('userId', '=', userId)
-    .where('id', 'in', ids)
-    .execute();
+export async function findRecords(db, keys) {
+  const wanted = sql.join(keys.map(({ userId, id }) => sql`(${userId}, ${id})`));
+  const { rows } = await sql`
+    with wanted (user_id, id) as (values ${wanted})
+    select user_id, id, kind, clamps, body from wanted join records using (user_id, id)`.execute(db);
+  return rows;
+}
 
 export const saveRecords = (db, rows) =>
   db
@@ -45,7 +52,7 @@ export const listRecordsAfter = (db, userId, position, limit) =>
     .limit(limit)
     .execute();
 
-export const insertCommit = (db, commit) => db.insertInto('commits').values(commit).execute();
+export const insertCommits = (db, commits) => db.insertInto('commits').values(commits).execute();
 
 export const findCommit = (db, userId, mark) =>
   db

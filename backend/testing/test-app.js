@@ -38,8 +38,6 @@ export async function startTestApp({ clock = Date.now, webFolder, settings, stor
     signUp: (login) => signUp(url, login),
     advanceClock: (ms) => void (offsetMs += ms),
     async close() {
-      // A browser may hold open a connection that it has not used.
-      app.server.closeAllConnections();
       await app.close();
       await ownStorage?.remove();
     },

@@ -62,3 +62,7 @@ export const signInReplySchema = z.object({
 });
 
 export const accountDeletedSchema = z.object({ revokeAppleManually: z.boolean() });
+
+export const redirectSchema = z
+  .undefined()
+  .describe('A redirect to the app, with `code` or `error` in its query');

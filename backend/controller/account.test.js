@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { imageForm, pullAll, succeed } from '../testing/api-client.js';
+import { appFor, eventually, statusOf, withDatabase } from '../testing/fixtures.js';
+import { aFood, aMeal, labelPhoto } from '../testing/records.js';
+
+async function fillAccount(app, rawText) {
+  const account = await app.signUp();
+  const { uri } = await succeed(account.call('POST', '/media/labels', imageForm(labelPhoto)));
+  await succeed(
+    account.call('PUT', '/sync', { meals: [aMeal({ rawText })], foods: [aFood({ labelPhotoUri: uri })] }),
+  );
+  await succeed(account.call('POST', '/billing/trial', {}));
+  await succeed(app.call('POST', '/auth/reset', account.login));
+  await eventually(() => app.printed.pop());
+  return account;
+}
+
+const everyRow = (app) =>
+  withDatabase(app.settings, async (db) => {
+    const tables = await db.introspection.getTables();
+    return Promise.all(tables.map(({ name }) => db.selectFrom(name).selectAll().execute()));
+  });
+
+test('check 11: deleting an account leaves the database as if it had never been', async (t) => {
+  const app = await appFor(t);
+  await fillAccount(app, 'staying');
+  const before = await everyRow(app);
+  const { call, login, refreshToken } = await fillAccount(app, 'a private supper');
+
+  assert.deepEqual(await succeed(call('DELETE', '/account')), { revokeAppleManually: false });
+  const { DATA_DIR } = app.settings;
+  for (const file of readdirSync(DATA_DIR)) {
+    assert.doesNotMatch(readFileSync(join(DATA_DIR, file), 'latin1'), /a private supper/, file);
+  }
+  assert.deepEqual(await everyRow(app), before);
+
+  assert.equal(await statusOf(call('PUT', '/sync', { meals: [aMeal()] })), 401);
+  assert.equal(await statusOf(app.call('POST', '/auth/refresh', { refreshToken })), 401);
+  assert.equal(await statusOf(app.call('POST', '/auth/login', login)), 401);
+  assert.deepEqual((await pullAll((await app.signUp(login)).call)).meals, []);
+});

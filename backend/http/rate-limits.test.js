@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { newLogin } from '../testing/api-client.js';
+import { appFor, statusOf } from '../testing/fixtures.js';
+import { chatRequest } from '../testing/records.js';
+import { rateLimits } from './rate-limits.js';
+
+const limitedApp = (t, settings) => {
+  const now = Date.now();
+  return appFor(t, { clock: () => now, settings: { RATE_LIMITS: 'on', ...settings } });
+};
+
+/** Makes every request that a limit allows, and gives the reply to the next. */
+async function exceed({ max }, request) {
+  for (let count = 0; count < max; count += 1) assert.notEqual(await statusOf(request(count)), 429);
+  return request(max);
+}
+
+test('guessing at one password is stopped for a while, and nobody else is', async (t) => {
+  const app = await limitedApp(t);
+  const [{ login }, other] = [await app.signUp(), await app.signUp()];
+  const logIn = (attempt) => app.call('POST', '/auth/login', attempt);
+
+  const { status, headers, body } = await exceed(rateLimits.password, () =>
+    logIn({ ...login, password: 'guess' }),
+  );
+  assert.deepEqual([status, headers.get('retry-after')], [429, '900']);
+  assert.equal(body.message, 'Too many tries. Please wait 15 minutes and try again.');
+  assert.equal(await statusOf(logIn({ ...login, email: login.email.toUpperCase() })), 429);
+  assert.equal(await statusOf(logIn(other.login)), 200);
+
+  app.advanceClock(rateLimits.password.timeWindow);
+  assert.equal(await statusOf(logIn(login)), 200);
+});
+
+test('reset mail is limited for each email, known or not', async (t) => {
+  const [app, login] = [await limitedApp(t), newLogin()];
+  assert.equal(
+    await statusOf(exceed(rateLimits.resetMail, () => app.call('POST', '/auth/reset', login))),
+    429,
+  );
+});
+
+test('a forwarded address counts only when it comes from a trusted proxy', async (t) => {
+  for (const [TRUST_PROXY, expected] of [
+    ['', 429],
+    ['127.0.0.1', 200],
+  ]) {
+    const app = await limitedApp(t, { TRUST_PROXY });
+    const reset = (count) =>
+      app.call('POST', '/auth/reset', newLogin(), { 'x-forwarded-for': `192.0.2.${count}` });
+    assert.equal(await statusOf(exceed(rateLimits.signIn, reset)), expected);
+  }
+});
+
+test('AI routes are limited for each user and route', async (t) => {
+  const app = await limitedApp(t);
+  const [{ call }, other] = [await app.signUp(), await app.signUp()];
+  const requests = {
+    chat: ['/ai/chat', chatRequest('hello')],
+    labelScan: ['/ai/read-label', {}],
+    estimate: ['/ai/parse-meal', { text: 'tea' }],
+  };
+  for (const [limit, request] of Object.entries(requests)) {
+    assert.equal(await statusOf(exceed(rateLimits[limit], () => call('POST', ...request))), 429, limit);
+    assert.notEqual(await statusOf(other.call('POST', ...request)), 429, limit);
+  }
+  assert.equal(await statusOf(call('GET', '/sync')), 200);
+});
