@@ -19,7 +19,7 @@ export function Chip({ label, detail, icon, selected, ...props }) {
         {label}
       </AppText>
       {detail && (
-        <AppText variant="caption" tone="soft">
+        <AppText variant="caption" tone="soft" numberOfLines={1} style={styles.detail}>
           {detail}
         </AppText>
       )}
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   chip: {
     ...layout.row,
     gap: 6,
-    maxWidth: 250,
+    maxWidth: 280,
     paddingHorizontal: 14,
     borderRadius: corner.pill,
     borderWidth: 1.5,
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: tones.green.text, backgroundColor: tones.green.tint },
   label: { flexShrink: 1 },
+  detail: { flexShrink: 0 },
   rail: { flexGrow: 0, marginHorizontal: -space.md },
   railContent: { gap: space.sm, paddingHorizontal: space.md },
 });

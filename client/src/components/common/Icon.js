@@ -16,7 +16,7 @@ export function IconTile({ icon, tone = 'green', size = 44 }) {
         { width: size, height: size, borderRadius: size / 3, backgroundColor: tones[tone].tint },
       ]}
     >
-      <Icon name={icon} size={size * 0.48} tone={tone} />
+      <Ionicons name={icon} size={size * 0.5} color={tones[tone].bright} aria-hidden />
     </View>
   );
 }

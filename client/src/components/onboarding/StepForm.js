@@ -23,7 +23,7 @@ export function StepForm({ progress }) {
   const account = useAccount();
   const [step, setStep] = useState(progress.step);
   const scroller = useRef();
-  const { title, hint, Fields, validate } = steps[step];
+  const { title, hint, Fields, Footnote, validate } = steps[step];
   const isLast = step === steps.length - 1;
   const form = useFormik({ initialValues: progress.values, validate, onSubmit: advance });
   const { values, resetForm } = form;
@@ -75,6 +75,7 @@ export function StepForm({ progress }) {
   );
   const footer = (
     <>
+      {Footnote && <Footnote />}
       <FieldError>
         {step > 0 && form.submitCount > 0 && !form.isValid && 'Check the fields marked in red.'}
       </FieldError>

@@ -1,6 +1,9 @@
+import { useFormikContext } from 'formik';
+import { formatNumber } from '../../../../core/numbers.js';
+import { goalLooks } from '../../constants/labels';
 import { AppText } from '../common/AppText';
 import { BodyFields } from '../profile/BodyFields';
-import { validateGoalForm } from '../profile/goal-form';
+import { targetsOf, validateGoalForm } from '../profile/goal-form';
 import { GoalChoice } from '../profile/GoalChoice';
 import { PreferenceFields } from '../profile/PreferenceFields';
 import { validatePreferences } from '../profile/preferences-form';
@@ -14,6 +17,19 @@ const BodyAndTarget = () => (
   </>
 );
 
+/** Keeps the target in sight while the fields that set it are typed. */
+function TargetSoFar() {
+  const { values } = useFormikContext();
+  const { kcalTarget } = targetsOf(values);
+  return (
+    <AppText variant="label" tone={kcalTarget ? 'green' : 'soft'} centred>
+      {kcalTarget
+        ? `${goalLooks[values.goal].label}: ${formatNumber(kcalTarget)} kcal a day`
+        : 'Your target appears as you type'}
+    </AppText>
+  );
+}
+
 export const steps = [
   {
     title: "What's your goal?",
@@ -25,6 +41,7 @@ export const steps = [
     title: 'About you',
     hint: 'Only used to suggest a target, which you can edit below.',
     Fields: BodyAndTarget,
+    Footnote: TargetSoFar,
     validate: validateGoalForm,
   },
   {

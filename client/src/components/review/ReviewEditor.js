@@ -23,6 +23,9 @@ import { ReviewFooter } from './ReviewFooter';
 import { rowOf } from './rows';
 import { WordsSheet } from './WordsSheet';
 
+// Past this, items start folded, so that a whole meal can be checked at a glance.
+const ITEMS_SHOWN_OPEN = 2;
+
 export function ReviewEditor({ meal }) {
   const account = useAccount();
   const today = useToday();
@@ -98,6 +101,7 @@ export function ReviewEditor({ meal }) {
         <ItemCard
           key={row.id}
           row={row}
+          startsFolded={values.rows.length > ITEMS_SHOWN_OPEN}
           submitted={form.submitCount > 0}
           onChange={changeRow}
           onMore={setRewordingId}

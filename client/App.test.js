@@ -1,0 +1,40 @@
+import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import App from './App';
+import { startServer } from './testing/server';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+let stopServer;
+beforeAll(async () => {
+  stopServer = await startServer();
+});
+afterAll(() => stopServer());
+
+test('a newcomer signs up, onboards, logs a meal, corrects it and sees the day change', async () => {
+  const user = userEvent.setup();
+  const press = async (name, role = 'button') => user.press(await screen.findByRole(role, { name }));
+  const fill = async (label, text) => user.paste(await screen.findByLabelText(label), text);
+  render(<App />);
+
+  await fill('Email', 'newcomer@example.test');
+  await fill('Password', 'long enough');
+  await press('Create account');
+  await press(/^Cut/, 'radio');
+  await press('Continue');
+  await press('Female', 'radio');
+  await fill('Birth year', String(new Date().getFullYear() - 35));
+  await fill('Height', '168');
+  await fill('Weight', '74');
+  await press('Continue');
+  await press('Finish');
+
+  await fill('What did you eat?', 'two boiled eggs and toast');
+  await press('Estimate');
+  await fill(/^Calories in .*egg/i, '150');
+  await fill(/^Calories in .*toast/i, '100');
+  await press('Save');
+
+  expect(await screen.findByText('250 of 1,920 kcal eaten')).toBeOnTheScreen();
+  await press('Diary');
+  expect(await screen.findByTestId('day-kcal')).toHaveTextContent('250 / 1,920 kcal');
+});

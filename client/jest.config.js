@@ -1,0 +1,30 @@
+const publishedUncompiled =
+  '@?react-native|@?expo|@react-navigation|@shopify|@kingstinct|standard-navigation|p-limit|yocto-queue';
+
+// jest 29 misreads this package's wildcard exports.
+const moduleNameMapper = { '^chrono-node/en$': require.resolve('chrono-node/en') };
+
+const phoneProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.js', '<rootDir>/*.test.js'],
+  testPathIgnorePatterns: ['\\.node\\.test\\.js$'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  moduleNameMapper,
+  transformIgnorePatterns: [`node_modules/(?!(${publishedUncompiled}))`],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    phoneProject('ios'),
+    phoneProject('android'),
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/src/**/*.node.test.js'],
+      moduleNameMapper,
+      transformIgnorePatterns: [`node_modules/(?!(${publishedUncompiled}))`],
+    },
+  ],
+};

@@ -1,0 +1,27 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+// The app reads its server's address on import, so the port has to be known before anything is awaited.
+const PRINT_FREE_PORT =
+  "const s = net.createServer().listen(0, '127.0.0.1', () => { process.stdout.write(`${s.address().port}`); s.close(); })";
+const port = execFileSync(process.execPath, ['-e', PRINT_FREE_PORT], { encoding: 'utf8' });
+
+export const serverAddress = `http://127.0.0.1:${port}`;
+
+/** Runs the real server, with an empty database, at `serverAddress`. Returns how to stop it. */
+export async function startServer() {
+  const folder = mkdtempSync(join(tmpdir(), 'nutrition-diary-'));
+  const server = spawn(process.execPath, [require.resolve('../../backend/server.js')], {
+    env: { PORT: port, DATA_DIR: folder, RATE_LIMITS: 'off' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  await once(server.stdout, 'data');
+  return async () => {
+    server.kill('SIGKILL');
+    await once(server, 'close');
+    rmSync(folder, { recursive: true });
+  };
+}
