@@ -1,0 +1,13 @@
+/** Keeps `compute(key)` for as long as that object lives. Records and their Maps are replaced, never changed. */
+export function perObject(compute) {
+  const kept = new WeakMap();
+  return (key) => {
+    if (!kept.has(key)) kept.set(key, compute(key));
+    return kept.get(key);
+  };
+}
+
+export function addTo(lists, key, value) {
+  if (lists.has(key)) lists.get(key).push(value);
+  else lists.set(key, [value]);
+}

@@ -1,0 +1,56 @@
+import { wordsOf } from '../text/tokens.js';
+import { runFinder } from '../text/word-lists.js';
+import { addTo, perObject } from './memo.js';
+
+const [FULL, SHORTENED] = [0, 1];
+const PACK_SIZE = /\b\d+(?:[.,]\d+)? ?(?:k?g|[mc]?l|oz|fl oz|lb|kcal)\b/gi;
+const isMark = (word) => /^[,.;:()[\]!?\-–—]$/.test(word);
+const plainWords = (text) => wordsOf(text).filter((word) => !isMark(word));
+
+/** Spaces don't count, so "oatmilk" is "Oat milk". Order does: "chocolate milk" is not "Milk chocolate". */
+export const keyOf = (words) => words.filter((word) => !isMark(word)).join('');
+
+/** Shorter ways to say a name: "Milk, whole" as "whole milk", and "My oats (dry) 500 g" as "oats". */
+function shorterNames(name, brand) {
+  const bare = name.replace(PACK_SIZE, ' ').replace(/^(?:my|the) /i, '');
+  const [, head, aside] = bare.match(/^([^,(]+)[,(]([^,()]+)\)?\s*$/) ?? [];
+  const names = [bare, bare.replace(/\(.*?\)/g, ' '), head ? `${aside} ${head}` : name];
+  if (brand && name.toLowerCase().startsWith(`${brand.toLowerCase()} `)) names.push(bare.slice(brand.length));
+  return [...new Set(names)].filter((each) => each !== name);
+}
+
+/** Every run of words that means this food or dish: `[{words, key, rank}]`. */
+const sayingsOf = perObject(({ name, brand }) => {
+  const brandWords = brand ? plainWords(brand) : [];
+  const say = (words, rank) =>
+    (brandWords.length > 0 ? [words, [...brandWords, ...words], [...words, ...brandWords]] : [words]).map(
+      (said) => ({ words: said, key: keyOf(said), rank }),
+    );
+  const asWritten = wordsOf(name);
+  return [
+    ...say(asWritten, FULL),
+    ...(asWritten.some(isMark) ? say(plainWords(name), FULL) : []),
+    ...shorterNames(name, brand).flatMap((shorter) => say(plainWords(shorter), SHORTENED)),
+  ].filter(({ key }) => key !== '');
+});
+
+/** What finds the records of a Map by name: `byKey`, `findName`, and their words by first letter. */
+export const indexNames = perObject((records) => {
+  const [byKey, words, wordsByInitial] = [new Map(), new Set(), new Map()];
+  const runs = [];
+  for (const record of records.values()) {
+    for (const saying of sayingsOf(record)) {
+      addTo(byKey, saying.key, { record, rank: saying.rank });
+      if (saying.words.length > 1) runs.push([saying.words, saying.key]);
+      for (const word of saying.words) words.add(word);
+    }
+  }
+  for (const word of words) addTo(wordsByInitial, word[0], word);
+  return { byKey, words, wordsByInitial, findName: runFinder(runs) };
+});
+
+/** "My chili" can only mean the user's own "Beef chili". */
+export const recordsEndingIn = (records, words) =>
+  [...records.values()].filter((record) =>
+    ` ${sayingsOf(record)[0]?.words.join(' ')}`.endsWith(` ${words.join(' ')}`),
+  );

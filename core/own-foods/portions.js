@@ -1,0 +1,101 @@
+import { foodOfComponent } from '../dishes.js';
+import { formatAmount } from '../measures.js';
+import { roundTo } from '../numbers.js';
+import { toGrams, toMillilitres } from '../text/units.js';
+import { densityOfFood, gramsPerUnit, knownPieceGrams, pieceGrams, unitGrams } from './weights.js';
+
+// An `amount` is a phrase's `{quantity, unit, size, fraction}`. A portion is `{qty, unit, notes}`.
+
+export const ONE_SERVING = { quantity: null, unit: null, fraction: 1 };
+
+const tidy = (qty) => roundTo(qty, qty < 10 ? 2 : qty < 100 ? 1 : 0);
+const takenAs = (quantity, unit, qty, ownUnit) =>
+  `${formatAmount(quantity, unit)} taken as ${formatAmount(qty, ownUnit)}`;
+
+/** A serving stands for a slice or a glass when it is about that size. 100 g is only a label's reference. */
+const servesAs = (grams, food) => {
+  const ratio = (food.servingQty * gramsPerUnit(food)) / grams;
+  return !grams || (food.servingQty !== 100 && ratio > 0.4 && ratio < 1.8);
+};
+
+function weighedPortion(food, quantity, unit) {
+  const { servingUnit } = food;
+  const exact = { g: toGrams, ml: toMillilitres }[servingUnit]?.(quantity, unit);
+  if (exact) {
+    const isOwnUnit = unit === servingUnit;
+    const qty = isOwnUnit ? exact : tidy(exact);
+    return { qty, notes: isOwnUnit ? [] : [takenAs(quantity, unit, qty, servingUnit)] };
+  }
+  const grams = toGrams(quantity, unit, densityOfFood(food));
+  if (!grams) return null;
+  const qty = tidy(grams / gramsPerUnit(food));
+  const each = servingUnit === 'piece' ? `, at about ${formatAmount(pieceGrams(food), 'g')} each` : '';
+  return { qty, notes: [takenAs(quantity, unit, qty, servingUnit) + each] };
+}
+
+function countedPortion(food, count, { quantity, unit }) {
+  const { servingQty, servingUnit } = food;
+  const serving = formatAmount(servingQty, servingUnit);
+  const isServings = quantity === null || unit === 'serving';
+  if (servingUnit === 'piece' && !isServings && [null, 'piece', 'slice'].includes(unit)) {
+    return { qty: count, notes: [] };
+  }
+  const isOne = isServings || servingUnit === 'piece' || (!unit && quantity < 1 && !knownPieceGrams(food));
+  const grams = isOne ? null : unitGrams(unit ?? 'piece', food);
+  if (!servesAs(grams, food)) {
+    const qty = tidy((count * grams) / gramsPerUnit(food));
+    return { qty, notes: [takenAs(count, unit ?? 'piece', qty, servingUnit)] };
+  }
+  const note =
+    unit && !isServings
+      ? `One ${unit} taken as your serving of ${serving}`
+      : count === 1
+        ? 'Your serving'
+        : `${formatAmount(count, 'serving')} of ${serving}`;
+  return { qty: count * servingQty, notes: [note] };
+}
+
+const sizeNotes = ({ size }) =>
+  size && !['regular', 'medium'].includes(size) ? [`Not adjusted for “${size}”`] : [];
+
+/** An amount in the food's own unit, so that whatever weight was assumed can be edited. */
+export function portionOfFood(food, amount) {
+  const count = (amount.quantity ?? 1) * amount.fraction;
+  const weighed = weighedPortion(food, count, amount.unit);
+  const { qty, notes } = weighed ?? countedPortion(food, count, amount);
+  return { qty, unit: food.servingUnit, notes: weighed ? notes : [...notes, ...sizeNotes(amount)] };
+}
+
+/** The pot's cooked weight, or else the weight of what went in. */
+export const dishGrams = (dish, foods) =>
+  dish.cookedWeightG ??
+  dish.components.reduce((sum, component) => {
+    const food = foodOfComponent(component, foods);
+    return sum + (food ? component.qty * gramsPerUnit(food) : 0);
+  }, 0);
+
+/** As `portionOfFood`, with the `share` of the whole pot. */
+export function portionOfDish(dish, foods, amount) {
+  const { unit } = amount;
+  const count = (amount.quantity ?? 1) * amount.fraction;
+  const servings = dish.servings ?? 1;
+  const [grams, potGrams] = [toGrams(count, unit, densityOfFood(dish)), dishGrams(dish, foods)];
+  if (grams && potGrams) {
+    const qty = unit === 'g' ? grams : tidy(grams);
+    const pot = `Of ${formatAmount(Math.round(potGrams), 'g')} ${dish.cookedWeightG ? 'cooked' : 'of ingredients, as no cooked weight is set'}`;
+    return {
+      qty,
+      unit: 'g',
+      share: qty / potGrams,
+      notes: unit === 'g' ? [pot] : [takenAs(count, unit, qty, 'g'), pot],
+    };
+  }
+  const isPot = unit === 'pot' || unit === 'tray' || (amount.isWhole && !unit);
+  const qty = grams ? 1 : count * (isPot ? servings : 1);
+  const notes = [
+    servings !== 1 && `The dish makes ${formatAmount(servings, 'serving')}`,
+    unit && unit !== 'serving' && !isPot && takenAs(count, unit, qty, 'serving'),
+    ...sizeNotes(amount),
+  ];
+  return { qty, unit: 'serving', share: qty / servings, notes: notes.filter(Boolean) };
+}
