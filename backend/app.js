@@ -27,12 +27,17 @@ export async function buildApp({ settings, clock = Date.now, print = console.log
     bodyLimit: bodyLimits.json,
     requestTimeout: 5 * MINUTE_MS,
     frameworkErrors: replyWithError,
+    // Given here, and not set afterwards, so that Fastify never spends start-up time loading Ajv.
+    schemaController: {
+      compilersFactory: {
+        buildValidator: () => validatorCompiler,
+        buildSerializer: () => serializerCompiler,
+      },
+    },
   });
   const context = { db, settings, clock, print, providerUrls, log: app.log };
   const handlers = await createHandlers(context);
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
   logRequests(app);
   dropIdleConnectionsOnClose(app);

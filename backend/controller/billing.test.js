@@ -11,14 +11,15 @@ const START = '2026-03-18T12:00:00.000Z';
 /** An account on a stopped clock, which signs in again after each wait. */
 async function subscriber(t, settings) {
   const app = await appFor(t, { clock: () => Date.parse(START), settings });
-  let { call, login } = await app.signUp();
+  const account = await app.signUp();
+  let { call } = account;
   return {
     post: (path, body = {}) => call('POST', path, body),
     state: async () => (await succeed(call('GET', '/billing/entitlement'))).state,
     chatStatus: () => statusOf(call('POST', '/ai/chat', chatRequest('how am I doing?'))),
     async wait(ms) {
       app.advanceClock(ms);
-      call = connect(app.url, (await succeed(app.call('POST', '/auth/login', login))).accessToken);
+      call = connect(app.url, (await succeed(app.call('POST', '/auth/login', account.login))).accessToken);
     },
   };
 }

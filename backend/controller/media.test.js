@@ -35,6 +35,7 @@ for (const path of ['/media/labels', '/ai/read-label']) {
     const cases = [
       [imageForm('not a photo'), 400, /isn't a photo/],
       [imageForm(Buffer.alloc(limits.imageBytes + 1)), 413, /10 MB/],
+      [imageForm(Buffer.alloc(3 * limits.imageBytes)), 413, /10 MB/],
       [new FormData(), 400, /field "image"/],
       [{ image: 'text' }, 400, /field "image"/],
     ];
