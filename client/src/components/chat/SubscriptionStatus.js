@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+import { useSubscription } from '../../hooks/subscription';
+import { ListRow } from '../common/ListRow';
+import { PlansSheet } from './Plans';
+import { describeSubscription } from './subscription-words';
+
+/** The plan or trial as a row that opens the plans. Showing it never starts the trial. */
+export function SubscriptionStatus() {
+  const subscription = useSubscription();
+  const { refresh, state } = subscription;
+  const [isOpen, setOpen] = useState(false);
+  useEffect(() => {
+    refresh();
+  }, [refresh]);
+  return (
+    <>
+      <ListRow
+        icon="sparkles"
+        tone="purple"
+        {...describeSubscription(subscription)}
+        onPress={state ? () => setOpen(true) : refresh}
+      />
+      {isOpen && <PlansSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}
