@@ -1,128 +1,159 @@
-import { isMeasure } from '../../core/text/units.js';
-import { breadedKinds, canHold, drinkKinds, isDish, toppingKinds } from './food-kinds.js';
-import { foodNamed, keywordsOf } from './lexicon.js';
-import { hasAmount, identify } from './mentions.js';
-import { findPortion } from './portions.js';
+import { breadedKinds, canHold, drinkKinds, fleshKinds, isDish, toppingKinds } from './food-kinds.js';
+import { keywordsOf } from './lexicon.js';
+import { hasAmount, hasArticleOnly, identify, isWeighed, says, times } from './mentions.js';
+import { isTooMuchForAFilling } from './portions.js';
 import { mildWords } from './word-kinds.js';
 
-// A dish is a food and what the text puts with, on or in it. Each thing in it has to be counted once.
+// A dish is a food and what the text puts with, on or in it without an amount. Each part is counted once:
+// in the dish's own entry if that holds it, and otherwise as an item of its own.
 
-const OPENING_LINKS = new Set(['with', 'made', 'on', 'in', 'fried', ':', '(', 'from', 'or']);
-const RECIPE_LINKS = new Set(['made', ':', '(']);
-const BARE_DISH = /^(sandwich|sub|wrap|salad|smoothie|bowl|toastie|panini|stir fry|shake)$/;
+const OPENING_LINKS = new Set(['with', 'made', 'is', 'on', 'in', 'fried', ':', '(', 'from']);
+const DESCRIBING_LINKS = new Set(['made', 'is', 'in', 'from', '(']);
+const LISTING_LINKS = new Set(['and', ',', null]);
+const SERVED_APART = new Set(['grain', 'pasta', 'potato', 'bread']);
+const TOPPED_ONE_BY_ONE = new Set(['bread', 'coffee', 'tea', 'sandwich', 'burger', 'spirit']);
 
-const isWeighed = ({ amount }) => isMeasure(amount.unit);
-const kcalOf = (mention) => {
-  const { quantity, each } = findPortion(mention);
-  return (quantity * each * mention.food.per100g.kcal) / 100;
-};
+/** "A soft taco with meat that weighs 103 g" gives the taco's weight. */
+function weighsTheDish(part, { head, parts }) {
+  if (!isWeighed(part) || isWeighed(head) || parts.some(isWeighed) || !head.food) return false;
+  if (!part.isProse) return says(part, 'total');
+  const isInside = canHold(head.food, part.food) || part.chain !== 'with' || says(part, 'weighing');
+  if (part.isWeighedAfter)
+    return (isInside || part.isWeigher) && !(part.amount.count === 1 && part.chain === 'with' && !isInside);
+  return (
+    part.amount.unit === 'g' &&
+    !part.amount.count &&
+    hasArticleOnly(head) &&
+    (isDish(head.food) || head.food.kind === 'bread') &&
+    isTooMuchForAFilling(part)
+  );
+}
 
-/** "A bun" after "on" describes the dish, as does a weight that closes the description. */
-const isDescriptive = (part, head) =>
-  !part.stated &&
-  (!hasAmount(part) ||
-    (part.amount.count === 1 &&
-      !part.amount.isCounted &&
-      !part.amount.unit &&
-      !part.amount.size &&
-      ['on', 'in', 'from', 'made', 'or'].includes(part.link)) ||
-    (part.isWeighedAfter && !isWeighed(head) && part.isLastOfDish));
+function isPart(part, dish) {
+  const { head, parts } = dish;
+  const isOwnCourse =
+    isDish(part.food) ||
+    (drinkKinds.has(part.food?.kind) && !drinkKinds.has(head.food?.kind) && part.chain !== 'made');
+  const isListed =
+    LISTING_LINKS.has(part.link) &&
+    !isOwnCourse &&
+    part.chain &&
+    part.chain !== 'from' &&
+    !part.links.includes(')') &&
+    !(parts.some((each) => each.isWeighedAfter) && part.link !== 'with');
+  if (part.stated || part.isFromCatalog || part.host || !(OPENING_LINKS.has(part.link) || isListed))
+    return false;
+  if (!hasAmount(part)) return true;
+  if (weighsTheDish(part, dish)) return !isListed || !part.amount.count;
+  if (part.link === 'from') return part.amount.count === 1 && !isWeighed(part);
+  const isComponent =
+    isDish(head.food) && (['sauce', 'bread'].includes(part.food?.kind) || part.words.includes('patty'));
+  return (
+    hasArticleOnly(part) &&
+    (DESCRIBING_LINKS.has(part.link) || part.link === 'on' || isComponent || part.food?.kind === 'sauce')
+  );
+}
 
 function group(mentions) {
   const dishes = [];
-  for (const mention of mentions) {
+  mentions.forEach((mention, index) => {
     const dish = dishes.at(-1);
-    const last = dish?.parts.at(-1);
-    const opens =
-      OPENING_LINKS.has(mention.link) || (mention.link === null && dish?.head.terms.at(-1)?.value === 'of');
-    const isListed = last && ['and', ',', null].includes(mention.link) && !['from', 'or'].includes(last.link);
-    const isOwnCourse =
-      mention.food &&
-      (isDish(mention.food) || (drinkKinds.has(mention.food.kind) && !drinkKinds.has(dish?.head.food?.kind)));
-    const continues =
-      isListed &&
-      !isOwnCourse &&
-      (!hasAmount(mention) || dish.parts.some(hasAmount) || mention.isWeighedAfter || dish.isBare);
-    const isTopping =
-      dish && !hasAmount(mention) && toppingKinds.has(mention.food?.kind) && mention.link !== '.';
-    if (dish && mention.negation) dish.omitted.push(mention);
-    else if (mention.negation) continue;
-    else if (
+    if (mention.negation) return mention.negation !== 'plan' && dish?.omitted.push(mention);
+    // In "162 g of beef, potatoes and carrots" the weight is for all three, if every other food has its own.
+    const next = mentions[index + 1];
+    const sharesWeight =
+      mention.isProse &&
+      mention.isWeigher &&
       dish &&
-      (opens ||
-        continues ||
-        (mention.isPerEach && hasAmount(mention) && !mention.terms.some(({ value }) => value === 'of')))
-    )
-      dish.parts.push(mention);
-    else {
-      const isBare = BARE_DISH.test(mention.words.filter((word) => !mildWords.has(word)).join(' '));
-      dishes.push({ head: { ...mention, isAddon: isTopping && 'beside' }, parts: [], omitted: [], isBare });
-    }
-  }
+      isWeighed(dish.head) &&
+      mention.link === ',' &&
+      next &&
+      !hasAmount(next);
+    const chain = OPENING_LINKS.has(mention.link)
+      ? mention.link
+      : (dish?.parts.at(-1)?.chain ?? (sharesWeight ? 'made' : undefined));
+    if (dish && isPart({ ...mention, chain }, dish)) return dish.parts.push({ ...mention, chain });
+    const isTopping = dish && toppingKinds.has(mention.food?.kind) && mention.link !== '.';
+    const isOnNext = ['on', 'in'].includes(next?.link);
+    return dishes.push({
+      head: { isAddon: (isTopping || isOnNext) && 'beside', ...mention },
+      parts: [],
+      omitted: [],
+    });
+  });
   return dishes;
 }
+
+/** "200 g chicken with rice" weighs the chicken alone. */
+const isServedApart = (part, head) =>
+  part.chain === 'with' &&
+  SERVED_APART.has(part.food?.kind) &&
+  !head.isWeigher &&
+  head.amount.container !== 'cup' &&
+  (fleshKinds.has(head.food?.kind) || ['curry', 'stew', 'soup'].includes(head.food?.kind));
 
 /** Looks for an entry that names the dish with its parts: "pizza with ham and pineapple". */
 function nameWhole(head, parts, omitted) {
   const without = omitted.flatMap(({ words }) =>
     keywordsOf(words).map((word) => (word === 'skin' ? 'skinless' : `no-${word}`)),
   );
-  const words = [
-    ...head.details,
-    ...parts.flatMap((part) => [...keywordsOf(part.words), ...part.details]),
-    ...without,
-  ];
-  if (words.length === head.details.length || head.words.length === 0) return head;
-  const whole = identify(head, words);
-  const losesOwnWord = whole.match?.unexplained.some(
+  const own = [...head.words, ...head.details, 'skinless'];
+  const words = [...parts.flatMap((part) => [...keywordsOf(part.words), ...part.details]), ...without];
+  if (words.length === 0 || head.words.length === 0 || head.isFromCatalog) return head;
+  const { match } = identify(head, [...head.details, ...words]);
+  const losesOwnWord = match?.unexplained.some(
     (word) => head.words.includes(word) && !mildWords.has(word) && !head.match?.unexplained.includes(word),
   );
-  const isBetter = whole.match?.hasHead && whole.match.absent <= (head.match?.absent ?? 0) && !losesOwnWord;
-  return isBetter
-    ? {
-        ...whole,
-        match: {
-          ...whole.match,
-          unexplained: whole.match.unexplained.filter(
-            (word) => head.words.includes(word) || head.details.includes(word) || word === 'skinless',
-          ),
-        },
-      }
-    : head;
+  if (!match?.hasHead || match.absent > (head.match?.absent ?? 0) || losesOwnWord) return head;
+  return {
+    ...head,
+    food: match.food,
+    match: { ...match, unexplained: match.unexplained.filter((word) => own.includes(word)) },
+  };
 }
 
-const isInName = (part, { match }) => {
+function isInName(part, { match }) {
   const nouns = keywordsOf(part.words).filter((word) => !mildWords.has(word));
+  const isNamed = (word) => match.name.words.includes(word);
   return (
-    Boolean(match) &&
-    nouns.some((word) => match.name.words.includes(word)) &&
-    (match.name.words.includes(nouns.at(-1)) ||
-      !part.food ||
-      canHold(match.food, part.food) ||
-      part.food.kind === 'bread')
+    isNamed(nouns.at(-1)) ||
+    (nouns.some(isNamed) && (!part.food || canHold(match.food, part.food) || part.food.kind === 'bread'))
   );
-};
+}
 
-/** Whether the dish's entry already counts a part that came without an amount. */
+/** Whether the dish's entry already counts a part. */
 function isIncluded(part, head) {
-  if (!head.food || part.link === 'or' || part.link === 'from' || isInName(part, head))
-    return Boolean(head.food) || !part.food;
-  if (!part.food) return true;
+  if (!head.food || !part.food) return !part.food && (part.isProse || part.link === 'from');
+  if (part.link === 'from' || part.link === 'is' || isInName(part, head)) return true;
   const [dish, { kind }] = [head.food, part.food];
+  if (isServedApart(part, head)) return false;
+  if (isWeighed(head) && head.isWeigher && head.isProse) return true;
   if (kind === 'bread') return breadedKinds.has(dish.kind);
-  if (isWeighed(head) && !drinkKinds.has(dish.kind))
-    return !isDish(part.food) && (!drinkKinds.has(kind) || part.chain !== 'with');
-  if (part.chain === 'fried') return /fried|scrambled|omelet/i.test(dish.name);
-  if (part.chain === 'made' || part.chain === 'in')
+  if (part.chain === 'fried') return /fried|scrambled|omelet|sauté/i.test(dish.name) || isDish(dish);
+  if (DESCRIBING_LINKS.has(part.chain)) {
     return (
-      !(drinkKinds.has(dish.kind) && dish.per100g.kcal < 5) && (part.link !== 'in' || !isDish(part.food))
+      dish.kind !== 'bread' &&
+      !(drinkKinds.has(dish.kind) && dish.per100g.kcal < 5) &&
+      !(part.link === 'in' && (toppingKinds.has(dish.kind) || dish.kind === 'milk' || isDish(part.food)))
     );
+  }
+  if (
+    dish.kind === 'baby-food' ||
+    (head.amount.container === 'cup' &&
+      head.isProse &&
+      !drinkKinds.has(dish.kind) &&
+      !drinkKinds.has(kind) &&
+      dish.kind !== 'cereal')
+  )
+    return true;
   if (!isDish(dish) || !canHold(dish, part.food)) return false;
-  if (breadedKinds.has(dish.kind) && dish.kind !== 'wrap')
+  if (dish.kind === 'sandwich' || dish.kind === 'burger') {
     return (
+      part.words.includes('patty') ||
       ['vegetable', 'pickle', 'herb', 'spice', 'sauce', 'spread'].includes(kind) ||
       (kind === 'cheese' && /cheese/i.test(dish.name))
     );
+  }
   return (
     dish.kind !== 'salad' ||
     ['vegetable', 'herb', 'spice'].includes(kind) ||
@@ -130,175 +161,44 @@ function isIncluded(part, head) {
   );
 }
 
-/** Whether the parts are the dish itself, listed: then they are counted and the dish is not. */
-function isRecipe({ head, parts, isBare }) {
-  const foods = parts.filter((part) => part.food && !['from', 'or'].includes(part.link));
-  const measured = foods.filter(
-    (part) => hasAmount(part) && !isDish(part.food) && !isDescriptive(part, head),
+function settle({ head: bare, parts, omitted }) {
+  const weighed = parts.find(isWeighed);
+  const container = bare.amount.container ?? parts.find(({ link }) => link === 'from')?.amount.container;
+  const amount = weighed
+    ? { quantity: weighed.amount.quantity, unit: weighed.amount.unit }
+    : container && !isWeighed(bare) && { container, unit: container, quantity: bare.amount.quantity ?? 1 };
+  const head = nameWhole(
+    { ...bare, amount: { ...bare.amount, ...amount } },
+    parts.filter((part) => !isServedApart(part, bare)),
+    omitted,
   );
-  if (foods.length === 0 || isWeighed(head) || head.stated) return false;
-  const isListed = RECIPE_LINKS.has(foods[0].chain) || foods[0].link === null;
-  if (!head.food) return isListed || isBare;
-  const { kind } = head.food;
-  const has = (list, ...kinds) => list.some(({ food }) => kinds.includes(food.kind));
-  if (isBare && kind === 'salad')
-    return has(foods, 'vegetable', 'fruit') && (foods.length > 1 || measured.length > 0);
-  if (isBare && measured.length > 0)
-    return !measured.every(
-      ({ food }) =>
-        toppingKinds.has(food.kind) ||
-        food.kind === 'savoury-snack' ||
-        (drinkKinds.has(food.kind) && kind !== 'shake'),
-    );
-  if (isBare && !breadedKinds.has(kind)) return foods.length > 1;
-  if (/omelet|scramble|frittata/i.test(head.food.name)) return has(measured, 'egg');
-  if (kind === 'porridge') return measured.some(({ food }) => /oat/i.test(food.name) && food.kind !== 'milk');
-  if (kind === 'coffee' || kind === 'shake')
-    return (
-      head.food.per100g.kcal > 15 &&
-      has(measured, 'milk', 'supplement') &&
-      measured.reduce((sum, part) => sum + kcalOf(part), 0) >
-        0.45 * kcalOf({ ...head, amount: { ...head.amount, count: null } })
-    );
-  if (measured.length < 2 || !(isListed || isDish(head.food))) return false;
-  if (breadedKinds.has(kind)) return has(measured, 'bread', 'grain') || isListed;
-  return isListed || (measured.length > 2 && !has(measured, 'bread'));
-}
-
-function countParts({ head, parts, isBare }) {
+  const included = parts.filter((part) => part === weighed || isIncluded(part, head));
+  const extras = parts.filter((part) => !included.includes(part));
   const count = head.amount.count ?? 1;
-  const isPerDish = count < 1 || head.isPerEach || parts.some((part) => part.isPerEach);
-  const isWrapped = breadedKinds.has(head.food?.kind) && !/bowl/.test(head.words.join(' '));
-  const listed = parts
-    .filter((part) => part.link !== 'from' && part.link !== 'or')
-    .map((part) => {
-      const isSlices =
-        isWrapped &&
-        !hasAmount(part) &&
-        part.food?.kind === 'bread' &&
-        part.food.portions.has('slice') &&
-        !/roll|bun|bagel|wrap|tortilla|pita|muffin|baguette/.test(part.words.join(' '));
-      const amount = isSlices ? { ...part.amount, quantity: 2, unit: 'slice' } : part.amount;
-      const times = isPerDish || !hasAmount(part) ? count : 1;
-      const isBase =
-        head.food?.kind === 'salad' && /lettuce|spinach|greens|leaves|kale|arugula/i.test(part.food?.name);
-      return {
-        ...part,
-        amount: { ...amount, fraction: amount.fraction * times },
-        isAddon: !isBase && 'inside',
-        notes: [`Part of the ${head.words.at(-1) ?? 'dish'}`],
-      };
-    });
-  listed[0] = { ...listed[0], start: Math.min(head.start, listed[0].start) };
-  if (!isWrapped || listed.some(({ food }) => food?.kind === 'bread')) return listed;
-  const words = head.food.kind === 'wrap' ? ['flour', 'tortilla'] : ['bread'];
-  const amount = {
-    ...head.amount,
-    size: null,
-    ...(head.food.kind === 'wrap' ? { count, unit: null } : { quantity: 2 * count, unit: 'slice' }),
-  };
-  listed[0].start = parts[0].start;
-  return [
-    identify({
-      ...head,
-      words,
-      naming: [],
-      hints: [],
-      amount,
-      notes: [`Assumed for the ${head.words.at(-1)}`],
-      isAssumed: true,
-    }),
-    ...listed,
-  ].filter(({ food }) => food || isBare || foodNamed(words));
-}
-
-function settle(dish) {
-  let chain;
-  dish.parts = dish.parts.map((part, index, all) => {
-    chain = OPENING_LINKS.has(part.link) ? (part.links.includes('(') ? '(' : part.link) : chain;
-    return {
-      ...part,
-      chain,
-      isLastOfDish: !all.slice(0, index).some(isWeighed) && !all.slice(index + 1).some(isWeighed),
-    };
-  });
-  const described = dish.parts.filter((part) => isDescriptive(part, dish.head) && part.link !== 'or');
-  let head = nameWhole(dish.head, described, dish.omitted);
-  const isUnnamedFilling =
-    dish.isBare &&
-    breadedKinds.has(head.food?.kind) &&
-    described.some(
-      (part) =>
-        ['meat', 'poultry', 'cured-meat', 'fish', 'egg'].includes(part.food?.kind) && !isInName(part, head),
-    ) &&
-    !isWeighed(head) &&
-    !described.some(isWeighed);
-  if (isRecipe(dish) || isUnnamedFilling) return countParts(dish);
-
-  const closing = described.find(isWeighed);
-  if (
-    closing &&
-    isIncluded(
-      closing,
-      closing.chain === 'with' && !isDish(head.food ?? {}) && !canHold(head.food ?? {}, closing.food ?? {})
-        ? head
-        : { ...head, amount: closing.amount },
-    )
-  ) {
-    head = {
-      ...head,
-      amount: {
-        ...closing.amount,
-        fraction: head.amount.fraction,
-        count: head.amount.count,
-        container: head.amount.container,
-      },
-    };
-  }
-  const included = dish.parts.filter(
-    (part) =>
-      (part.link === 'or' && !hasAmount(part)) ||
-      (isDescriptive(part, dish.head) && (!isWeighed(part) || isWeighed(head)) && isIncluded(part, head)) ||
-      (part.link === 'on' &&
-        part.food?.kind === 'bread' &&
-        breadedKinds.has(head.food?.kind) &&
-        !isWeighed(part)),
-  );
-  const extras = dish.parts.filter((part) => !included.includes(part));
-  const count = head.amount.count ?? 1;
-  const isPerDish =
-    head.isPerEach ||
-    head.remarks.some(({ value }) => value === 'each') ||
-    extras.some((part) => part.isPerEach);
-  const isOnEach =
-    ['bread', 'coffee', 'tea', 'sandwich', 'burger', 'cereal', 'cracker', 'spirit'].includes(
-      head.food?.kind,
-    ) &&
-    count <= 4 &&
-    head.food.kind !== 'cracker' &&
-    head.amount.container !== 'cup';
-  const firstExtra = extras[0]?.start ?? Infinity;
+  const isOnEach = TOPPED_ONE_BY_ONE.has(head.food?.kind) && count <= 4;
+  const extrasStart = extras[0]?.start ?? Infinity;
   return [
     {
       ...head,
       end: Math.max(
         head.end,
-        ...[...included, ...dish.omitted].filter(({ end }) => end <= firstExtra).map(({ end }) => end),
+        ...[...included, ...omitted].map(({ end }) => end).filter((end) => end <= extrasStart),
       ),
       included,
-      omitted: dish.omitted.filter(
-        (part) => part.negation !== 'plan' && !head.match?.name.words.includes(`no-${part.words.at(-1)}`),
-      ),
-      isAddon: head.isAddon || (['on', 'in'].includes(extras[0]?.link) && 'beside'),
+      blended: head.food
+        ? included.filter(
+            (part) =>
+              part.food && !isInName(part, head) && ['with', 'on'].includes(part.chain) && !isDish(head.food),
+          )
+        : [],
+      omitted: omitted.filter(({ words }) => !head.match?.name.words.includes(`no-${words.at(-1)}`)),
     },
     ...extras.map((part) => {
-      const times = (hasAmount(part) ? isPerDish : isOnEach && part.link !== 'on') ? count : 1;
       const isCarrier = part.link === 'on' || part.link === 'in';
-      const isInside = head.food && (canHold(head.food, part.food ?? {}) || head.food.kind === 'bread');
+      const isInside = canHold(head.food, part.food) || head.food?.kind === 'bread';
       return {
-        ...part,
-        amount: { ...part.amount, fraction: part.amount.fraction * times },
-        host: head.food,
+        ...times(part, isOnEach && !isCarrier ? count : 1),
+        servedWith: head.food,
         isAddon: !isCarrier && (isInside ? 'inside' : 'beside'),
       };
     }),

@@ -17,6 +17,8 @@ const INFORMAL =
   gotta kinda sorta bc cuz coz tho hi hey hello yay wow yeah yep nope etc nfs workout gym app mum mom dad hubby bf arvo
   tasty delicious hearty refreshing starving munch`.split(/\s+/);
 
+export const isInformal = ({ word }) => INFORMAL.includes(word);
+
 let lists;
 
 export const loadEnglish = () =>

@@ -1,6 +1,7 @@
 import { formatNumber, roundTo } from '../../core/numbers.js';
 import { mapNutrients, nutrientKeys } from '../../core/nutrients.js';
 import { isMeasure, toGrams } from '../../core/text/units.js';
+import { blend } from './blends.js';
 import { loadLexicon } from './lexicon.js';
 import { applyOmissions } from './omissions.js';
 import { applyVariants } from './variants.js';
@@ -71,7 +72,7 @@ export function estimateUnknown(mention, text) {
 export function estimateFood(mention, portion) {
   const { food, match, amount, stated, omitted = [] } = mention;
   const quantity = portion.quantity * amount.fraction;
-  const { per100g, changes } = applyVariants(food, match.unexplained);
+  const { per100g, changes } = applyVariants(blend(mention), match.unexplained, mention.words);
   const left = applyOmissions(food, per100g, omitted, loadLexicon().findFood);
   // A weight is of what was eaten. A portion is of the whole food, before anything came off.
   const hundreds = (quantity * portion.each) / (portion.isWeighed ? left.grams : 100);

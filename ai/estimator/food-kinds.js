@@ -35,8 +35,12 @@ const HOLDS = new Map(
 
 const EGG_DISH = /omelet|frittata|scramble|quiche/i;
 
-export const isDish = (food) => dishKinds.has(food.kind) || EGG_DISH.test(food.name);
+export const isUncooked = ({ tags }) => tags.includes('raw') || tags.includes('dry');
+
+export const isDish = (food) => Boolean(food) && (dishKinds.has(food.kind) || EGG_DISH.test(food.name));
 
 /** Whether `part` can be a filling or flavour of `food`, as in "cucumber sandwich" and "mango ice cream". */
 export const canHold = (food, part) =>
-  Boolean(HOLDS.get(isDish(food) && !HOLDS.has(food.kind) ? 'dish' : food.kind)?.has(part.kind));
+  Boolean(
+    food && part && HOLDS.get(isDish(food) && !HOLDS.has(food.kind) ? 'dish' : food.kind)?.has(part.kind),
+  );

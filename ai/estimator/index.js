@@ -2,18 +2,20 @@ import { applyCatalogMatches } from './catalog-matches.js';
 import { resolveDishes } from './dishes.js';
 import { loadEnglish } from './english.js';
 import { toItems } from './items.js';
+import { joinMentions } from './joining.js';
 import { findMentions } from './mentions.js';
 import { readText } from './reading.js';
+import { expandRecipes } from './recipes.js';
 import { loadDictionary } from './spelling.js';
 
 /** Reads a meal's text into `{items, overruledMatches}`, as `parseMealReplySchema` describes them. */
 export function estimateMeal({ text, catalogMatches = [] }) {
   const { mentions, overruledMatches } = applyCatalogMatches(
-    findMentions(readText(text)),
+    joinMentions(findMentions(readText(text))),
     text,
     catalogMatches,
   );
-  const counted = resolveDishes(mentions).filter(({ isFromCatalog }) => !isFromCatalog);
+  const counted = resolveDishes(expandRecipes(mentions)).filter(({ isFromCatalog }) => !isFromCatalog);
   return { items: toItems(counted, text), overruledMatches };
 }
 

@@ -66,7 +66,7 @@ function readingNotes(mention, text) {
   const isNearest =
     match.absent > 0 || !match.hasHead || strayWords(mention).some((word) => mention.words.includes(word));
   const said = naming.length > 0 ? [text.slice(naming[0].start, naming.at(-1).end)] : mention.words;
-  const counted = included.filter((part) => part.food && !['or', 'from'].includes(part.link));
+  const counted = included.filter((part) => part.naming.length > 0 && part.link !== 'from');
   return [
     ...mention.notes,
     isNearest && `Nearest match for ${quoted(said)}`,

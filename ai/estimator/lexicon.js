@@ -1,8 +1,18 @@
 import { compoundNames } from '../../core/text/grammar.js';
 import { wordsOf } from '../../core/text/tokens.js';
+import { unitSpellings } from '../../core/text/units.js';
 import { runFinder } from '../../core/text/word-lists.js';
 import { loadKnowledge, namesOf } from '../knowledge/foods.js';
-import { joiners, kindredOf, mildWords, nounsOfKind, vagueNouns, variantWords } from './word-kinds.js';
+import { isUncooked } from './food-kinds.js';
+import {
+  joiners,
+  uncookedWords,
+  kindredOf,
+  mildWords,
+  nounsOfKind,
+  vagueNouns,
+  variantWords,
+} from './word-kinds.js';
 
 const ENDS_HEAD = new Set(['with', 'without', 'no', 'on', 'in', 'from', ',', '(']);
 
@@ -13,7 +23,7 @@ export const isDescribing = (word) =>
 export function headOf(words) {
   const end = words.findIndex((word, index) => index > 0 && ENDS_HEAD.has(word));
   const own = (end > 0 ? words.slice(0, end) : words).filter((word) => !joiners.has(word));
-  const nouns = own.filter((word) => !isDescribing(word));
+  const nouns = own.filter((word) => !isDescribing(word) && word !== 'babyfood');
   return nouns.findLast((word) => !vagueNouns.has(word)) ?? nouns.at(-1) ?? own.at(-1);
 }
 
@@ -40,12 +50,20 @@ function addTo(map, key, value) {
 
 function indexNames(food) {
   const known = new Set(nounsOfKind(food.kind));
-  if (food.tags.includes('raw') || food.tags.includes('dry')) known.add('raw').add('uncooked').add('dry');
+  if (isUncooked(food)) for (const word of uncookedWords) known.add(word);
   return namesOf(food).map((text, index) => {
     const spoken = wordsOf(text);
     const words = keywordsOf(spoken);
     for (const word of words) known.add(word);
-    return { food, spoken, words, head: headOf(spoken), isMain: index === 0, known };
+    return {
+      food,
+      spoken,
+      words,
+      head: headOf(spoken),
+      isMain: index === 0,
+      isPlural: /[^s]s$/.test(text),
+      known,
+    };
   });
 }
 
@@ -59,8 +77,10 @@ function build() {
     addTo(namesHeadedBy, name.head, name);
   }
   // "Pizza with ham" is found by joining phrases, so that "and pineapple" can join it too.
+  const isJoined = ({ spoken }) => spoken.some((word) => ['with', 'without', ',', '('].includes(word));
+  // Nor does "cup of noodles" hide its unit.
   const whole = names.filter(
-    ({ spoken }) => !spoken.some((word) => ['with', 'without', ',', '('].includes(word)),
+    (name) => !isJoined(name) && !(name.spoken[1] === 'of' && name.spoken[0] in unitSpellings),
   );
   const findName = runFinder([
     ...whole.map((name) => [name.spoken, name]),
@@ -69,8 +89,8 @@ function build() {
   const weights = new Map(
     [...namesWith].map(([word, list]) => {
       if (mildWords.has(word)) return [word, 0.45];
-      if (variantWords.has(word)) return [word, 0.9];
-      return [word, vagueNouns.has(word) ? 0.7 : Math.max(0.9, 1.5 - 0.12 * Math.log(list.length))];
+      if (variantWords.has(word)) return [word, 0.75];
+      return [word, vagueNouns.has(word) ? 0.7 : Math.max(1, 1.5 - 0.1 * Math.log(list.length))];
     }),
   );
   for (const word of kindredOf.keys())

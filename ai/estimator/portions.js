@@ -7,8 +7,17 @@ const HELPINGS =
   /^(serving|cup|bowl|plate|handful|glass|mug|bag|packet|package|tablespoon|tbsp|teaspoon|tsp|small-bag|scoop|box|pot|container|can|bottle)$/;
 
 const firstOf = (food, keys) => keys.find((key) => food.portions.has(key));
+const isSizedByName = (food, size) => food.name.toLowerCase().includes(size);
 const usualKey = (food) => [...food.portions.keys()].find((key) => !NOT_A_COUNT.has(key)) ?? 'addon';
-const usualGrams = (food) => food.portions.get(usualKey(food));
+export const usualGrams = (food) => food.portions.get(usualKey(food));
+
+/** How much of a food goes in or on another. */
+export const fillingGrams = (food) =>
+  food.portions.get('addon') ?? Math.min(addonGrams[food.kind] ?? Infinity, usualGrams(food));
+
+/** Nobody puts 100 g of cheese slices in a sandwich, so that is the sandwich's weight. */
+export const isTooMuchForAFilling = ({ food, amount }) =>
+  Boolean(food) && amount.quantity > 1.7 * fillingGrams(food) && amount.quantity > 50;
 
 export function densityOf({ portions }) {
   const spoon = portions.get('tablespoon') ?? portions.get('tbsp');
@@ -34,7 +43,7 @@ const sizedKeys = (size, unit) =>
 /** One `unit` of the food: `{grams, isKnown}`, where known means that its entry gives the weight. */
 function weighUnit(food, unit, size) {
   const rule = householdUnits[unit] ?? { like: ['piece'], share: 1 };
-  const names = [unit, ...(rule.same ?? [])];
+  const names = [unit, ...(unit === 'piece' && food.kind === 'pizza' ? ['slice'] : []), ...(rule.same ?? [])];
   const isOrder =
     rule.isOrder &&
     size &&
@@ -45,7 +54,8 @@ function weighUnit(food, unit, size) {
     ...(isOrder ? sizedKeys(size) : []),
   ]);
   if (sized) return { grams: food.portions.get(sized), isKnown: true };
-  const factor = sizeFactors[size] ?? 1;
+  // A snack-size pot is the usual pot, while a fun-size bar is a third of one.
+  const factor = size === 'fun-size' && food.kind !== 'candy' ? 0.9 : (sizeFactors[size] ?? 1);
   const own = firstOf(food, names);
   if (own) return { grams: food.portions.get(own) * factor, isKnown: factor === 1 };
   const like = firstOf(food, rule.like ?? []);
@@ -64,33 +74,45 @@ function weighUnit(food, unit, size) {
 /** The portion that the food is counted in: "3 cookies", "2 chicken wings". */
 function countedKey(food, words) {
   const usual = usualKey(food);
-  const said = firstOf(
-    food,
-    words.filter((word) => !NOT_A_COUNT.has(word) && word !== 'whole' && word !== 'cup').reverse(),
-  );
+  const spoken = words
+    .filter((word) => !NOT_A_COUNT.has(word) && word !== 'whole' && word !== 'cup')
+    .reverse();
+  const said = firstOf(food, [
+    ...spoken.filter((word) => word !== usual && !food.name.toLowerCase().includes(word)),
+    ...spoken,
+  ]);
   if (said || !HELPINGS.test(usual) || drinkKinds.has(food.kind)) return said ?? usual;
   return (
     firstOf(food, ['piece', ...food.name.toLowerCase().split(' ').reverse(), 'medium', 'slice']) ?? usual
   );
 }
 
-function countPieces({ food, words, amount, isPlural, isAddon }) {
-  const { size, count, isWhole } = amount;
+function countPieces({ food, words, amount, isPlural, isAddon, servedWith }) {
+  const { count, isWhole } = amount;
+  const size = amount.size ?? words.find((word) => Object.hasOwn(sizeFactors, word));
   const counted = countedKey(food, words);
   const saysPortion = words.includes(counted) && !food.name.toLowerCase().includes(counted);
   const isWholeOne = (isWhole || (count < 1 && count !== null)) && food.portions.has('whole');
   // "An almond" is one, and "a fries" or "a salad" is an order.
   const isOrder = count === null || (count <= 1 && isPlural);
   const key = isWholeOne && !size ? 'whole' : isOrder && !saysPortion ? usualKey(food) : counted;
-  const sized = firstOf(food, [...sizedKeys(size, key), ...sizedKeys(size)]);
-  const isSizedByName = size && food.name.toLowerCase().includes(size);
+  const sized = firstOf(
+    food,
+    saysPortion && key !== usualKey(food)
+      ? sizedKeys(size, key)
+      : [...sizedKeys(size), ...sizedKeys(size, key)],
+  );
   if (count === null && !size && isAddon && !saysPortion) {
-    const grams =
-      food.portions.get('addon') ??
-      (isAddon === 'inside' || toppingKinds.has(food.kind)
-        ? Math.min(addonGrams[food.kind] ?? Infinity, usualGrams(food))
-        : undefined);
-    if (grams) return { quantity: 1, unit: 'serving', each: grams, isGuess: true };
+    const isSmall = isAddon === 'inside' || toppingKinds.has(food.kind) || food.portions.has('addon');
+    const isOnCereal =
+      food.kind === 'milk' && ['cereal', 'porridge', 'supplement'].includes(servedWith?.kind);
+    if (isSmall)
+      return {
+        quantity: 1,
+        unit: 'serving',
+        each: isOnCereal ? addonGrams.milk : fillingGrams(food),
+        isGuess: true,
+      };
   }
   const isSeveral =
     count === null &&
@@ -102,12 +124,16 @@ function countPieces({ food, words, amount, isPlural, isAddon }) {
   if (isSeveral && !size && food.portions.has('serving'))
     return { quantity: 1, unit: 'serving', each: food.portions.get('serving'), isGuess: true };
   const each =
-    sized && !isSizedByName
+    sized && !isSizedByName(food, size)
       ? food.portions.get(sized)
-      : food.portions.get(key) * (isSizedByName ? 1 : (sizeFactors[size] ?? 1));
+      : food.portions.get(key) * (isSizedByName(food, size) ? 1 : (sizeFactors[size] ?? 1));
   return {
     quantity: count ?? (isSeveral && each < 200 ? 2 : 1),
-    unit: sized && key === 'slice' && food.kind === 'pizza' ? 'pizza' : unitOfKey(key, food),
+    unit:
+      sized && food.kind === 'pizza'
+        ? 'pizza'
+        : unitOfKey(sized && drinkKinds.has(food.kind) ? sized : key, food),
+    size,
     each,
     isKnown:
       (count !== null || !HELPINGS.test(key)) &&
@@ -131,7 +157,7 @@ export function findPortion(mention) {
     return { quantity, unit: amount.unit, each: toGrams(1, unit, density), isWeighed: true };
   }
   if (!unit) return countPieces(mention);
-  const { grams, isKnown } = weighUnit(food, unit, size);
+  const { grams, isKnown } = weighUnit(food, unit, isSizedByName(food, size) ? null : size);
   return { quantity, unit: ['little', 'side'].includes(unit) ? 'serving' : unit, each: grams, isKnown };
 }
 

@@ -1,57 +1,76 @@
-import { headOf, keywordsOf, loadLexicon } from './lexicon.js';
-import { chains, kindredOf, mildWords, vagueNouns, variantWords } from './word-kinds.js';
+import { isUncooked } from './food-kinds.js';
+import { headOf, isDescribing, keywordsOf, loadLexicon } from './lexicon.js';
+import {
+  babyWords,
+  chains,
+  kindredOf,
+  mildWords,
+  uncookedWords,
+  vagueNouns,
+  variantWords,
+} from './word-kinds.js';
 
 const MOST_WORDS = 14;
-const KINDRED_CREDIT = 0.75;
-const IMPLIED_CREDIT = 0.55;
-const UNEXPLAINED_COST = 0.2;
-const HINT_CREDIT = 0.5;
+
+/** Shares of a word's weight. */
+const CREDIT = { kindred: 0.75, implied: 0.55, unexplained: -0.25 };
+const BONUS = { inOrder: 0.15, mainName: 0.02, samePlural: 0.01, hint: 0.1, chain: 0.6, babyFood: 2.5 };
+const HEAD_BONUS = { same: 1.2, implied: 0.9, elsewhere: 0.6 };
 
 function absenceCost(word) {
-  if (mildWords.has(word)) return 0.3;
+  if (mildWords.has(word)) return 0.35;
   if (vagueNouns.has(word)) return 0.7;
   return variantWords.has(word) || chains.has(word) ? 1.6 : 1.35;
 }
 
-function scoreName(name, { words, head, hints, kindred, pairs }, weights) {
-  let score = name.isMain ? 0.02 : 0;
+/** The group within which a word of this food's name may stand for another. */
+const groupOf = (word, food) =>
+  uncookedWords.has(word) && isUncooked(food) ? 'uncooked' : kindredOf.get(word);
+
+function scoreName(name, query, weights) {
+  const { words, head, hints, following } = query;
+  const { food, known } = name;
+  const isBabyFood = query.isForBaby && food.kind === 'baby-food';
+  let score =
+    name.isMain * BONUS.mainName +
+    (name.isPlural === query.isPlural) * BONUS.samePlural +
+    isBabyFood * BONUS.babyFood;
   let absent = 0;
-  const borrowed = [];
+  const standIns = [];
   name.words.forEach((word, index) => {
-    if (words.has(word))
-      score += weights.get(word) + (pairs.get(word) === name.words[index + 1] && pairs.has(word) ? 0.15 : 0);
-    else if (hints.has(word)) score += HINT_CREDIT;
-    else if (kindred.has(kindredOf.get(word))) {
-      score += weights.get(word) * KINDRED_CREDIT;
-      borrowed.push(kindredOf.get(word));
-    } else {
+    const group = groupOf(word, food);
+    if (words.has(word)) {
+      score +=
+        weights.get(word) + (following.get(word) === (name.words[index + 1] ?? '') ? BONUS.inOrder : 0);
+    } else if (hints.has(word) && word !== name.head) {
+      score += chains.has(word) ? BONUS.chain : BONUS.hint;
+    } else if (query.groups.has(group)) {
+      score += mildWords.has(word) ? 0 : Math.min(weights.get(word), 1) * CREDIT.kindred;
+      standIns.push(group);
+    } else if (!(isBabyFood && /^(baby|puree|babyfood|dinner)$/.test(word))) {
       score -= absenceCost(word) * (word === name.head ? 1.3 : 1);
       if (!mildWords.has(word)) absent += 1;
     }
   });
   const unexplained = [];
   for (const word of words) {
-    if (name.words.includes(word) || borrowed.includes(kindredOf.get(word))) continue;
-    const weight = weights.get(word) ?? 1;
-    if (name.known.has(word)) score += weight * IMPLIED_CREDIT;
-    else {
-      score -= weight * UNEXPLAINED_COST;
-      unexplained.push(word);
-    }
+    if (name.words.includes(word) || standIns.includes(groupOf(word, food))) continue;
+    score += (weights.get(word) ?? 1) * (known.has(word) ? CREDIT.implied : CREDIT.unexplained);
+    if (!known.has(word)) unexplained.push(word);
   }
   const isSameHead =
     name.head === head || (kindredOf.has(head) && kindredOf.get(name.head) === kindredOf.get(head));
-  if (isSameHead) score += 1.2;
-  else if (name.known.has(head)) score += name.words.includes(head) ? 0.6 : 0.9;
-  return { food: name.food, name, score, absent, unexplained, hasHead: isSameHead || name.known.has(head) };
+  if (isSameHead) score += HEAD_BONUS.same;
+  else if (known.has(head)) score += name.words.includes(head) ? HEAD_BONUS.elsewhere : HEAD_BONUS.implied;
+  return { food, name, score, absent, unexplained, hasHead: isSameHead || known.has(head) || isBabyFood };
 }
 
 /**
- * The foods that `words` may mean, best first: `[{food, score, absent, unexplained, hasHead}]`.
+ * The foods that the `spoken` words may mean, best first: `[{food, name, score, absent, unexplained, hasHead}]`.
  * `absent` counts words of the name that were not said, and `unexplained` lists said words that the food lacks.
  * `parts` are the words of what came with it, and `hints` (a chain, a size) only help.
  */
-export function rankFoods(spoken, { parts = [], hints = [], limit = 1 } = {}) {
+export function rankFoods(spoken, { parts = [], hints = [], isPlural = false, limit = 1 } = {}) {
   const { namesWith, weights } = loadLexicon();
   const own = keywordsOf(spoken).slice(-MOST_WORDS);
   const all = [...own, ...parts.slice(0, MOST_WORDS)];
@@ -59,13 +78,17 @@ export function rankFoods(spoken, { parts = [], hints = [], limit = 1 } = {}) {
     words: new Set(all),
     head: headOf(spoken),
     hints: new Set(hints),
-    kindred: new Set(all.map((word) => kindredOf.get(word)).filter(Boolean)),
-    pairs: new Map(all.slice(0, -1).map((word, index) => [word, all[index + 1]])),
+    groups: new Set(
+      all.flatMap((word) => [kindredOf.get(word), uncookedWords.has(word) && 'uncooked']).filter(Boolean),
+    ),
+    following: new Map(all.map((word, index) => [word, all[index + 1]])),
+    isForBaby: all.some((word) => babyWords.has(word)),
+    isPlural,
   };
-  const nouns = own.filter((word) => !mildWords.has(word) && !variantWords.has(word));
-  const candidates = new Set((nouns.length > 0 ? nouns : own).flatMap((word) => namesWith.get(word) ?? []));
+  const nouns = own.filter((word) => !isDescribing(word));
+  const sought = [...(nouns.length > 0 ? nouns : own), ...(query.isForBaby ? ['baby', 'babyfood'] : [])];
   const best = new Map();
-  for (const name of candidates) {
+  for (const name of new Set(sought.flatMap((word) => namesWith.get(word) ?? []))) {
     const match = scoreName(name, query, weights);
     if (!(best.get(name.food)?.score >= match.score)) best.set(name.food, match);
   }

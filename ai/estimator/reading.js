@@ -1,9 +1,9 @@
 import { readPhrases } from '../../core/text/phrases.js';
 import { tokenize } from '../../core/text/tokens.js';
-import { isCommonWord } from './english.js';
+import { isCommonWord, isEnglish, isInformal } from './english.js';
 import { foodNamed, isDescribing, loadLexicon } from './lexicon.js';
 import { correctSpelling } from './spelling.js';
-import { chains, vagueNouns } from './word-kinds.js';
+import { chains, partWords, vagueNouns } from './word-kinds.js';
 
 const LIST_OPENERS = new Set(['with', 'of', ',', ':', '(']);
 const LINKS = new Set(['and', 'on', 'in']);
@@ -18,11 +18,9 @@ function isReallyAList({ spoken, food, isMain }, tokens, index) {
   if (!isPair) return false;
   const isCounted = tokens[index - 1]?.value > 1 && tokens[index + at - 1].isPlural;
   const isShorthand =
-    !isMain && !food?.name.includes(' and ') === false
-      ? spoken.length < food.name.split(' ').length
-      : !isMain;
+    food && !isMain && !(food.name.includes(' and ') && food.name.split(' ').length === spoken.length);
   const isListed = LIST_OPENERS.has(tokens[index - 1]?.word) && tokens[index - 1].word !== 'of';
-  return isCounted || (overruns && !food?.name.includes(' and ')) || (isListed && isShorthand);
+  return isCounted || (overruns && (isShorthand || food?.kind.endsWith('dish'))) || (isListed && isShorthand);
 }
 
 function findName(tokens, index) {
@@ -36,12 +34,41 @@ function roleOf(token) {
   const { namesWith, namesHeadedBy } = loadLexicon();
   const { word } = token;
   if (isDescribing(word)) return token.isPlural && foodNamed([word]) ? 'word' : 'detail';
+  if (partWords.has(word)) return 'detail';
+  if (isInformal(token)) return 'chatter';
   if (foodNamed([word]) || chains.has(word)) return 'word';
+  if (/(ed|ly|ing)$/.test(word) && !namesHeadedBy.has(word) && isEnglish(token))
+    return namesWith.has(word) ? 'detail' : 'chatter';
   if (!/[a-z]{2}|[^\0-\x7f]/.test(word)) return namesWith.has(word) ? 'detail' : 'chatter';
   if (!isCommonWord(token)) return 'word';
   if (namesHeadedBy.get(word)?.length >= 4 && !vagueNouns.has(word)) return 'word';
   return namesWith.has(word) ? 'detail' : 'chatter';
 }
 
-/** The text's phrases, read with every known name and with typos mended. */
-export const readText = (text) => readPhrases(text, correctSpelling(tokenize(text)), { findName, roleOf });
+const PROSE_WORDS = new Set([
+  'i',
+  'im',
+  'ive',
+  'ill',
+  'my',
+  'for',
+  'includes',
+  'included',
+  'consisted',
+  'consists',
+  'is',
+  'was',
+]);
+
+/**
+ * The text's phrases, read with every known name and with typos mended. Each carries the text's style:
+ * `isProse` for full sentences, and `isWeigher` when it gives grams for several foods.
+ */
+export function readText(text) {
+  const tokens = correctSpelling(tokenize(text));
+  const phrases = readPhrases(text, tokens, { findName, roleOf });
+  const isProse = tokens.some(({ typed }) => PROSE_WORDS.has(typed));
+  const inGrams = phrases.filter(({ amount }) => amount.unit === 'g').length;
+  const isWeigher = inGrams > 1 || (inGrams === 1 && isProse && /\.$/.test(text));
+  return phrases.map((phrase) => ({ ...phrase, isProse, isWeigher }));
+}

@@ -1,10 +1,9 @@
 import { energyOfMacros } from '../../core/nutrients.js';
 import { meaningsOf } from '../../core/text/word-lists.js';
-import { drinkKinds, fleshKinds, stapleKinds } from './food-kinds.js';
+import { drinkKinds, fleshKinds, isUncooked, stapleKinds } from './food-kinds.js';
 
 // When the text names a variant that has no entry, the nearest entry's values are changed by rule.
 
-const isUncooked = ({ tags }) => tags.includes('raw') || tags.includes('dry');
 const canFry = (food) =>
   (fleshKinds.has(food.kind) || ['vegetable', 'potato', 'meat-substitute', 'fruit'].includes(food.kind)) &&
   !/fried|fries|breaded|battered|chip|nugget/i.test(food.name);
@@ -68,10 +67,13 @@ function change(values, { scale = 1, times = {}, plus = {} }) {
 }
 
 /** The food's values per 100 g after the variant `words` that its entry lacks, and the names of those changes. */
-export function applyVariants(food, words) {
+export function applyVariants(food, words, spoken) {
   const asked = new Set(words.map((word) => CHANGE_OF_WORD.get(word)).filter(Boolean));
   if (asked.has('coated and fried')) asked.delete('fried');
   if (asked.has('weighed cooked') || asked.has('fried')) asked.delete('weighed raw');
+  // "Cooked 500 g dry pasta" was still weighed dry.
+  if (spoken.some((word) => word === 'dry' || word === 'uncooked') || food.kind === 'flour')
+    asked.delete('weighed cooked');
   const changes = [...asked].filter((name) => CHANGES[name](food));
   return {
     per100g: changes.reduce((values, name) => change(values, CHANGES[name](food)), food.per100g),

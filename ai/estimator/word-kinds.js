@@ -13,7 +13,7 @@ export const mildWords = setOf(`
   fortified enriched unenriched refined pasteurized uht iodized iodised edible bottled unbottled boneless bonein
   seedless drained rinsed melted brewed flavored lowsodium caffeinated restaurant fastfood takeaway cafeteria
   store bought leftover whole extra mediumcrust mediumrare skinon prepared reconstituted based liquid 100% real pure
-  unsweetened ground white red green yellow brown black dark young long short wild local style
+  nobake unsweetened ground white red green yellow brown black dark young long short wild local style
 `);
 
 /** Words that make another food of it. A name with one is a poor match for a text without it. */
@@ -25,14 +25,16 @@ export const variantWords = setOf(`
   scrambled unripe double triple skinny zero keto school strained
 `);
 
+export const uncookedWords = setOf('raw uncooked dry dried');
+
 /** Where no name has the word itself, one with a word of its group is next best. */
 const KINDRED = {
-  uncooked: 'raw, uncooked, dry, dried',
+  dried: 'dry, dried, dehydrated',
   reduced: 'light, lowfat, reducedfat, lowcalorie, skinny, semiskim, partskim, lowsugar',
   fatless: 'nonfat, skim',
   sugarless: 'diet, sugarfree, zero',
   heated: 'cooked, boiled, steamed, poached, simmered, stewed, blanched',
-  browned: 'baked, grilled, broiled, roasted, roast, rotisserie, seared',
+  browned: 'baked, grilled, broiled, roasted, roast, seared',
   fried: 'fried, sauteed',
   crumbed: 'breaded, battered, crumbed',
   coated: 'coated, covered, dipped',
@@ -53,8 +55,17 @@ export const kindredOf = new Map(meaningsOf(KINDRED));
 export const vagueNouns = setOf(`
   dish meal food snack drink beverage mix mixture blend meat flesh fruit product item entree dinner lunch breakfast
   plate bowl piece slice chunk cube strip stick fillet link patty portion half kernel grain floret spear stalk section
-  wedge ring round square side combo platter pack pouch treat variety topping filling thing stuff part ingredient
+  powder substitute wedge ring round square side combo platter pack pouch treat variety topping filling thing stuff part ingredient
 `);
+
+/** Parts and properties of a food, which are never one by themselves. */
+export const partWords = setOf(`
+  skin coating bone fat peel husk crust base filling protein vitamin mineral calcium iron fiber caffeine dairy recipe
+  sodium carb pulp shell
+`);
+
+/** Any of these makes it a baby food. */
+export const babyWords = setOf('babyfood toddler strained infant gerber');
 
 /** What people call a kind of food, after its own name: "Oreo cookie", "Cheerios cereal". */
 const KIND_NOUNS = {
@@ -101,7 +112,7 @@ const KIND_NOUNS = {
   wine: 'wine',
   cocktail: 'cocktail drink',
   supplement: 'supplement drink shake',
-  'baby-food': 'baby food',
+  'baby-food': 'baby babyfood toddler strained junior infant gerber',
 };
 export const nounsOfKind = (kind) => KIND_NOUNS[kind]?.split(' ') ?? [];
 

@@ -20,6 +20,9 @@ function cutAtLinks(terms) {
     const isOnlyChatter = clause.terms.every(({ role, value }) => role === 'filler' || value === 'the');
     const isPending =
       clause.negation === 'plan' && !['.', ',', '?'].includes(term.value) && term.word !== 'but';
+    // "Not eating the skin", "no added sugar".
+    if (clause.negation === 'without' && clause.terms.length === 0 && /^(eat|add|hav)/.test(term.word))
+      continue;
     if (!isOnlyChatter || (clause.negation && !isPending) || term.value === '?') {
       clauses.push((clause = { links: [], terms: [] }));
     } else if (clause.terms.length > 0) {
@@ -48,6 +51,10 @@ function settleShapes(terms) {
   });
 }
 
+// "A Capri Sun pouch of juice".
+const isAwaitingUnit = (run) =>
+  run.some(({ isArticle }) => isArticle) && !run.some(({ role }) => role === 'unit');
+
 /** Where run-on text such as "banana 2 rice cakes" or "rice 100g chicken 150g" starts a new food. */
 function cutRunOn(terms) {
   const lastWord = terms.findLastIndex(isWord);
@@ -65,7 +72,7 @@ function cutRunOn(terms) {
       before?.value === 'weighing' ||
       before?.role === 'number' ||
       (next?.role === 'energy' && !terms.slice(index).some(({ value }) => value === 'of')) ||
-      (term.role === 'unit' && (isMeasure(term.value) || next?.value !== 'of'));
+      (term.role === 'unit' && (isMeasure(term.value) || next?.value !== 'of' || isAwaitingUnit(run)));
     const hasTail = wordAt >= 0 && run.slice(wordAt).some(isFigure);
     const startsByAmount =
       opensAmount(term) && index < lastWord && !isTrailing && (!amountsFollow || term.isArticle);

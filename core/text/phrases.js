@@ -8,8 +8,9 @@ import { runFinder } from './word-lists.js';
 
 const LINKS_BY_STRENGTH = [
   'also',
-  '.',
   'made',
+  'is',
+  '.',
   'fried',
   'with',
   'on',

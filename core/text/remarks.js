@@ -7,7 +7,7 @@ const isFigure = ({ role, isArticle }) => role === 'number' && !isArticle;
 /** The phrases of the latest dish: the last food, and those that it came with. */
 function latestDish(phrases) {
   const start = phrases.findLastIndex(
-    ({ link }) => !['with', 'made', 'on', 'in', 'fried', 'from'].includes(link),
+    ({ link }) => !['with', 'made', 'is', 'on', 'in', 'fried', 'from'].includes(link),
   );
   return phrases.slice(Math.max(start, 0));
 }

@@ -34,6 +34,17 @@ function readTerm(tokens, index, previous) {
   return run && { ...run.value, length: run.length };
 }
 
+// "A quarter pounder" is not a quarter of a pounder.
+function readTermBeforeName(tokens, index, previous, findName) {
+  const term = readTerm(tokens, index, previous);
+  const end = index + term?.length;
+  for (let at = index + 1; at < end; at += 1) {
+    if (at + findName(tokens, at)?.length > end && tokens[at].value === undefined)
+      return readTerm(tokens.slice(0, at), index, previous);
+  }
+  return term;
+}
+
 // What follows "a bowl of" or "50 g" was eaten, however little it sounds like food.
 function isMeasuredOut(terms, index) {
   const rest = terms.slice(index);
@@ -77,14 +88,17 @@ export function readTerms(tokens, { findName, roleOf = () => 'word' }) {
   const terms = [];
   for (let index = 0; index < tokens.length;) {
     const name = findName(tokens, index);
-    const { length, ...term } = readTerm(tokens, index, terms.at(-1)) ?? { length: 0 };
-    // In "20 g bar" and "2 cups" the word is a unit, whatever else it names.
-    const isCounted = term.role === 'unit' && isMeasure(term.value) && terms.at(-1)?.word.match(/^\d/);
-    if (name && name.length >= Math.max(length, 2) && !isCounted) {
+    const { length, ...term } = readTermBeforeName(tokens, index, terms.at(-1), findName) ?? { length: 0 };
+    // In "20 g bar" and "a 1 litre bottle" the words are an amount, whatever else they name.
+    const unitAt = tokens[index + (name?.length ?? 0) - 1]?.value
+      ? index + name?.length
+      : tokens[index - 1]?.value
+        ? index
+        : -1;
+    const isAmount = isMeasure(findGrammar(tokens, unitAt)?.value.value);
+    if (name && name.length >= Math.max(length, 2) && !isAmount) {
       const run = tokens.slice(index, index + name.length);
-      terms.push(
-        ...run.map((token, at) => ({ ...token, role: 'word', isInName: true, continuesName: at > 0 })),
-      );
+      terms.push(...run.map((token) => ({ ...token, role: 'word', isInName: true })));
       index += name.length;
     } else if (length > 0) {
       terms.push({ ...tokens[index], ...term, end: tokens[index + length - 1].end });

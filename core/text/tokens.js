@@ -21,7 +21,7 @@ const TOKEN = new RegExp(
 // Plurals that only lose their "s", where the general rules would take more.
 const PLAIN_PLURAL =
   /(cookie|bikkie|brownie|blondie|smoothie|veggie|hoagie|toastie|calorie|sammie|sarnie|krispie|twinkie|smartie|brie|quiche|brioche|mousse|sloe|joe|aloe|olive|endive|chive|base|slice)s$/;
-const NOT_PLURAL = /(ss|us|^.?.s|^this|^was|^has|^its|^yes|^sans|^does)$/;
+const NOT_PLURAL = /(ss|us|^.?.s|^this|^thats|^was|^has|^its|^yes|^sans|^does)$/;
 
 function singular(word) {
   if (!word.endsWith('s') || NOT_PLURAL.test(word)) return word;

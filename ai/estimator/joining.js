@@ -1,0 +1,144 @@
+import { canHold, isDish } from './food-kinds.js';
+import { foodNamed, isDescribing, keywordsOf } from './lexicon.js';
+import { hasAmount, hasArticleOnly, identify, isWeighed, says, times } from './mentions.js';
+import { mildWords } from './word-kinds.js';
+
+// Commas, "and" and "or" do not always start a new food. These steps join the mentions that are really one.
+
+const MOST_FILLINGS = 5;
+
+const nounsOf = ({ words }) => keywordsOf(words).filter((word) => !isDescribing(word));
+const isLinkedBy = ({ links }, ...allowed) =>
+  links.length > 0 && links.every((link) => allowed.includes(link));
+const hasLeadingAmount = (mention) =>
+  (hasAmount(mention) && !mention.isWeighedAfter) || Boolean(mention.amount.size);
+const isFullyNamed = ({ match }) =>
+  match?.absent === 0 && match.unexplained.every((word) => mildWords.has(word));
+
+function joined(run, words) {
+  const [first, last] = [run[0], run.at(-1)];
+  const weighed = run.find(isWeighed);
+  const amount = weighed
+    ? { ...first.amount, quantity: weighed.amount.quantity, unit: weighed.amount.unit }
+    : first.amount;
+  return identify({
+    ...first,
+    end: last.end,
+    words,
+    amount: { ...amount, fraction: last.amount.fraction },
+    stated: first.stated ?? last.stated,
+    naming: run.flatMap(({ naming }) => naming),
+    details: run.flatMap(({ details }) => details),
+    remarks: run.flatMap(({ remarks }) => remarks),
+    isPlural: last.isPlural,
+    isWeighedAfter: Boolean(weighed?.isWeighedAfter),
+  });
+}
+
+/** "Chicken or turkey soup" is chicken soup, and "a taco or tostada" is a taco. */
+function joinEither(before, mention) {
+  if (mention.link !== 'or' || hasLeadingAmount(mention) || mention.negation) return undefined;
+  const sharesNoun = nounsOf(mention).length > 1 && before.food?.kind !== mention.food?.kind;
+  const ending = mention.words.slice(mention.words.indexOf(nounsOf(mention)[0]) + 1);
+  return joined([before, mention], sharesNoun ? [...before.words, ...ending] : before.words);
+}
+
+/** "A sports drink, Gatorade" names one food twice. */
+function joinApposition(before, mention) {
+  const isBeside = isLinkedBy(mention, '(') || (mention.isProse && isLinkedBy(mention, ',', 'is'));
+  if (!isBeside || hasLeadingAmount(mention) || mention.negation || !before.food || !mention.food)
+    return undefined;
+  if (isWeighed(before) && isWeighed(mention)) return undefined;
+  const explains = (one, other) => nounsOf(other).every((word) => one.match.name.known.has(word));
+  if (before.food.kind !== mention.food.kind || !(explains(before, mention) || explains(mention, before)))
+    return undefined;
+  return joined([before, mention], [...mention.words, ...before.words]);
+}
+
+/** "Bacon, egg and cheese muffin": singular ingredients before a filled dish are more of its fillings. */
+function joinFillings(earlier, dish) {
+  const nouns = nounsOf(dish);
+  if (
+    !dish.food ||
+    dish.negation ||
+    nouns.length < 2 ||
+    hasLeadingAmount(dish) ||
+    !isLinkedBy(dish, 'and', ',')
+  )
+    return undefined;
+  const fillings = [];
+  for (const mention of earlier.slice(-MOST_FILLINGS).reverse()) {
+    const filling = foodNamed(nounsOf(mention).slice(-1)) ?? mention.food;
+    const isSingular = !mention.isPlural || dish.food.kind === 'baby-food';
+    if (
+      !isSingular ||
+      mention.negation ||
+      mention.stated ||
+      mention.isWeighedAfter ||
+      isDish(mention.food) ||
+      !canHold(dish.food, filling)
+    )
+      break;
+    fillings.unshift(mention);
+    if (hasLeadingAmount(mention) || !isLinkedBy(mention, 'and', ',')) break;
+  }
+  const startsWithFilling = canHold(dish.food, foodNamed(nouns.slice(0, 1)));
+  const isStacked =
+    startsWithFilling &&
+    ['sandwich', 'burger', 'pizza', 'wrap', 'egg', 'soup', 'dish', 'pastry'].includes(dish.food.kind);
+  for (let from = 0; from < fillings.length; from += 1) {
+    const run = [...fillings.slice(from), dish];
+    const [first] = run;
+    if (!dish.links.includes('and') && !dish.words.includes('and')) return undefined;
+    const whole = joined(
+      run,
+      run.flatMap(({ words }) => words),
+    );
+    const isOneOrder = hasArticleOnly(first) || (first.isProse && hasAmount(first));
+    const isOpen =
+      !hasAmount(first) &&
+      run.length === 2 &&
+      !dish.links.includes(',') &&
+      !['with', 'made', ','].includes(first.link);
+    const isOne =
+      (isStacked && (isOneOrder || isOpen)) ||
+      (isOneOrder && first.isWeigher && !isWeighed(dish) && isWeighed(first));
+    if (whole.food && (isFullyNamed(whole) || isOne)) return { whole, count: run.length - 1 };
+  }
+  return undefined;
+}
+
+/** "Left half the fries" and "…, 105 g bagel" speak again of a food already named. Gives what it becomes. */
+function restate(before, mention) {
+  const { count, unit } = mention.amount;
+  const isSame =
+    before.food === mention.food ||
+    (says(mention, 'the') && nounsOf(mention).every((word) => before.words.includes(word)));
+  if (!mention.food || before.negation || !isSame) return undefined;
+  const share = count < 1 && !unit ? count : count < before.amount.count ? count / before.amount.count : null;
+  if (mention.negation === 'left') return times(before, 1 - (count === null ? 1 : (share ?? 0.5)));
+  if (mention.negation)
+    return says(mention, 'the') && mention.negation !== 'plan' ? times(before, 0) : undefined;
+  if (says(mention, 'the') && share) return times(before, share);
+  const isDetail =
+    says(mention, 'the') || (mention.isProse && mention.link !== 'also' && !before.amount.unit);
+  if (mention.stated && says(mention, 'the')) return { ...before, stated: mention.stated };
+  return isDetail && isWeighed(mention) && !isWeighed(before)
+    ? { ...before, amount: mention.amount }
+    : undefined;
+}
+
+export function joinMentions(mentions) {
+  const result = [];
+  for (const mention of mentions) {
+    const pair =
+      result.length > 0 && (joinEither(result.at(-1), mention) ?? joinApposition(result.at(-1), mention));
+    const { whole, count } = pair
+      ? { whole: pair, count: 1 }
+      : (joinFillings(result, mention) ?? { whole: mention, count: 0 });
+    const restatedAt = count > 0 ? -1 : result.findLastIndex((before) => restate(before, mention));
+    if (restatedAt >= 0) result[restatedAt] = restate(result[restatedAt], mention);
+    else result.splice(result.length - count, count, whole);
+  }
+  return result;
+}

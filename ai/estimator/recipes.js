@@ -1,0 +1,178 @@
+import { breadedKinds, drinkKinds, isDish, toppingKinds } from './food-kinds.js';
+import { keywordsOf } from './lexicon.js';
+import { hasAmount, hasArticleOnly, identify, isWeighed, says, times } from './mentions.js';
+import { findPortion, isTooMuchForAFilling } from './portions.js';
+import { mildWords } from './word-kinds.js';
+
+// "Omelette (3 eggs, 30 g cheddar)" lists what the dish is. Then its ingredients are counted and it is not.
+
+const LISTING_LINKS = new Set(['made', ':', '(']);
+const OPENING_LINKS = new Set([...LISTING_LINKS, 'with', 'on']);
+const BARE_DISH = /^(sandwich|sub|wrap|salad|smoothie|bowl|toastie|panini|stir fry|shake|soup|plate)$/;
+const MAIN_FILLINGS = ['meat', 'poultry', 'cured-meat', 'fish', 'shellfish', 'egg', 'meat-substitute'];
+
+const has = (mentions, ...kinds) => mentions.some(({ food }) => kinds.includes(food?.kind));
+const isBare = ({ words }) => BARE_DISH.test(words.filter((word) => !mildWords.has(word)).join(' '));
+
+function kcalOf(mention) {
+  const { quantity, each } = findPortion(mention);
+  return (quantity * each * mention.food.per100g.kcal) / 100;
+}
+
+/** The mentions after `index` that could be its ingredients. */
+function partsAfter(mentions, index) {
+  const head = mentions[index];
+  const parts = [];
+  for (const part of mentions.slice(index + 1)) {
+    const opens =
+      OPENING_LINKS.has(part.link) ||
+      (part.link === null && (head.terms.at(-1)?.value === 'of' || isBare(head)));
+    const isOwnCourse =
+      (isDish(part.food) && part.food.kind !== 'salad') ||
+      (drinkKinds.has(part.food?.kind) && breadedKinds.has(head.food?.kind));
+    const ends =
+      ['also', '.'].includes(part.link) ||
+      (part.links.includes(')') && !isBare(head) && !isWeighed(parts.at(-1) ?? head));
+    if (parts.length === 0 ? !opens : ends || isOwnCourse) break;
+    parts.push(part);
+  }
+  return parts;
+}
+
+function isRecipe(head, parts) {
+  const foods = parts.filter(({ food, negation, link }) => food && !negation && link !== 'from');
+  if (foods.length === 0 || isWeighed(head) || head.stated || head.negation || head.isFromCatalog)
+    return false;
+  const weighsDish = (part) =>
+    foods.filter(isWeighed).length === 1 &&
+    isWeighed(part) &&
+    head.isProse &&
+    (part.isWeighedAfter || (part.amount.unit === 'g' && isTooMuchForAFilling(part)));
+  if (foods.some(weighsDish)) return false;
+  const measured = foods.filter(
+    (part) => hasAmount(part) && !isDish(part.food) && !(hasArticleOnly(part) && part.link === 'on'),
+  );
+  const isListed = foods[0].link === null || foods[0].links.some((link) => LISTING_LINKS.has(link));
+  if (!head.food) return isListed || isBare(head);
+  const { kind, name, per100g } = head.food;
+  if (isBare(head)) {
+    const isSide = ({ food }) =>
+      toppingKinds.has(food.kind) ||
+      food.kind === 'savoury-snack' ||
+      (drinkKinds.has(food.kind) && kind !== 'shake');
+    if (kind === 'salad')
+      return has(foods, 'vegetable', 'fruit') && (foods.length > 1 || measured.length > 0);
+    if (kind === 'soup') return isListed && measured.length > 1;
+    if (measured.length > 0) return !measured.every(isSide);
+    if (!breadedKinds.has(kind)) return foods.length > 1 && !head.amount.size && !head.amount.unit;
+    const { match } = identify(
+      head,
+      foods.flatMap(({ words }) => keywordsOf(words)),
+    );
+    return foods.some(
+      (part) => has([part], ...MAIN_FILLINGS) && !part.words.some((word) => match?.name.words.includes(word)),
+    );
+  }
+  if (/omelet|scramble|frittata/i.test(name)) return has(measured, 'egg');
+  if (kind === 'porridge') return measured.some(({ food }) => /oat/i.test(food.name) && food.kind !== 'milk');
+  if (kind === 'coffee' || kind === 'shake') {
+    const own = kcalOf({ ...head, amount: { ...head.amount, count: null } });
+    return (
+      per100g.kcal > 15 &&
+      has(measured, 'milk', 'supplement') &&
+      measured.reduce((sum, part) => sum + kcalOf(part), 0) > 0.45 * own
+    );
+  }
+  if (measured.length < 2 || !(isListed || isDish(head.food))) return false;
+  if (breadedKinds.has(kind)) return has(measured, 'bread', 'grain') || (isListed && !head.isWeigher);
+  return isListed || (measured.length > 2 && !has(measured, 'bread') && !head.isWeigher);
+}
+
+function ingredientsOf(head, parts) {
+  const count = head.amount.count ?? 1;
+  const dishName = head.words.at(-1) ?? 'dish';
+  const isPerDish = count < 1 || head.isPerEach || parts.some((part) => part.isPerEach);
+  const isWrapped = breadedKinds.has(head.food?.kind) && !head.words.includes('bowl');
+  const listed = parts.map((part, index) => {
+    const isSliced =
+      isWrapped &&
+      !hasAmount(part) &&
+      part.food?.kind === 'bread' &&
+      [...part.food.portions.keys()][0] === 'slice';
+    const isSaladBase =
+      head.food?.kind === 'salad' && /lettuce|spinach|greens|leaves|kale|arugula/i.test(part.food?.name);
+    const isSauce = part.link === 'in' || part.link === 'from';
+    return {
+      ...times(
+        isSliced ? { ...part, amount: { ...part.amount, quantity: 2, unit: 'slice' } } : part,
+        isPerDish || !hasAmount(part) ? count : 1,
+      ),
+      ...(!isSauce && { link: index === 0 ? head.link : ',', isPerEach: false }),
+      isAddon: !isSaladBase && 'inside',
+      notes: [`Part of the ${dishName}`],
+    };
+  });
+  if (!isWrapped || has(listed, 'bread')) return listed;
+  const isWrap = head.food.kind === 'wrap';
+  const amount = {
+    ...head.amount,
+    size: null,
+    ...(isWrap ? { count, unit: null } : { quantity: 2 * count, unit: 'slice' }),
+  };
+  const words = isWrap ? ['flour', 'tortilla'] : ['bread'];
+  const bread = identify({
+    ...head,
+    words,
+    details: [],
+    naming: [],
+    hints: [],
+    amount,
+    notes: [`Assumed for the ${dishName}`],
+  });
+  return [bread, { ...listed[0], link: ',' }, ...listed.slice(1)];
+}
+
+/** "2 toasts, each with a tbsp of jam" multiplies the jam. "100 g each of rice and chicken" weighs both. */
+function spreadEach(mentions) {
+  const result = [...mentions];
+  result.forEach((mention, index) => {
+    const before = result[index - 1];
+    if (!before) return;
+    if (
+      before.isPerEach &&
+      says(before, 'of') &&
+      isWeighed(before) &&
+      !hasAmount(mention) &&
+      ['and', ','].includes(mention.link) &&
+      !before.host
+    ) {
+      result[index] = { ...mention, amount: before.amount, terms: before.terms, isPerEach: true };
+      return;
+    }
+    const isAttached = ['with', 'made', 'on'].includes(mention.link);
+    const host =
+      before.host && ['and', ','].includes(mention.link)
+        ? before.host
+        : result.slice(0, index).findLast(({ amount, host }) => !host && amount.count > 1);
+    const isEach =
+      (mention.isPerEach &&
+        !(says(mention, 'of') && isWeighed(mention) && !isAttached) &&
+        !(mention.amount.count > 1 && isWeighed(mention))) ||
+      (isAttached && host === before && (before.isPerEach || says(before, 'each'))) ||
+      (host && host === before.host && !isDish(mention.food) && !mention.links.includes(','));
+    if (host && isEach && (hasAmount(mention) || mention.isPerEach))
+      result[index] = { ...times(mention, host.amount.count), host };
+  });
+  return result;
+}
+
+export function expandRecipes(mentions) {
+  const result = [];
+  for (let index = 0; index < mentions.length; index += 1) {
+    const parts = partsAfter(mentions, index);
+    const isListed = isRecipe(mentions[index], parts);
+    result.push(...(isListed ? ingredientsOf(mentions[index], parts) : [mentions[index]]));
+    if (isListed) index += parts.length;
+  }
+  return spreadEach(result);
+}
