@@ -1,4 +1,4 @@
-import { sum, upsideDown } from './geometry.js';
+import { bendAt, pointIn, sum, upsideDown } from './geometry.js';
 import { findLabelArea } from './label-area.js';
 import { readTable } from './table/read-table.js';
 
@@ -22,8 +22,14 @@ const legibility = (line) => sum(line.certainties.map((certainty) => certainty *
 /** The detector cannot tell up from down, but the recogniser is much less certain of inverted text. */
 async function turnUpright(ocr, photo, { boxes, angle }) {
   const samples = boxes
-    .filter(({ width, height }) => width > 3 * height && width < 14 * height)
-    .sort((a, b) => b.height - a.height);
+    .filter(({ width, height }) => width > 3 * height)
+    .sort((a, b) => b.height - a.height)
+    .map((box) => ({
+      ...box,
+      ...pointIn(box, 0, bendAt(box, 0)),
+      width: Math.min(box.width, 7 * box.height),
+      bend: undefined,
+    }));
   let lead = 0;
   for (const box of samples.slice(0, 8)) {
     lead += legibility(await ocr.readBox(photo, box)) - legibility(await ocr.readBox(photo, upsideDown(box)));

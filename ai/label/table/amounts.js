@@ -8,8 +8,16 @@ const UNITS = {
   oz: '(?:fl\\.? ?)?[o0]z',
   '%': '%',
 };
-const NUMBER =
-  '[1-9] \\d{3}(?= ?k ?j)|\\d+(?:(?:[.,:]{1,2}|[.,] (?=\\d{1,2} ?g))\\d+)?|(?<![a-z\\d.,)%])\\.\\d+';
+const NUMBER = [
+  /[1-9] \d{3}(?= ?k ?j)/,
+  // Two columns that OCR ran together: "1.73.3", "270280".
+  /\d+[.,]\d(?=\d+[.,]\d)/,
+  /(?<![\d.,])[1-9]\d[05](?=[1-9]\d[05](?![\d.,]))/,
+  /\d+(?:(?:[.,:]{1,2}|[.,] (?=\d{1,2} ?g))\d+)?/,
+  /(?<![a-z\d.,)%])\.\d+/,
+]
+  .map(({ source }) => source)
+  .join('|');
 const unitNames = Object.keys(UNITS);
 const AMOUNT = new RegExp(
   `(${NUMBER})(?:\\.? ?(?:${unitNames.map((name) => `(${UNITS[name]})`).join('|')}))?`,
@@ -24,8 +32,11 @@ const REPAIRS = [
   [/(?<=Calories ?)O(?![a-zA-Z])/g, '0'],
   [/(?<![a-zA-Z] ?\d*[a-z])(?<![a-zA-Z])[Il](?=[.,]?\d)|(?<=\d[.,]?)[Il](?=[.,]?\d| ?g| ?k)/g, '1'],
   [new RegExp(`(?<=^|[^a-zA-Z]|[Ff]at|tein|rate|than)[Il]${GRAMS_NEXT}`, 'g'), '1'],
+  [/(?<=(?:[Ff]at|tein|rate|Carb\.?) ?\d?)[tilI]{1,2}(?=\d?g(?![a-z]))|(?<=\d)i(?=g|\d)/g, '1'],
   [new RegExp(`(?<![a-zA-Z])S${GRAMS_NEXT}`, 'g'), '5'],
   [new RegExp(`(?<![a-zA-Z])B${GRAMS_NEXT}`, 'g'), '8'],
+  // A "g" read as 9, between its own number and the next: "37913%", "3.7912.4g".
+  [/(?<=(?:[Ff]at|tein|rate|Carb\.?) ?[\d.]+)9(?=\d{1,2}%)|(?<=\d[.,]\d)9(?=\d+[.,]\d)/g, 'g'],
 ];
 // "Prote1n" and "Carb0hydrate" hold no amount.
 const STRAY_DIGIT = /(?<=[a-z]{2})[01](?=(?!g|k|m[gcl]|oz|ca|tb|ts|cu)[a-z])/g;
@@ -33,7 +44,7 @@ const STRAY_DIGIT = /(?<=[a-z]{2})[01](?=(?!g|k|m[gcl]|oz|ca|tb|ts|cu)[a-z])/g;
 /** Puts digits where OCR gave their lookalike letters, and the reverse, keeping each character in its place. */
 export const repairDigits = (text) =>
   REPAIRS.reduce(
-    (repaired, [pattern, digit]) => repaired.replace(pattern, (letters) => digit.repeat(letters.length)),
+    (repaired, [pattern, char]) => repaired.replace(pattern, (misread) => char.repeat(misread.length)),
     text.replace(STRAY_DIGIT, (digit) => (digit === '0' ? 'o' : 'i')),
   );
 

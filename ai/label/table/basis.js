@@ -39,10 +39,12 @@ function findHundredColumn({ columns, rows }, { hundreds, servings, tokens, isAm
   const nearest = (token) => cheapest(columns, ({ x }) => Math.abs(x - token.x));
   const isProteinFirst =
     rows.find(({ key }) => key === 'protein')?.name.y < rows.find(({ key }) => key === 'fat')?.name.y;
-  const stated = servings.find(({ leadCost, qty }) => leadCost < 1 && qty !== 100);
+  const stated = servings.find(
+    ({ leadCost, qty }) => leadCost < (hundreds.length > 0 ? 1 : UNLED_COST) && qty !== 100,
+  );
 
   function evidenceFor(column) {
-    if (!canHold({ qty: 100, unit: 'ml' }, column)) return -Infinity;
+    if ((isAmerican && !head) || !canHold({ qty: 100, unit: 'ml' }, column)) return -Infinity;
     const match = columns
       .filter((other) => other !== column)
       .map((other) => servingInProportion(servings, proportionOf(column.values, other.values)))
@@ -57,7 +59,11 @@ function findHundredColumn({ columns, rows }, { hundreds, servings, tokens, isAm
       (head && nearest(head) === column && !isUnderServingHead ? 2 : 0) +
       (hundreds.length > 0 && !isUnderServingHead ? 1 : 0) +
       (column === columns.at(isProteinFirst ? -1 : 0) ? 0.5 : 0) +
-      (isAmerican ? -2.6 : columns.length > 1 || !stated || !canHold(stated, column) ? 0.1 : -1)
+      (isAmerican && stated && columns.length === 1
+        ? -2.6
+        : columns.length > 1 || !stated || !canHold(stated, column)
+          ? 0.1
+          : -1)
     );
   }
   const column = cheapest(columns, (candidate) => -evidenceFor(candidate));

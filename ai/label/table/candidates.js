@@ -37,7 +37,7 @@ function spellings({ digits, unit }, { printsUnits, printsDecimals, isEnergy }) 
   const stems = lostUnit
     ? [
         [digits, 1.5],
-        [digits.slice(0, -1).replace(/\.$/, ''), digits.endsWith('9') ? 0 : 1.5],
+        [digits.slice(0, -1).replace(/\.$/, ''), /\.\d$/.test(digits) ? 3.5 : digits.endsWith('9') ? 0 : 1.5],
       ]
     : [[digits, 0], ...(/\.\d+9$/.test(digits) ? [[digits.slice(0, -1), 2]] : [])];
   return stems.flatMap(([stem, cost]) => {

@@ -4,20 +4,31 @@ import { isAmount } from './tokens.js';
 import { energyRows, macroRows } from './vocabulary.js';
 
 const DAILY_ENERGY = [2000, 2500, 8400, 8700];
+const CALORIES_PER_GRAM = /9\W*carbo\w*\W*4(?![\d.]| ?g)|4\W*protein\W*4(?![\d.]| ?g)/i;
 const DETAIL_ROWS = ['saturates', 'sugars', 'fibre', 'polyols'];
 const MAX_COLUMNS = 4;
 
 // Footnotes give a whole day's intake: "Total Fat, less than 65g".
-const isDailyGrams = (amount) =>
-  (amount.isBound && amount.value >= 20) || amount.value === 300 || amount.value === 375;
+const isDailyGrams = ([first, second]) =>
+  (first.isBound && first.value >= 20) ||
+  CALORIES_PER_GRAM.test(first.line.text) ||
+  ['300', '375'].includes(first.digits) ||
+  /^(50,65|65,80|25,30)/.test(`${first.digits},${second?.digits}`);
 const isDailyEnergy = (amount) =>
-  amount.unit !== 'kj' ? DAILY_ENERGY.includes(amount.value) : amount.value > 8000;
+  amount.unit === 'kj' || amount.hint === 'kj' ? amount.value > 8000 : DAILY_ENERGY.includes(amount.value);
 
-const gramsOf = (entry) => entry.amounts.filter(couldBeGrams);
-const energiesOf = (entry) =>
-  entry.amounts.filter(
-    (amount) => (isEnergyAmount(amount) || amount.unit === null) && !isDailyEnergy(amount),
-  );
+// In "Protein | g | 11.8" the unit is often read as 9.
+const isUnitColumn = (amount, i, amounts) =>
+  i === 0 && amount.text === '9' && amounts[1]?.unit === null && amounts[1].digits.includes('.');
+const gramsOf = (entry) => entry.amounts.filter((...each) => couldBeGrams(each[0]) && !isUnitColumn(...each));
+const holdsGrams = (entry, key) =>
+  entry.key === key && gramsOf(entry).length > 0 && !isDailyGrams(gramsOf(entry));
+// `hint` is the unit that the row's name gives.
+const energiesOf = (amounts, hint) =>
+  amounts
+    .filter((amount) => isEnergyAmount(amount) || amount.unit === null)
+    .map((amount) => ({ ...amount, hint, source: amount }))
+    .filter((amount) => !isDailyEnergy(amount));
 
 const distance = (a, b) => Math.hypot((a.x - b.x) / 3, a.y - b.y) / Math.min(a.height, b.height);
 
@@ -27,22 +38,16 @@ function energyEntries(entries) {
   entries.forEach((entry, i) => {
     if (!energyRows.includes(entry.key)) return;
     const hints = entry.key === 'calories' ? ['kcal'] : entry.unitWords;
-    const lines = [
-      energiesOf(entry).map((amount) => ({
-        ...amount,
-        hint: hints.length === 1 ? hints[0] : null,
-        source: amount,
-      })),
-    ];
+    const amounts = energiesOf(entry.amounts, hints.length === 1 ? hints[0] : null);
     const below = entries[i + 1];
     if (
       below?.key === null &&
       below.amounts.every(({ unit }) => unit === null || unit === '%') &&
       entry.key === 'energy'
     ) {
-      lines.push(energiesOf(below).map((amount) => ({ ...amount, hint: null, source: amount })));
+      amounts.push(...energiesOf(below.amounts, null));
     }
-    const amounts = lines.flat();
+
     if (amounts.length === 0) return;
     const previous = found.at(-1);
     const unitOf = ([first]) => first.unit ?? first.hint;
@@ -56,7 +61,8 @@ function energyEntries(entries) {
   return found;
 }
 
-/** US panels set the calories in large type, which may stand above, below or before the word. */
+/** US panels set the calories in large type, which may stand above, below or before the word. So does
+ * the count whose own word is lost, beside "Calories from Fat". */
 function looseCalories(tokens) {
   const numbers = tokens.filter((token) => isAmount(token) && token.unit === null && !isDailyEnergy(token));
   return tokens
@@ -64,25 +70,27 @@ function looseCalories(tokens) {
     .slice(0, 2)
     .flatMap((name) =>
       numbers
-        .filter((amount) => distance(name, amount) < 4 && /^\W*$/.test(amount.before))
+        .filter(
+          (amount) =>
+            distance(name, amount) < 6 &&
+            !amount.follows &&
+            /^[^\d(]*$/.test(amount.before) &&
+            /^\W*($|cal)/i.test(amount.after),
+        )
         .sort((a, b) => b.height - a.height)
         .slice(0, 2)
         .map((amount) => ({
           key: 'calories',
           name,
-          amounts: [{ ...amount, hint: 'kcal', source: amount }],
-          cost: 1.5,
+          amounts: energiesOf([amount], 'kcal'),
+          cost: 1 + 0.2 * distance(name, amount),
         })),
     );
 }
 
 /** Each way to pick one entry for energy and each macro: a page may name them again in claims and footnotes. */
 function pickings(entries, tokens) {
-  const macroOptions = macroRows.map((key) =>
-    entries.filter(
-      (entry) => entry.key === key && gramsOf(entry).length > 0 && !isDailyGrams(gramsOf(entry)[0]),
-    ),
-  );
+  const macroOptions = macroRows.map((key) => entries.filter((entry) => holdsGrams(entry, key)));
   const options = [[...energyEntries(entries).slice(0, 3), ...looseCalories(tokens)], ...macroOptions];
   const isolation = (entry) =>
     sum(options.map((list) => Math.min(30, ...list.map((other) => distance(entry.name, other.name)))));
@@ -119,9 +127,7 @@ function toDraft([energy, ...macros], entries) {
   );
   const details = DETAIL_ROWS.map((key) =>
     cheapest(
-      entries.filter(
-        (entry) => entry.key === key && gramsOf(entry).length > 0 && !isDailyGrams(gramsOf(entry)[0]),
-      ),
+      entries.filter((entry) => holdsGrams(entry, key)),
       (entry) => distance(entry.name, found[0].name),
     ),
   );

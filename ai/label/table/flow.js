@@ -1,6 +1,7 @@
+import { cheapest } from '../geometry.js';
 import { isEnergyAmount } from './amounts.js';
-import { isAmount } from './tokens.js';
-import { energyRows, parentRows, rowKeys } from './vocabulary.js';
+import { isAmount, overlapOf } from './tokens.js';
+import { energyRows, macroRows, parentRows, rowKeys } from './vocabulary.js';
 
 const UNIT_WORDS = { kjUnit: 'kj', kcalUnit: 'kcal' };
 
@@ -54,5 +55,31 @@ export function entriesByFlow(rows) {
       }
     });
   });
-  return entries;
+  return entries.map(shareWithPart);
+}
+
+/** "Fat / of which saturates: 30.9 g / 10.6 g" gives both names before both amounts. */
+function shareWithPart(entry, i, entries) {
+  const part = entries[i + 1];
+  const isPaired =
+    entry.amounts.length === 0 &&
+    parentRows[part?.key]?.includes(entry.key) &&
+    /[/(] ?$/.test(part.amounts[1]?.before);
+  return isPaired ? { ...entry, amounts: part.amounts.filter((_, at) => at % 2 === 0) } : entry;
+}
+
+/** Small packs set the names across a row, with the values beneath. Gives a list of entries for each such row. */
+export function entriesByHeading(rows) {
+  return rows.flatMap((tokens, row) => {
+    const names = tokens.filter(isRowName);
+    if (tokens.some(isAmount) || !macroRows.every((key) => names.some((name) => name.key === key))) return [];
+    const amounts = rows
+      .slice(row + 1, row + 5)
+      .flat()
+      .filter(isAmount);
+    const nameOf = (amount) => cheapest(names, (name) => -overlapOf(name, amount));
+    const under = (name) =>
+      amounts.filter((amount) => nameOf(amount) === name && overlapOf(name, amount) > -name.height);
+    return [names.map((name) => ({ key: name.key, name, amounts: under(name), unitWords: [] }))];
+  });
 }

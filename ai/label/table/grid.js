@@ -7,7 +7,7 @@ import { isAmount, overlapOf } from './tokens.js';
 import { energyRows } from './vocabulary.js';
 
 // Rows by which the names may sit above or below their values, beyond what the text's slope explains.
-const SHIFTS = [0, -0.5, 0.5, -1, 1];
+const SHIFTS = [0, -0.5, 0.5, -1, 1, -1.5, 1.5];
 const MAX_CELLS = 40;
 
 /** Runs of amounts that stand one above another, left to right. */
@@ -35,8 +35,11 @@ function unitMisfit(a, b) {
 }
 
 function nameMisfit({ key }, amount) {
+  if (key === null) return 0.9;
+  // The column's heading.
+  if (amount.digits === '100' && amount.unit !== null && !isEnergyAmount(amount) && amount.unit !== 'mg')
+    return 2;
   if (amount.unit === null || key === 'other') return 0;
-  if (key === null) return 0.7;
   if (energyRows.includes(key)) return isEnergyAmount(amount) ? -0.7 : 3;
   if (key === 'sodium') return amount.unit === 'mg' ? -0.5 : 0.5;
   return amount.unit === 'g' ? 0 : 3;
@@ -47,9 +50,14 @@ function joinStacks([first, ...others], dropBetween) {
   const pitch = pitchOf(first);
   const rows = first.map((cell) => [cell]);
   for (const stack of others) {
+    const drop = median(rows.map((row) => dropBetween(row.at(-1), stack[stack.length >> 1])));
     const offsetOf = (row, cell) =>
-      cell.x > row.at(-1).right ? (cell.y - row.at(-1).y - dropBetween(row.at(-1), cell)) / pitch : Infinity;
-    const pairs = alignRows(rows, stack, offsetOf, (row, cell) => unitMisfit(row.at(-1), cell));
+      cell.x > row.at(-1).right ? (cell.y - row.at(-1).y - drop) / pitch : Infinity;
+    const pairs = alignRows(rows, stack, {
+      offsetOf,
+      pull: 0.2,
+      misfit: (row, cell) => unitMisfit(row.at(-1), cell),
+    });
     if (pairs.length < 3) continue;
     for (const { first: row, second: cell } of pairs) row.push(cell);
     // A cell that the earlier columns lack starts a row of its own, below the row of the cell above it.
@@ -72,10 +80,18 @@ function namesBeside(lines, stack) {
       key === 'kjUnit' ? ['kj'] : key === 'kcalUnit' ? ['kcal'] : [],
     );
     const key = known.map((token) => token.key).reduce(joinKeys, unitWords.length > 0 ? 'energy' : null);
-    return [{ ...words.at(-1), key, unitWords, left: line.left, lineRight: line.right }];
+    // Names share a left margin but not a length, so on a bend only their starts are in order.
+    const [start] = line.stretches;
+    const y = start.y + start.slope * (line.left - start.x);
+    return [{ ...words[0], key, unitWords, x: line.left, y, lineRight: line.right }];
   });
-  const margin = median(names.filter(({ key }) => key !== null && key !== 'other').map(({ left }) => left));
-  return names.filter((name) => name.lineRight > margin).sort((a, b) => a.y - b.y);
+  const margin = median(names.filter(({ key }) => key !== null && key !== 'other').map(({ x }) => x));
+  return names
+    .filter((name) => name.lineRight > margin)
+    .sort((a, b) => a.y - b.y)
+    .map((name, i, sorted) =>
+      name.key === null && /^total$/i.test(name.text) && i > 0 ? { ...name, key: sorted[i - 1].key } : name,
+    );
 }
 
 /**
@@ -97,20 +113,15 @@ export function entriesByGrid(lines, dropBetween) {
   return stacks.slice(0, 2).flatMap((stack, index) => {
     const rows = joinStacks(stacks.slice(index), dropBetween);
     const [names, pitch] = [namesBeside(lines, stack), pitchOf(stack)];
-    const offsets = new Map(
-      names.map((name) => [
-        name,
-        new Map(rows.map((row) => [row, (row[0].y - name.y - dropBetween(name, row[0])) / pitch])),
-      ]),
-    );
+    const drop =
+      median(names.filter(({ key }) => key).map((name) => dropBetween(name, stack[stack.length >> 1]))) ?? 0;
     const seen = new Set();
     return SHIFTS.flatMap((shift) => {
-      const pairs = alignRows(
-        names,
-        rows,
-        (name, row) => offsets.get(name).get(row) - shift,
-        (name, row) => nameMisfit(name, row[0]) + (name.key === null ? 0.3 : 0),
-      );
+      const pairs = alignRows(names, rows, {
+        offsetOf: (name, row) => (row[0].y - name.y - drop) / pitch - shift,
+        pull: 0.5,
+        misfit: (name, row) => nameMisfit(name, row[0]),
+      });
       const entries = rows.map((row) => {
         const name = pairs.find((pair) => pair.second === row)?.first;
         const key = row.some(isEnergyAmount) ? 'energy' : (name?.key ?? null);
@@ -128,7 +139,7 @@ export function entriesByGrid(lines, dropBetween) {
       const unpaired = names.filter(
         (name) => name.key && name.key !== 'other' && !entries.some(({ key }) => key === name.key),
       );
-      return [{ entries, cost: 0.3 + index + drift + 0.3 * Math.min(4, unpaired.length) }];
+      return [{ entries, cost: 0.3 + index + 0.7 * drift + 0.3 * Math.min(4, unpaired.length) }];
     });
   });
 }

@@ -53,7 +53,11 @@ function describeColumn(column, index, table) {
       .filter(isDoubtful)
       .map((key) => FIELDS[key]),
   ];
-  const isChecked = gap !== null && gap <= 1 && table.layoutCost < 2;
+  // A value that the label prints only once must have been read beyond doubt every time.
+  const isProven = (key) =>
+    proportions.some(({ agreeing }) => agreeing.includes(key)) || (values[key].agreement > 0.95 && gap < 0.6);
+  const isChecked =
+    doubtful.length === 0 && gap <= 1 && table.layoutCost < 2 && [energyKey, ...macroRows].every(isProven);
   const notes = [
     ...(kcalFromKj ? [`Calories converted from ${formatNumber(values.kj.value, 1)} kJ.`] : []),
     ...macroRows
@@ -66,12 +70,7 @@ function describeColumn(column, index, table) {
     unit: basis.unit,
     kcal,
     ...Object.fromEntries(Object.entries(FIELDS).map(([key, field]) => [field, values[key]?.value ?? null])),
-    confidence:
-      isChecked && doubtful.length === 0
-        ? 'high'
-        : gap !== null && gap <= 2 && doubtful.length <= 2
-          ? 'med'
-          : 'low',
+    confidence: isChecked ? 'high' : gap !== null && gap <= 2 && doubtful.length <= 2 ? 'med' : 'low',
     ...(notes.length > 0 ? { note: notes.join(' ') } : {}),
     heading: headingOf(basis, index),
     doubtful,

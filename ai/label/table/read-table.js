@@ -3,7 +3,7 @@ import { withBases } from './basis.js';
 import { createWitness } from './candidates.js';
 import { energyGap } from './checks.js';
 import { draftsOf } from './drafts.js';
-import { entriesByFlow } from './flow.js';
+import { entriesByFlow, entriesByHeading } from './flow.js';
 import { entriesByGrid } from './grid.js';
 import { describeTable } from './item.js';
 import { entriesByOrder } from './row-order.js';
@@ -15,7 +15,11 @@ const addsUp = (table) => table.columns.some(({ values }) => (energyGap(values) 
 
 /** Tries each way of pairing names with amounts, and keeps the table that agrees with itself best. */
 function bestTable(lines, rows, dropBetween, readingsOf) {
-  const named = [{ entries: entriesByFlow(rows), cost: 0 }, ...entriesByGrid(lines, dropBetween)];
+  const named = [
+    { entries: entriesByFlow(rows), cost: 0 },
+    ...entriesByHeading(rows).map((entries) => ({ entries, cost: 1 })),
+    ...entriesByGrid(lines, dropBetween),
+  ];
   const ordered = named.flatMap(({ entries, cost }) =>
     entriesByOrder(entries).map((inferred) => ({ entries: inferred, cost })),
   );
@@ -30,6 +34,14 @@ function bestTable(lines, rows, dropBetween, readingsOf) {
     .map((draft) => solveDraft(draft, readingsOf))
     .filter((table) => addsUp(table) || !table.rows.some((row) => row.isInferred));
   return cheapest(tables, ({ cost }) => cost);
+}
+
+/** Whether a closer look has little to add. A counted serving has no weight to find. */
+function isSettled(item, table) {
+  const isCounted = table.columns[0].basis.token && item.unit === 'piece';
+  return (
+    addsUp(table) && table.layoutCost < 2 && item.doubtful.every((field) => field === 'qty' && isCounted)
+  );
 }
 
 function readPage(lines, allLines) {
@@ -49,7 +61,7 @@ function readPage(lines, allLines) {
     {
       item,
       cost: table.cost + amountCost,
-      isSettled: item.confidence === 'high' || (item.unit === 'piece' && item.doubtful.length === 0),
+      isSettled: isSettled(item, table),
       sources: [...new Set([...cells, ...table.rows.map(({ name }) => name)].map(({ line }) => line))],
     },
   ];

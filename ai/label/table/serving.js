@@ -36,7 +36,12 @@ function tokensAfter(term, rows, index) {
       ),
     );
   const untilNextTopic = (tokens) => {
-    const end = tokens.findIndex((token) => isRowName(token) || token.key === 'servingCount');
+    const end = tokens.findIndex(
+      (token) =>
+        isRowName(token) ||
+        token.key === 'servingCount' ||
+        (term.key === 'servingSize' && /^per/.test(token.key)),
+    );
     return end < 0 ? tokens : tokens.slice(0, end);
   };
   return { rest: untilNextTopic(rest), below: untilNextTopic(below) };

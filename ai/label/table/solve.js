@@ -56,10 +56,9 @@ function choicesFor({ cells, percents }, printsUnits, readingsOf) {
     if (candidates.length > 0)
       choices = choices.flatMap((values) => candidates.map((candidate) => ({ ...values, [key]: candidate })));
   }
-  // In a table that prints its units, a column without any is percentages or stray text.
-  const bare = printsUnits && grams.every(([, cell]) => cell.unit === null) ? 4 : 0;
+
   return choices
-    .map((values) => ({ values, cost: costOf(values, percents) + bare }))
+    .map((values) => ({ values, cost: costOf(values, percents) }))
     .sort((a, b) => a.cost - b.cost)
     .slice(0, KEPT_PER_COLUMN);
 }
@@ -72,10 +71,16 @@ function pairCost(a, b) {
 
 /** Chooses each cell's value so that the whole table agrees with itself best. A lower `cost` is a better table. */
 export function solveDraft(draft, readingsOf) {
-  const columns = withEnergyCells(draft).map((column) => ({
-    ...column,
-    choices: choicesFor(column, draft.printsUnits, readingsOf),
-  }));
+  // In a table that prints its units, a column without any is percentages or stray text.
+  const isBare = ({ cells }) =>
+    draft.printsUnits && macroRows.every((key) => !cells[key]?.unit && !/.9$/.test(cells[key]?.digits));
+  const printed = withEnergyCells(draft);
+  const columns = (printed.every(isBare) ? printed : printed.filter((column) => !isBare(column))).map(
+    (column) => ({
+      ...column,
+      choices: choicesFor(column, draft.printsUnits, readingsOf),
+    }),
+  );
   const lead = cheapest(columns, ({ choices }) => choices[0].cost);
   const tables = lead.choices.map((leadChoice) => {
     const costBeside = (choice) => choice.cost + pairCost(leadChoice, choice);

@@ -8,12 +8,31 @@ export const withoutAccents = (text) =>
   text.replace(/[^ -{]/g, (char) => LOOKALIKES[char] ?? char.normalize('NFKD')[0]);
 
 // OCR cannot tell these apart in narrow type.
-const blurred = (letters) => letters.replace(/[l1]/g, 'i').replaceAll('0', 'o');
+const blurred = (letters) => letters.replaceAll('l', 'i');
 
 const errorsAllowed = (length) => (length < 6 ? 0 : length < 9 ? 1 : length < 12 ? 2 : 3);
 
+/** One bit for each letter in use, to rule most terms out cheaply. */
+const maskOf = (letters) =>
+  letters.split('').reduce((mask, char) => mask | (1 << (char.charCodeAt(0) % 32)), 0);
+
+function lacksMoreThan(count, termMask, textMask) {
+  let missing = termMask & ~textMask;
+  for (let i = 0; i < count; i++) missing &= missing - 1;
+  return missing !== 0;
+}
+
 const allTerms = Object.entries(vocabulary).flatMap(([key, list]) =>
-  list.map((term) => ({ key, letters: blurred(term.replaceAll(' ', '')), isLatin: /^[a-z]/.test(term) })),
+  list.map((term) => {
+    const letters = blurred(term.replaceAll(' ', ''));
+    return {
+      key,
+      letters,
+      mask: maskOf(letters),
+      maxErrors: errorsAllowed(letters.length),
+      isLatin: /^[a-z]/.test(term),
+    };
+  }),
 );
 
 /** Every stretch of `text` within `maxErrors` edits of `term` (Sellers' algorithm). */
@@ -28,7 +47,7 @@ function approximateMatches(term, text, maxErrors) {
   if (text.length < term.length - maxErrors) return matches;
   // Each cell packs its edit count above the length of the text that it has used.
   const EDIT = 1024;
-  const cells = Int32Array.from({ length: term.length + 1 }, (_, i) => i * EDIT);
+  const cells = new Int32Array(term.length + 1).map((_, i) => i * EDIT);
   for (let end = 1; end <= text.length; end++) {
     let diagonal = 0;
     for (let i = 1; i <= term.length; i++) {
@@ -52,15 +71,18 @@ export function findTerms(phrase) {
     indexes[at] - indexes[at - 1] > 1 ||
     /[a-z][A-Z]|[^ -~]/.test(phrase.slice(indexes[at - 1], indexes[at] + 1));
 
-  const found = allTerms.flatMap(({ key, letters: term, isLatin }) =>
-    approximateMatches(term, letters, errorsAllowed(term.length)).flatMap(({ start, end, errors }) => {
-      const edges = isEdge(start) + isEdge(end);
-      // A short term inside another word is chance: "sulfate" is not fat.
-      const edgesNeeded = term.length - 2 * errors < 5 ? 2 : term.length - 2 * errors < 7 ? 1 : 0;
-      if (isLatin && edges < edgesNeeded) return [];
-      return [{ key, start, end, strength: term.length - 2.5 * errors + 0.1 * edges }];
-    }),
-  );
+  const textMask = maskOf(letters);
+  const found = allTerms
+    .filter(({ mask, maxErrors }) => !lacksMoreThan(maxErrors, mask, textMask))
+    .flatMap(({ key, letters: term, maxErrors, isLatin }) =>
+      approximateMatches(term, letters, maxErrors).flatMap(({ start, end, errors }) => {
+        const edges = isEdge(start) + isEdge(end);
+        // A short term inside another word is chance: "sulfate" is not fat.
+        const edgesNeeded = term.length - 2 * errors < 5 ? 2 : term.length - 2 * errors < 7 ? 1 : 0;
+        if (isLatin && edges < edgesNeeded) return [];
+        return [{ key, start, end, strength: term.length - 2.5 * errors + 0.1 * edges }];
+      }),
+    );
 
   const kept = [];
   for (const match of found.sort((a, b) => b.strength - a.strength)) {

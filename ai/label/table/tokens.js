@@ -34,7 +34,7 @@ function splitLine(line) {
   for (const amount of findAmounts(text)) {
     tokens.push(...phraseTokens(text, at, amount.start));
     const isBound = tokens.at(-1)?.key === 'lessThan' || /< ?$/.test(text.slice(0, amount.start));
-    tokens.push({ kind: 'amount', ...amount, isBound });
+    tokens.push({ kind: 'amount', ...amount, isBound, follows: tokens.at(-1)?.key });
     at = amount.end;
   }
   tokens.push(...phraseTokens(text, at, text.length));

@@ -17,7 +17,7 @@ export const vocabulary = {
     koolhydraten, weglowodany, kolhydrat, kulhydrat, karbohydrat, hiilihydraatit, hiilihydraattia, kolvetni,
     sacharidy, ugljikohidrati, ugljeni hidrati, szenhidrat, karbonhidrat, karbohidrat, 碳水化合物, 碳水, 炭水化物`),
   protein: terms(`protein, proteins, proteines, proteine, proteinas, eiweiss, eiweis, eiwitten, eiwit, bialko,
-    proteiini, proteiinia, bilkoviny, bjelancevine, feherje, 蛋白质, 蛋白質, 蛋白, 白質`),
+    proteiini, proteiinia, bilkoviny, bjelancevine, feherje, 蛋白质, 蛋白質, 蛋白, 白質, く質, ク質`),
   saturates: terms(`saturated, saturates, sat fat, satures, acides gras, gesattigte, fettsauren, saturadas,
     saturados, acidos grasos, saturi, acidi grassi, verzadigd, verzadigde, vetzuren, nasycone, kwasy tluszczowe,
     mattat, mattade, maettede, mettede, fedtsyrer, fettsyrer, tyydyttynytta, tyydyttyneita, nasycene, zasicene,
