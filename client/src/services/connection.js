@@ -12,15 +12,17 @@ export function createConnection({ send, secrets, storage, userId, accessToken: 
   let refreshing;
 
   async function refresh() {
+    // Read inside the lock: another tab may just have rotated it.
+    const refreshToken = await secrets.read(key);
+    // The user may sign out, or in again, while the request is under way.
+    const isCurrent = async () => (await secrets.read(key)) === refreshToken;
     try {
-      // Read inside the lock: another tab may just have rotated it.
-      const refreshToken = await secrets.read(key);
       if (!refreshToken) throw new RequestError('refused', 'Sign in again.', { status: 401 });
       const reply = await send({ method: 'POST', url: '/auth/refresh', data: { refreshToken } });
-      await secrets.write(key, reply.refreshToken);
+      if (await isCurrent()) await secrets.write(key, reply.refreshToken);
       accessToken = reply.accessToken;
     } catch (error) {
-      if (error.status === 401) onRejected();
+      if (error.status === 401 && (await isCurrent())) await onRejected();
       throw error;
     }
   }

@@ -15,7 +15,7 @@ const changesIn = (page) =>
   Object.keys(recordKinds).flatMap((kind) => [page[kind] ?? []].flat().map((record) => ({ kind, record })));
 
 /** Returns `sync()`: sends the outbox, then takes what is new. Safe to repeat or to cut off at any point. */
-export function createSyncer({ replica, request, storage }) {
+export function createSyncer({ replica, request }) {
   async function push() {
     for (;;) {
       const changes = await replica.unsent(RECORDS_PER_PUSH);
@@ -38,9 +38,8 @@ export function createSyncer({ replica, request, storage }) {
     }
   }
 
-  return () =>
-    storage.exclusively('sync', async () => {
-      await push();
-      await pull();
-    });
+  return async () => {
+    await push();
+    await pull();
+  };
 }

@@ -7,18 +7,51 @@ import { openAccount } from './account';
 import { clearFeedback } from './feedback';
 
 const USER_KEY = 'signed-in-user';
+const RETURNING_KEY = 'has-signed-in';
 const SIGN_IN_AGAIN = 'Your sign-in has ended. Sign in again, and any unsent changes will sync.';
+const DELETED = 'Your account and its data have been deleted.';
+const REVOKE_APPLE =
+  'To remove its link to Apple too, open Sign in with Apple in your Apple Account settings and stop using it for this app.';
 
-/** `notice` tells a signed-out user why; `failure` is why the stored diary would not open. */
-export const useSession = create(() => ({ restoring: true, account: null, notice: null, failure: null }));
+const signedOut = { account: null, notice: null, failure: null, isReturning: false };
+
+/**
+ * `notice` tells a signed-out user why; `failure` is why the stored diary would not open.
+ * `isReturning` is whether someone has signed in on this device before.
+ */
+export const useSession = create(() => ({ restoring: true, ...signedOut }));
 
 function show(state) {
   clearFeedback();
-  useSession.setState({ restoring: false, account: null, notice: null, failure: null, ...state });
+  useSession.setState({ restoring: false, ...signedOut, ...state });
+}
+
+async function showWelcome(notice = null) {
+  const [isReturning] = await deviceStore.read([RETURNING_KEY]);
+  show({ notice, isReturning: Boolean(isReturning) });
+}
+
+/** Ends the sign-in on this device. The account's records stay, unsent ones included, for when it returns. */
+async function leave({ user }, notice) {
+  await secretStore.remove(refreshTokenKey(user.id));
+  await deviceStore.remove([USER_KEY]);
+  await showWelcome(notice);
+  deviceStore.announce('session');
+}
+
+// The sign-in goes last, so that an erasure that is cut short is finished at the next start.
+async function forget(account, notice) {
+  await account.storage.erase();
+  await deviceStore.remove([RETURNING_KEY]);
+  await leave(account, notice);
 }
 
 async function enter(user, accessToken) {
-  const onRejected = () => useSession.getState().account === account && leave(account, SIGN_IN_AGAIN);
+  async function onRejected() {
+    if (useSession.getState().account !== account) return;
+    if (await account.wasBeingDeleted()) await forget(account, DELETED);
+    else await leave(account, SIGN_IN_AGAIN);
+  }
   const account = await openAccount({
     user,
     accessToken,
@@ -30,18 +63,13 @@ async function enter(user, accessToken) {
   show({ account });
 }
 
-/** Ends the sign-in on this device. The account's records stay, unsent ones included, for when it returns. */
-export async function leave({ user }, notice = null) {
-  await deviceStore.remove([USER_KEY]);
-  await secretStore.remove(refreshTokenKey(user.id));
-  show({ notice });
-  deviceStore.announce('session');
-}
-
 /** Takes the reply of any sign-in route. */
 export async function beginSession({ user, accessToken, refreshToken }) {
   await secretStore.write(refreshTokenKey(user.id), refreshToken);
-  await deviceStore.write([[USER_KEY, user]]);
+  await deviceStore.write([
+    [USER_KEY, user],
+    [RETURNING_KEY, true],
+  ]);
   await enter(user, accessToken);
   deviceStore.announce('session');
 }
@@ -53,10 +81,15 @@ export async function signOut(account) {
   send({ method: 'POST', url: '/auth/logout', data: { refreshToken } }).catch(() => {});
 }
 
+export async function deleteAccount(account) {
+  const { revokeAppleManually } = await account.deleteOnServer();
+  await forget(account, revokeAppleManually ? `${DELETED} ${REVOKE_APPLE}` : DELETED);
+}
+
 export async function restoreSession() {
   try {
     const [user] = await deviceStore.read([USER_KEY]);
-    if (!user) show({});
+    if (!user) await showWelcome();
     else if (user.id !== useSession.getState().account?.user.id) await enter(user);
   } catch (error) {
     show({ failure: error.message });
