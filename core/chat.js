@@ -5,6 +5,7 @@ import { limits } from './limits.js';
 
 /** The app sends this many earlier messages, and the agent reads no more. */
 export const CHAT_HISTORY_LENGTH = 12;
+export const LONGEST_HISTORY_TEXT = 8000;
 
 export const chatRequestSchema = z.object({
   message: fields.chatMessage,
@@ -13,7 +14,11 @@ export const chatRequestSchema = z.object({
     timeZone: fields.text(64).optional(),
     history: z
       .array(
-        z.object({ role: z.enum(['user', 'agent']), text: fields.text(8000), state: z.unknown().optional() }),
+        z.object({
+          role: z.enum(['user', 'agent']),
+          text: fields.text(LONGEST_HISTORY_TEXT),
+          state: z.unknown().optional(),
+        }),
       )
       .max(200)
       .default([]),

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon';
 import { palette, textStyles, tones } from '../constants/theme';
+import { Agent } from '../screens/Agent';
 import { Diary } from '../screens/Diary';
 import { Home } from '../screens/Home';
 
@@ -35,6 +36,7 @@ export function Tabs() {
   return (
     <Tab.Navigator screenOptions={optionsFor} backBehavior="history">
       <Tab.Screen name="Home" component={Home} />
+      <Tab.Screen name="Agent" component={Agent} />
       <Tab.Screen name="Diary" component={Diary} />
     </Tab.Navigator>
   );

@@ -5,13 +5,13 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 /** With `selected` true or false it is a checkbox; without, a button. */
-export function Chip({ label, detail, icon, selected, ...props }) {
+export function Chip({ label, detail, icon, selected, style, ...props }) {
   const shownIcon = selected ? 'checkmark' : icon;
   return (
     <Tappable
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, style]}
       {...props}
     >
       {shownIcon && <Icon name={shownIcon} size={16} tone="green" />}

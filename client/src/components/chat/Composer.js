@@ -1,0 +1,71 @@
+import { Platform, StyleSheet } from 'react-native';
+import { fields } from '../../../../core/fields.js';
+import { corner, palette, tones, TOUCH_TARGET } from '../../constants/theme';
+import { useChat, useChatState } from '../../hooks/chat';
+import { IconButton } from '../common/Button';
+import { TextField } from '../common/TextField';
+
+export function Composer() {
+  const chat = useChat();
+  const typed = useChatState((state) => state.typed);
+  const isWaiting = useChatState((state) => state.awaitedId !== null);
+  const { data: message, error } = fields.chatMessage.safeParse(typed);
+
+  function send() {
+    // Whatever was typed while the message was being stored stays.
+    const onKept = () => chat.type(chat.store.getState().typed.replace(typed, ''));
+    if (message) chat.ask(message, { onKept });
+  }
+
+  function sendOnEnter(event) {
+    const { key, shiftKey, isComposing } = event.nativeEvent;
+    if (key !== 'Enter' || shiftKey || isComposing) return;
+    event.preventDefault();
+    send();
+  }
+
+  return (
+    <TextField
+      multiline
+      aria-label="Message"
+      placeholder="Ask about your food"
+      value={typed}
+      error={typed.trim() ? error?.issues[0].message : undefined}
+      enterKeyHint="send"
+      onChangeText={chat.type}
+      {...Platform.select({
+        web: { rows: 1, onKeyPress: sendOnEnter },
+        default: { submitBehavior: 'submit', onSubmitEditing: send },
+      })}
+      boxStyle={styles.box}
+      inputStyle={styles.input}
+      trailing={
+        <IconButton
+          label="Send"
+          icon="arrow-up"
+          tone="onSolid"
+          disabled={!message || isWaiting}
+          onPress={send}
+          style={styles.send}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    alignItems: 'flex-end',
+    paddingLeft: 18,
+    paddingVertical: 4,
+    borderRadius: 28,
+    backgroundColor: palette.card,
+  },
+  input: {
+    maxHeight: 132,
+    lineHeight: 22,
+    paddingVertical: (TOUCH_TARGET - 22) / 2,
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+  send: { borderRadius: corner.pill, backgroundColor: tones.green.text },
+});

@@ -1,0 +1,97 @@
+import { memo } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { corner, layout, palette, space, tones } from '../../constants/theme';
+import { useChat } from '../../hooks/chat';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { MarkdownView } from '../common/MarkdownView';
+import { Offers } from './Offers';
+
+const CUT_OFF = 'No answer came.';
+
+export function Question({ message, awaitedId }) {
+  const { retry } = useChat();
+  const hasFailed = message.status !== 'sent' && message.id !== awaitedId;
+  return (
+    <View testID="question" style={styles.mine}>
+      <View style={styles.bubble}>
+        <AppText tone="onSolid" selectable>
+          {message.text}
+        </AppText>
+      </View>
+      {hasFailed && (
+        <View style={styles.failure}>
+          <Icon name="alert-circle" size={18} tone="red" />
+          <AppText role="alert" variant="caption" tone="red" style={layout.grow}>
+            {message.problem ?? CUT_OFF}
+          </AppText>
+          <Button kind="link" label="Retry" disabled={awaitedId !== null} onPress={() => retry(message)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export const Answer = memo(function Answer({ message }) {
+  return (
+    <View testID="answer" style={styles.answer}>
+      <View style={styles.byline}>
+        <Icon name="sparkles" size={14} tone="purple" />
+        <AppText variant="tag" tone="purple">
+          Agent
+        </AppText>
+      </View>
+      <MarkdownView markdown={message.text} tone="purple" />
+      <Offers offers={message.offers} />
+    </View>
+  );
+});
+
+export const Thinking = () => (
+  <View style={styles.thinking}>
+    <ActivityIndicator color={tones.purple.bright} aria-hidden />
+    <AppText variant="label" tone="purple">
+      Thinking…
+    </AppText>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  mine: { alignItems: 'flex-end', gap: space.xs },
+  bubble: {
+    maxWidth: '85%',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: 20,
+    borderBottomRightRadius: 6,
+    backgroundColor: tones.green.text,
+  },
+  failure: {
+    ...layout.row,
+    width: '85%',
+    paddingLeft: 12,
+    paddingRight: space.xs,
+    borderRadius: corner.tile,
+    backgroundColor: tones.red.tint,
+  },
+  answer: {
+    gap: space.sm,
+    padding: 12,
+    borderRadius: corner.tile,
+    borderLeftWidth: 4,
+    borderColor: tones.purple.bright,
+    backgroundColor: tones.purple.tint,
+  },
+  byline: { ...layout.row, gap: 6 },
+  thinking: {
+    ...layout.row,
+    alignSelf: 'flex-start',
+    padding: 12,
+    borderRadius: corner.tile,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: tones.purple.bright,
+    backgroundColor: palette.frost,
+  },
+});
