@@ -1,8 +1,12 @@
 const publishedUncompiled =
   '@?react-native|@?expo|@react-navigation|@shopify|@kingstinct|standard-navigation|p-limit|yocto-queue';
 
-// jest 29 misreads this package's wildcard exports.
-const moduleNameMapper = { '^chrono-node/en$': require.resolve('chrono-node/en') };
+const moduleNameMapper = {
+  // jest 29 misreads this package's wildcard exports.
+  '^chrono-node/en$': require.resolve('chrono-node/en'),
+  // The presets have no XMLHttpRequest, so requests go through axios's Node build.
+  '^axios$': require.resolve('axios'),
+};
 
 const phoneProject = (platform) => ({
   displayName: platform,
@@ -17,6 +21,8 @@ const phoneProject = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // Toasts and idle sockets outlive a test by a few seconds.
+  forceExit: true,
   projects: [
     phoneProject('ios'),
     phoneProject('android'),

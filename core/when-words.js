@@ -7,7 +7,7 @@ const MEAL = '(breakfast|brekkie|brekky|bfast|brunch|lunch|dinner|supper|snacks?
 const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
-const COUNT = '(?:\\d+|an?|one|two|three|four|five|six|half an?)';
+const COUNT = '(?:\\d{1,2}|an?|one|two|three|four|five|six|half an?)';
 const DAY_OF_MONTH = '\\d{1,2}(?:st|nd|rd|th)?';
 const DATE = `(?:${DAY_OF_MONTH}(?: of)? ${MONTH}|${MONTH} ${DAY_OF_MONTH})`;
 const NEAR_DAY = `(?:(?:the )?day before yesterday|yesterday|yday|today|last night|tonight|this (?:morning|afternoon|evening)|last ${WEEKDAY}|${COUNT} days? ago)`;

@@ -8,9 +8,9 @@ export const SERVER_FILE = fileURLToPath(new URL('../server.js', import.meta.url
  * Runs the `nutrition-diary` command with only the given settings, on a free port, and waits for its address.
  * `stop(signal)` gives the exit code.
  */
-export async function spawnServer(settings) {
+export async function spawnServer(settings, command = SERVER_FILE) {
   const started = performance.now();
-  const child = spawn(process.execPath, [SERVER_FILE], {
+  const child = spawn(process.execPath, [command], {
     env: { PATH: process.env.PATH, PORT: '0', RATE_LIMITS: 'off', ...settings },
   });
   const killChild = () => child.kill('SIGKILL');

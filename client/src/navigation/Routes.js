@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { palette } from '../constants/theme';
 import { navigationRef } from './navigation-ref';
@@ -7,7 +8,7 @@ import { stackScreens } from './stack-screens';
 import { Tabs } from './Tabs';
 
 // Off by default on the web, where hidden tabs would otherwise stay within the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 const screens = Object.entries(stackScreens);

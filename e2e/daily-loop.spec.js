@@ -1,0 +1,91 @@
+import {
+  button,
+  describeMeal,
+  field,
+  mealField,
+  reviewItems,
+  ring,
+  saveReview,
+  shown,
+} from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+import { aFood, aMeal, anItem } from './support/records.js';
+
+const porridge = () =>
+  aMeal('2026-03-11', { type: 'breakfast', time: '08:00', items: [anItem({ name: 'Porridge', kcal: 300 })] });
+
+test.beforeEach(({ page }) => page.clock.install({ time: '2026-03-12T08:10Z' }));
+
+test('a usual meal is repeated in 2 actions', async ({ page, openApp }) => {
+  await openApp({ meals: [porridge(), aMeal('2026-03-11')] });
+  await expect(button(page, /^Repeat/)).toHaveCount(1);
+  await expect(ring(page)).toBeInViewport({ ratio: 1 });
+  await button(page, 'Repeat Porridge').click();
+  await button(page, 'Save').click();
+  await expect(ring(page)).toHaveAccessibleName(/300 of/);
+});
+
+test('calories alone are logged in 4 actions, with unknown macros', async ({ page, openApp }) => {
+  await openApp();
+  await mealField(page).click();
+  await page.keyboard.type('450 kcal');
+  await page.keyboard.press('Enter');
+  await button(page, 'Save').click();
+  await expect(ring(page)).toHaveAccessibleName(/450 of/);
+  await expect(page.getByTestId('day-proteinG')).toContainText('—');
+  await expect(shown(page, 'Incomplete')).toBeVisible();
+});
+
+test('R15: a correction is reused, scaled and offline, until a fresh estimate replaces it', async ({
+  page,
+  openApp,
+  context,
+}) => {
+  await openApp();
+  const kcal = field(page, /^Calories in/);
+  await describeMeal(page, 'chicken wrap');
+  const estimated = await kcal.inputValue();
+  await kcal.fill('480');
+  await saveReview(page);
+
+  await context.setOffline(true);
+  await describeMeal(page, '2 chicken wraps');
+  await expect(kcal).toHaveValue('960');
+  await expect(shown(page, 'Remembered')).toBeVisible();
+  await saveReview(page);
+
+  await context.setOffline(false);
+  await describeMeal(page, 'chicken wrap');
+  await expect(kcal).toHaveValue('480');
+  await button(page, 'Use a fresh estimate').click();
+  await expect(kcal).toHaveValue(estimated);
+  await saveReview(page);
+  await describeMeal(page, 'chicken wrap');
+  await expect(kcal).toHaveValue(estimated);
+});
+
+test('own foods and past meals complete what is being typed', async ({ page, openApp }) => {
+  await openApp({ foods: [aFood()], meals: [aMeal('2026-03-11')] });
+  const completions = page.getByRole('group', { name: 'Completions' });
+  await mealField(page).fill('apple and 300g gre');
+  await button(completions, /^Greek yogurt/).click();
+  await expect(mealField(page)).toHaveValue('apple and 300g Greek yogurt');
+  await mealField(page).fill('lasa');
+  await button(completions, /^Lasagne/).click();
+  await expect(field(page, 'Calories in Lasagne')).toHaveValue('500');
+});
+
+test('the words set the day and the meal, or copy an earlier one', async ({ page, openApp }) => {
+  await openApp({ meals: [porridge()] });
+  await describeMeal(page, "yesterday's dinner: 1/2 avocado");
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue('2026-03-11');
+  await expect(page.getByRole('radio', { name: 'Dinner' })).toBeChecked();
+  await expect(reviewItems(page)).toHaveCount(1);
+  await saveReview(page);
+
+  await describeMeal(page, "same as yesterday's lunch");
+  await expect(shown(page, 'Yesterday has no saved lunch to copy.')).toBeVisible();
+  await describeMeal(page, "same as yesterday's breakfast");
+  await saveReview(page);
+  await expect(ring(page)).toHaveAccessibleName(/300 of/);
+});

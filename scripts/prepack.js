@@ -1,0 +1,4 @@
+import { ensureBuilt, ensureInstalled } from './up-to-date.js';
+
+ensureInstalled();
+ensureBuilt();
