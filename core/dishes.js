@@ -1,3 +1,5 @@
+import { limits } from './limits.js';
+import { roundTo } from './numbers.js';
 import { mapNutrients, scaleNutrients, totalNutrients } from './nutrients.js';
 
 /** A component's food, or the copy kept when it was deleted. `foods` is a Map by id. */
@@ -5,7 +7,9 @@ export const foodOfComponent = (component, foods) => foods.get(component.foodId)
 
 export function componentNutrients(component, foods) {
   const food = foodOfComponent(component, foods);
-  return food ? scaleNutrients(food, component.qty / food.servingQty) : mapNutrients(() => null);
+  return food && component.qty > 0
+    ? scaleNutrients(food, component.qty / food.servingQty)
+    : mapNutrients(() => null);
 }
 
 /** The whole pot, as `totalNutrients` gives it. */
@@ -19,4 +23,28 @@ export function dishShare(dish, foods, share = 1 / (dish.servings ?? 1)) {
     mapNutrients((key) => (totals.unknown.includes(key) ? null : totals[key])),
     share,
   );
+}
+
+export const dishesUsing = (foodId, dishes) =>
+  [...dishes.values()].filter(({ components }) => components.some((each) => each.foodId === foodId));
+
+const changeComponents = (dish, foodId, changeOf) => ({
+  ...dish,
+  components: dish.components.map((each) => (each.foodId === foodId ? { ...each, ...changeOf(each) } : each)),
+});
+
+/** The dish with its own copy of a food that is about to be deleted. */
+export const keepingCopyOf = (dish, food) => changeComponents(dish, food.id, () => ({ food }));
+
+/** A food that turns from grams to pieces, or back, changes what its quantity in a dish means. */
+export const changesCounting = (before, after) =>
+  (before.servingUnit === 'piece') !== (after.servingUnit === 'piece');
+
+/** The dish with as much of a food as before, now counted in that food's new unit. */
+export function recounted(dish, before, after) {
+  const servingsPerOld = before.kcal && after.kcal ? before.kcal / after.kcal : 1;
+  const factor = (servingsPerOld * after.servingQty) / before.servingQty;
+  return changeComponents(dish, before.id, ({ qty }) => ({
+    qty: Math.min(limits.qty, Math.max(0.001, roundTo(qty * factor, 3))),
+  }));
 }

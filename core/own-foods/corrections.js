@@ -6,6 +6,7 @@ import { splitPhrases } from '../text/phrases.js';
 import { toGrams, toMillilitres } from '../text/units.js';
 import { perObject } from './memo.js';
 import { keyOf } from './names.js';
+import { gramsOfItem } from './weights.js';
 
 /** The food words of a run of phrases. Only the first amount may differ: "2 teas with 1 sugar". */
 const signatureOf = (phrases) =>
@@ -25,12 +26,6 @@ const readCorrected = perObject(({ phrase }) => {
   return { signature: signatureOf(phrases), length: phrases.length, amount: phrases[0]?.amount };
 });
 
-function gramsOf(item) {
-  const { basis } = item;
-  const isSameUnit = basis?.grams && (basis.unit ?? item.unit) === item.unit;
-  return toGrams(item.qty, item.unit) ?? (isSameUnit ? (basis.grams * item.qty) / basis.qty : null);
-}
-
 /** Null when the two can't be compared. */
 function ratio(quantity, unit, toQuantity, toUnit) {
   if (unit === toUnit) return quantity / toQuantity;
@@ -49,7 +44,7 @@ function timesCorrected({ amount, words }, item, before) {
   return (
     ratio(count, amount.unit, (before.quantity ?? 1) * before.fraction, before.unit) ??
     ratio(count, amount.unit, item.qty, item.unit) ??
-    (gramsOf(item) ? ratio(count, amount.unit, gramsOf(item), 'g') : null)
+    (gramsOfItem(item) ? ratio(count, amount.unit, gramsOfItem(item), 'g') : null)
   );
 }
 
@@ -58,7 +53,7 @@ function repeat({ item, date }, times) {
     name: item.name,
     qty: roundTo(item.qty * times, 4),
     unit: item.unit,
-    grams: gramsOf(item) && gramsOf(item) * times,
+    grams: gramsOfItem(item) && gramsOfItem(item) * times,
     ...scaleNutrients(item, times),
     source: 'manual',
     refId: REMEMBERED,

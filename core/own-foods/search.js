@@ -64,3 +64,12 @@ export function searchByName(records, query) {
     .sort((a, b) => a[0] - b[0] || a[1] - b[1])
     .map(([, place]) => records[place]);
 }
+
+const sortKeyOf = perObject((record) => wordsOfRecord(record).join(' '));
+
+/** From A to Z, whatever the case and accents. */
+export const sortByName = (records) =>
+  records
+    .map((record) => [sortKeyOf(record), record])
+    .sort(([a], [b]) => (a < b ? -1 : Number(a > b)))
+    .map(([, record]) => record);

@@ -1,5 +1,5 @@
 import { wordsOf } from '../text/tokens.js';
-import { densityOf } from '../text/units.js';
+import { densityOf, toGrams } from '../text/units.js';
 import { listOf } from '../text/word-lists.js';
 
 // Rough weights in grams, for an amount that a food's own serving can't answer. Each use is shown in a note.
@@ -48,3 +48,10 @@ export function unitGrams(unit, food) {
 /** Grams in one of a food's serving units. */
 export const gramsPerUnit = (food) =>
   food.servingUnit === 'g' ? 1 : food.servingUnit === 'ml' ? densityOfFood(food) : pieceGrams(food);
+
+/** What a meal item weighs, or null. */
+export function gramsOfItem(item) {
+  const { basis } = item;
+  const isSameUnit = basis?.grams && (basis.unit ?? item.unit) === item.unit;
+  return toGrams(item.qty, item.unit) ?? (isSameUnit ? (basis.grams * item.qty) / basis.qty : null);
+}

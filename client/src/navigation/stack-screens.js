@@ -1,5 +1,9 @@
+import { DishEditor } from '../screens/DishEditor';
+import { Dishes } from '../screens/Dishes';
 import { EditGoal } from '../screens/EditGoal';
 import { EditPreferences } from '../screens/EditPreferences';
+import { FoodEditor } from '../screens/FoodEditor';
+import { Foods } from '../screens/Foods';
 import { MealReview } from '../screens/MealReview';
 import { MyProfile } from '../screens/MyProfile';
 
@@ -7,6 +11,10 @@ import { MyProfile } from '../screens/MyProfile';
 export const stackScreens = {
   MealReview: { component: MealReview, title: 'Meal review', path: 'meal/:mealId' },
   MyProfile: { component: MyProfile, title: 'My profile', path: 'profile' },
+  Foods: { component: Foods, title: 'Foods', path: 'foods' },
+  FoodEditor: { component: FoodEditor, title: 'Food', path: 'food/:foodId?' },
+  Dishes: { component: Dishes, title: 'Dishes', path: 'dishes' },
+  DishEditor: { component: DishEditor, title: 'Dish', path: 'dish/:dishId?' },
   EditGoal: { component: EditGoal, title: 'Goal and targets', path: 'profile/goal' },
   EditPreferences: { component: EditPreferences, title: 'Food preferences', path: 'profile/preferences' },
 };

@@ -2,6 +2,7 @@ import { followClock } from './clock';
 import { followConnectivity } from './connectivity';
 import { keepEstimatingDrafts } from './estimates';
 import { notifyFailure } from './feedback';
+import { keepUploadingPhotos } from './label-photos';
 import { keepSynced } from './sync-schedule';
 
 const HISTORY_DELAY_MS = 500;
@@ -19,6 +20,7 @@ const jobs = [
   loadHistorySoon,
   keepSynced,
   keepEstimatingDrafts,
+  keepUploadingPhotos,
 ];
 
 export function startJobs(account) {

@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
+let lastId = 0;
+export const newId = () => `00000000-0000-4000-8000-${String((lastId += 1)).padStart(12, '0')}`;
 
 const updatedAt = '2026-01-05T08:00:00.000Z';
 
 export const food = (name, servingQty, servingUnit, kcal, more) => ({
-  id: randomUUID(),
+  id: newId(),
   name,
   servingQty,
   servingUnit,
@@ -17,7 +18,7 @@ export const food = (name, servingQty, servingUnit, kcal, more) => ({
 
 /** `parts` are `[food, qty]`. */
 export const dish = (name, parts, more) => ({
-  id: randomUUID(),
+  id: newId(),
   name,
   components: parts.map(([{ id }, qty]) => ({ foodId: id, qty })),
   servings: 1,

@@ -10,6 +10,7 @@ import { useToday } from '../../store/clock';
 import { estimateWords } from '../../store/estimates';
 import { notify, notifyFailure } from '../../store/feedback';
 import { deleteMeal, saveMeal } from '../../store/meals';
+import { AddFromCatalog, ItemAsFoodSheet, SaveMealAsDish } from '../catalog/ReviewParts';
 import { AppText } from '../common/AppText';
 import { Button, IconButton } from '../common/Button';
 import { Card } from '../common/Card';
@@ -20,7 +21,7 @@ import { EstimateStatus } from './EstimateStatus';
 import { ItemCard } from './ItemCard';
 import { useReviewForm } from './review-form';
 import { ReviewFooter } from './ReviewFooter';
-import { rowOf } from './rows';
+import { isValidRow, itemOf, keptRows, rowOf } from './rows';
 import { WordsSheet } from './WordsSheet';
 
 // Past this, items start folded, so that a whole meal can be checked at a glance.
@@ -35,6 +36,8 @@ export function ReviewEditor({ meal }) {
   const [isAdding, setAdding] = useState(false);
   const [rewordingId, setRewordingId] = useState(null);
   const rewording = values.rows.find(({ id }) => id === rewordingId);
+  const [itemToSave, setItemToSave] = useState(null);
+  const kept = keptRows(values.rows);
 
   async function save(changes) {
     try {
@@ -119,12 +122,22 @@ export function ReviewEditor({ meal }) {
         </Card>
       )}
       <Button kind="dashed" icon="add" label="Add item" onPress={() => setAdding(true)} />
+      {kept.length > 0 && !meal.pendingText && kept.every(isValidRow) && (
+        <SaveMealAsDish items={kept.map(itemOf)} />
+      )}
       {isAdding && (
         <WordsSheet
           title="Add item"
           onItems={(items) => changeRows((rows) => [...rows, ...items.map(rowOf)])}
           onClose={() => setAdding(false)}
-        />
+        >
+          <AddFromCatalog
+            onItem={(item) => {
+              changeRows((rows) => [...rows, rowOf(item)]);
+              setAdding(false);
+            }}
+          />
+        </WordsSheet>
       )}
       {rewording && (
         <WordsSheet
@@ -132,8 +145,21 @@ export function ReviewEditor({ meal }) {
           initialText={rewording.item.phrase ?? rewording.texts.name}
           onItems={(items) => changeRow(rewording.id, () => items.map(rowOf))}
           onClose={() => setRewordingId(null)}
-        />
+        >
+          {rewording.item.source !== 'catalog' && isValidRow(rewording) && (
+            <Button
+              kind="secondary"
+              icon="bookmark-outline"
+              label="Save as a food"
+              onPress={() => {
+                setItemToSave(itemOf(rewording));
+                setRewordingId(null);
+              }}
+            />
+          )}
+        </WordsSheet>
       )}
+      {itemToSave && <ItemAsFoodSheet item={itemToSave} onClose={() => setItemToSave(null)} />}
     </Screen>
   );
 }

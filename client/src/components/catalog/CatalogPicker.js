@@ -1,0 +1,47 @@
+import { formatNumber } from '../../../../core/numbers.js';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { useCatalogSearch } from './catalog-search';
+import { CatalogRow } from './CatalogRow';
+import { SearchBox } from './SearchBox';
+
+const SHOWN = 25;
+
+/** Search and browse inside a sheet. With `onCreate`, what was typed can begin a new food. */
+export function CatalogPicker({ kinds, label, onPick, onCreate }) {
+  const { query, setQuery, found, isEmpty } = useCatalogSearch(kinds);
+  const typed = query.trim();
+  const remark = isEmpty
+    ? 'You have no saved foods yet.'
+    : found.length === 0
+      ? `Nothing matches “${typed}”.`
+      : found.length > SHOWN && `${formatNumber(found.length - SHOWN)} more. Search to narrow the list.`;
+  return (
+    <>
+      {!isEmpty && <SearchBox label={label} value={query} onChange={setQuery} />}
+      {onCreate && (
+        <Button
+          kind="dashed"
+          icon="add"
+          label={typed ? `Create “${typed}”` : 'New food'}
+          onPress={() => onCreate(typed)}
+        />
+      )}
+      {found.slice(0, SHOWN).map((record) => (
+        <CatalogRow
+          key={record.id}
+          record={record}
+          withIcon={kinds.length > 1}
+          trailing={<Icon name="add-circle" size={26} tone="green" />}
+          onPress={() => onPick(record)}
+        />
+      ))}
+      {remark && (
+        <AppText variant="caption" tone="soft" centred>
+          {remark}
+        </AppText>
+      )}
+    </>
+  );
+}

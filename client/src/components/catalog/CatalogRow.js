@@ -1,0 +1,31 @@
+import { dishShare } from '../../../../core/dishes.js';
+import { formatAmount } from '../../../../core/measures.js';
+import { formatNumber } from '../../../../core/numbers.js';
+import { useRecords, useSettings } from '../../hooks/account';
+import { ListRow } from '../common/ListRow';
+import { MacroLine } from '../common/MacroLine';
+
+/** A food or a dish, with the values of one serving. */
+export function CatalogRow({ record, withIcon, ...props }) {
+  const { units } = useSettings();
+  const foods = useRecords((state) => state.foods);
+  const isDish = Boolean(record.components);
+  const values = isDish ? dishShare(record, foods) : record;
+  const serving = isDish ? 'serving' : formatAmount(record.servingQty, record.servingUnit, units);
+  const details = [
+    record.brand,
+    `${formatNumber(values.kcal)} kcal per ${serving.replace(/^1 piece$/, 'piece')}`,
+    isDish && record.servings !== 1 && `makes ${formatNumber(record.servings, 2)}`,
+  ];
+  return (
+    <ListRow
+      icon={withIcon && (isDish ? 'restaurant' : 'bookmark')}
+      tone={isDish ? 'orange' : 'green'}
+      title={record.name}
+      detail={details.filter(Boolean).join(' · ')}
+      {...props}
+    >
+      <MacroLine values={values} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,103 @@
+import { getIn } from 'formik';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { componentNutrients, foodOfComponent } from '../../../../core/dishes.js';
+import { formatNumber } from '../../../../core/numbers.js';
+import { nameWithBrand } from '../../../../core/own-foods/own-items.js';
+import { corner, layout, palette, TOUCH_TARGET } from '../../constants/theme';
+import { useRecords } from '../../hooks/account';
+import { AppText } from '../common/AppText';
+import { Button, IconButton } from '../common/Button';
+import { Card } from '../common/Card';
+import { MacroLine } from '../common/MacroLine';
+import { Sheet } from '../common/Sheet';
+import { FieldError, TextField } from '../common/TextField';
+import { CatalogPicker } from './CatalogPicker';
+import { FoodSheet } from './FoodSheet';
+
+function ComponentBlock({ form, index }) {
+  const foods = useRecords((state) => state.foods);
+  const { key, qty, unit } = form.values.components[index];
+  const component = form.dish.components[index];
+  const food = foodOfComponent(component, foods);
+  const name = food ? nameWithBrand(food) : 'Unknown food';
+  const values = componentNutrients(component, foods);
+  const error = (qty !== '' || form.submitCount > 0) && getIn(form.errors, `components.${index}.qty`);
+  return (
+    <View role="group" aria-label={name} style={styles.block}>
+      <View style={layout.row}>
+        <AppText variant="label" numberOfLines={3} style={styles.name}>
+          {name}
+        </AppText>
+        <TextField
+          numeric
+          aria-label={`Amount of ${name}`}
+          value={qty}
+          invalid={Boolean(error)}
+          trailing={food && unit}
+          onChangeText={(text) => form.setFieldValue(`components.${index}.qty`, text)}
+          style={styles.amount}
+          boxStyle={styles.amountBox}
+        />
+        <IconButton icon="close" tone="soft" label={`Remove ${name}`} onPress={() => form.removeRow(key)} />
+      </View>
+      <FieldError>{error}</FieldError>
+      <View style={[layout.wrap, styles.values]}>
+        <AppText variant="tag">{formatNumber(values.kcal)} kcal</AppText>
+        <MacroLine values={values} />
+      </View>
+      {!foods.has(component.foodId) && (
+        <AppText variant="caption" tone="amber">
+          {food
+            ? 'Deleted from Foods. This dish keeps its values.'
+            : 'Deleted on another device. Replace it to complete the totals.'}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function DishComponents({ form }) {
+  const [isPicking, setPicking] = useState(false);
+  const [newFood, setNewFood] = useState(null);
+  const afterPicking = (next) => (choice) => {
+    setPicking(false);
+    next(choice);
+  };
+  return (
+    <Card title="Foods in it">
+      {form.values.components.map(({ key }, index) => (
+        <ComponentBlock key={key} form={form} index={index} />
+      ))}
+      <Button kind="dashed" icon="add" label="Add a food" onPress={() => setPicking(true)} />
+      {isPicking && (
+        <Sheet title="Add a food" onClose={() => setPicking(false)}>
+          <CatalogPicker
+            kinds={['foods']}
+            label="Search foods"
+            onPick={afterPicking(form.addFood)}
+            onCreate={afterPicking((name) => setNewFood({ name }))}
+          />
+        </Sheet>
+      )}
+      {newFood && (
+        <FoodSheet title="New food" start={newFood} onSaved={form.addFood} onClose={() => setNewFood(null)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    gap: 2,
+    padding: 10,
+    paddingLeft: 12,
+    paddingRight: 0,
+    borderRadius: corner.tile,
+    backgroundColor: palette.inset,
+  },
+  name: { ...layout.grow, marginRight: -2 },
+  amount: { width: 104, marginRight: -8 },
+  amountBox: { minHeight: TOUCH_TARGET, paddingHorizontal: 10, gap: 4 },
+  values: { columnGap: 12, rowGap: 0 },
+});

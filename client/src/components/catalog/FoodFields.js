@@ -1,0 +1,151 @@
+import { FormikProvider } from 'formik';
+import { StyleSheet, View } from 'react-native';
+import { macroKeys, nutrientInfo, nutrientKeys } from '../../../../core/nutrients.js';
+import { cautionAbout } from '../../../../core/own-foods/cautions.js';
+import { layout, space, tones, TOUCH_TARGET } from '../../constants/theme';
+import { useSettings } from '../../hooks/account';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Chip } from '../common/Chip';
+import { FormField } from '../common/FormField';
+import { Notice } from '../common/Notice';
+import { Segments } from '../common/Segments';
+import { foodOf } from './food-form';
+import { useLabelScan } from './label-scan';
+import { LabelPhoto } from './LabelPhoto';
+import { useNamesakeHint } from './namesake-hint';
+import { ScanBox } from './ScanBox';
+
+const segmentsOf = (units) => Object.fromEntries(units.map((unit) => [unit, { label: unit }]));
+const unitOptions = {
+  metric: segmentsOf(['g', 'ml', 'piece']),
+  imperial: segmentsOf(['oz', 'fl oz', 'g', 'ml', 'piece']),
+};
+
+const NumberField = ({ doubt, isCompact, ...props }) => (
+  <FormField
+    numeric
+    hint={doubt}
+    boxStyle={[isCompact && styles.compact, doubt && styles.doubtful]}
+    {...props}
+  />
+);
+
+function LabelColumns({ scan: { columns, column, showColumn, undo, doubts } }) {
+  const isUnsure = Object.keys(doubts).length > 0;
+  return (
+    <>
+      <Notice
+        tone={isUnsure ? 'amber' : 'green'}
+        icon={isUnsure ? 'alert-circle' : 'checkmark-circle'}
+        title={`Read from the label: ${column.heading}`}
+        text={[
+          column.note,
+          `Check ${isUnsure ? 'the marked values' : 'the values'} against the photo, then save.`,
+        ]
+          .filter(Boolean)
+          .join(' ')}
+      >
+        <Button kind="link" label="Undo scan" onPress={undo} />
+      </Notice>
+      {columns.length > 1 && (
+        <View role="radiogroup" aria-label="Label column" style={layout.wrap}>
+          {columns.map((each, index) => (
+            <Chip
+              key={index}
+              role="radio"
+              label={each.heading}
+              selected={each === column}
+              onPress={() => showColumn(each)}
+            />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+function NutrientFields({ scan }) {
+  const fieldFor = (key, props) => (
+    <NumberField
+      key={key}
+      name={key}
+      label={nutrientInfo[key].label}
+      trailing={nutrientInfo[key].unit}
+      placeholder="—"
+      doubt={scan.doubts[key]}
+      {...props}
+    />
+  );
+  return scan.photo ? (
+    <View style={styles.besidePhoto}>
+      <LabelPhoto photo={scan.photo} onRemove={scan.removePhoto} />
+      <View style={styles.values}>{nutrientKeys.map((key) => fieldFor(key, { isCompact: true }))}</View>
+    </View>
+  ) : (
+    <>
+      {fieldFor('kcal')}
+      <View style={layout.columns}>{macroKeys.map((key) => fieldFor(key, { style: layout.grow }))}</View>
+    </>
+  );
+}
+
+/** Everything in a food's form but its buttons. `Group` wraps each set of fields: a Card, or nothing in a sheet. */
+export function FoodFields({ form, foodId, Group }) {
+  const { units } = useSettings();
+  const scan = useLabelScan(form, foodId);
+  const food = foodOf(form.values);
+  const caution = cautionAbout(food);
+  const namesakeHint = useNamesakeHint('foods', { ...food, id: foodId });
+  return (
+    <FormikProvider value={form}>
+      <ScanBox scan={scan} />
+      <Group>
+        <FormField
+          name="name"
+          label="Name"
+          placeholder="What you'd call it when logging"
+          hint={namesakeHint}
+        />
+        <FormField name="brand" label="Brand" placeholder="Optional" autoCapitalize="words" />
+      </Group>
+      <Group title="Per serving">
+        {scan.column && <LabelColumns scan={scan} />}
+        <View style={[layout.wrap, styles.serving]}>
+          <NumberField
+            name="servingQty"
+            label="Serving size"
+            doubt={scan.doubts.servingQty}
+            style={styles.size}
+          />
+          <View style={[styles.unit, units === 'imperial' && styles.wideUnit]}>
+            <AppText variant="label">Unit</AppText>
+            <Segments
+              label="Serving unit"
+              options={unitOptions[units]}
+              value={form.values.servingUnit}
+              onChange={(unit) => form.setFieldValue('servingUnit', unit)}
+            />
+          </View>
+        </View>
+        <NutrientFields scan={scan} />
+        {caution && <Notice title="Worth a second look" text={caution} />}
+        <AppText variant="caption" tone="soft">
+          A blank value is unknown, not zero.
+          {scan.isPhotoUnreachable && " This food's label photo shows when you're online."}
+        </AppText>
+      </Group>
+    </FormikProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  serving: { alignItems: 'flex-start' },
+  size: { flexGrow: 2, flexBasis: 96 },
+  unit: { flexGrow: 3, flexBasis: 146, gap: space.sm },
+  wideUnit: { flexBasis: 240 },
+  besidePhoto: { flexDirection: 'row', gap: 12 },
+  values: { flex: 2, gap: space.sm },
+  compact: { minHeight: TOUCH_TARGET },
+  doubtful: { borderColor: tones.amber.text, backgroundColor: tones.amber.tint },
+});

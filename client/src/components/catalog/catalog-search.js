@@ -1,0 +1,14 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { searchByName, sortByName } from '../../../../core/own-foods/search.js';
+import { useRecords } from '../../hooks/account';
+
+/** The records of some `kinds` that fit the `query`: from A to Z while it is empty. */
+export function useCatalogSearch(kinds) {
+  const maps = useRecords(useShallow((state) => kinds.map((kind) => state[kind])));
+  const all = useMemo(() => sortByName(maps.flatMap((map) => [...map.values()])), [maps]);
+  const [query, setQuery] = useState('');
+  const settledQuery = useDeferredValue(query);
+  const found = useMemo(() => searchByName(all, settledQuery), [all, settledQuery]);
+  return { query, setQuery, found, isEmpty: all.length === 0 };
+}

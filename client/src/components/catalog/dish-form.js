@@ -1,0 +1,72 @@
+import { randomUUID } from 'expo-crypto';
+import { useFormik } from 'formik';
+import { useState } from 'react';
+import { foodOfComponent } from '../../../../core/dishes.js';
+import { limits } from '../../../../core/limits.js';
+import { readNumber } from '../../../../core/numbers.js';
+import { dishSchema } from '../../../../core/records.js';
+import { useAccount, useRecords, useSettings } from '../../hooks/account';
+import { saveDish } from '../../store/catalog';
+import { errorsOf, numberText } from '../../utils/forms';
+import { amountText, readAmountText, shownUnitOf } from './amount-fields';
+
+const typedDishSchema = dishSchema.omit({ id: true, updatedAt: true });
+
+function validate(dish) {
+  const errors = errorsOf(typedDishSchema, dish);
+  const { length } = dish.components;
+  if (length === 0) return { ...errors, form: 'Add at least one food.' };
+  const most = limits.componentsPerDish;
+  return length > most ? { form: `A dish holds at most ${most} foods.` } : errors;
+}
+
+/** The form for a saved dish, or for a new one that `first` may begin. `dish` is what has been typed so far. */
+export function useDishForm(first, onSaved) {
+  const account = useAccount();
+  const { units } = useSettings();
+  const foods = useRecords((state) => state.foods);
+  const [start] = useState(first);
+  const [weightUnit] = useState(shownUnitOf('g', units));
+
+  // `seen` stands in if the food is deleted on another device while this form is open.
+  function rowOf(component, food = foodOfComponent(component, foods)) {
+    const unit = shownUnitOf(food?.servingUnit ?? 'g', units);
+    return { key: randomUUID(), component, seen: food, unit, qty: amountText(component.qty, unit) };
+  }
+
+  const dishOf = (values) => ({
+    ...(start.id && { id: start.id }),
+    name: values.name.trim(),
+    servings: readNumber(values.servings) ?? 1,
+    cookedWeightG: readAmountText(values.cookedWeightG, weightUnit, start.cookedWeightG),
+    components: values.components.map(({ component: { foodId, qty: storedQty }, seen, unit, qty }) => ({
+      foodId,
+      qty: readAmountText(qty, unit, storedQty),
+      ...(!foods.has(foodId) && { food: seen }),
+    })),
+  });
+
+  const [initialValues] = useState(() => ({
+    name: start.name ?? '',
+    servings: numberText(start.servings ?? 1),
+    cookedWeightG: amountText(start.cookedWeightG, weightUnit),
+    components: (start.components ?? []).map((component) => rowOf(component)),
+  }));
+  const form = useFormik({
+    initialValues,
+    validate: (values) => validate(dishOf(values)),
+    onSubmit: (values, { setStatus }) =>
+      saveDish(account, dishOf(values)).then(onSaved, ({ message }) => setStatus(message)),
+  });
+  const changeRows = (change) =>
+    form.setValues((values) => ({ ...values, components: change(values.components) }));
+
+  return {
+    ...form,
+    weightUnit,
+    dish: dishOf(form.values),
+    addFood: (food) =>
+      changeRows((rows) => [...rows, rowOf({ foodId: food.id, qty: food.servingQty }, food)]),
+    removeRow: (key) => changeRows((rows) => rows.filter((row) => row.key !== key)),
+  };
+}

@@ -1,0 +1,56 @@
+import { useFormik } from 'formik';
+import { useState } from 'react';
+import { readNumber } from '../../../../core/numbers.js';
+import { mapNutrients } from '../../../../core/nutrients.js';
+import { foodSchema } from '../../../../core/records.js';
+import { useAccount, useSettings } from '../../hooks/account';
+import { saveFood } from '../../store/catalog';
+import { errorsOf, numberText } from '../../utils/forms';
+import { amountText, readAmountText, shownUnitOf, storedUnitOf } from './amount-fields';
+
+const typedFoodSchema = foodSchema.omit({ id: true, updatedAt: true });
+
+/** The fields for a serving and its values. */
+export const servingTexts = (food, shownUnit = food.servingUnit) => ({
+  servingQty: amountText(food.servingQty, shownUnit),
+  servingUnit: shownUnit,
+  ...mapNutrients((key) => numberText(food[key])),
+});
+
+function valuesOf(start, system) {
+  // A label prints grams, and its values are checked against the photo.
+  const unit = shownUnitOf(start.servingUnit ?? 'g', start.source === 'label' ? 'metric' : system);
+  return {
+    name: start.name ?? '',
+    brand: start.brand ?? '',
+    ...servingTexts({ servingQty: unit === 'g' ? 100 : null, ...start }, unit),
+    source: start.source ?? 'manual',
+    // A new photo, null for none, or undefined for the one that the food has.
+    photo: undefined,
+  };
+}
+
+export const foodOf = (values, start = {}) => ({
+  name: values.name.trim(),
+  brand: values.brand.trim() || null,
+  servingQty: readAmountText(values.servingQty, values.servingUnit, start.servingQty),
+  servingUnit: storedUnitOf(values.servingUnit),
+  ...mapNutrients((key) => readNumber(values[key])),
+  source: values.source,
+});
+
+/** The form for a saved food, or for a new one that `first` may begin. A failed save becomes its `status`. */
+export function useFoodForm(first, onSaved) {
+  const account = useAccount();
+  const { units } = useSettings();
+  const [start] = useState(first);
+  const [initialValues] = useState(() => valuesOf(start, units));
+  return useFormik({
+    initialValues,
+    validate: (values) => errorsOf(typedFoodSchema, foodOf(values, start)),
+    onSubmit(values, { setStatus }) {
+      const food = { ...(start.id && { id: start.id }), ...foodOf(values, start) };
+      return saveFood(account, food, values.photo).then(onSaved, ({ message }) => setStatus(message));
+    },
+  });
+}

@@ -1,0 +1,73 @@
+import { FormikProvider } from 'formik';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDishForm } from '../components/catalog/dish-form';
+import { DishComponents } from '../components/catalog/DishComponents';
+import { DishTotals } from '../components/catalog/DishTotals';
+import { GoneScreen } from '../components/catalog/GoneScreen';
+import { useNamesakeHint } from '../components/catalog/namesake-hint';
+import { SaveButtons } from '../components/catalog/SaveButtons';
+import { AppText } from '../components/common/AppText';
+import { IconButton } from '../components/common/Button';
+import { Card } from '../components/common/Card';
+import { FormField } from '../components/common/FormField';
+import { Screen } from '../components/common/Screen';
+import { layout } from '../constants/theme';
+import { useAccount } from '../hooks/account';
+import { useLeaveGuard } from '../hooks/leave-guard';
+import { deleteDish } from '../store/catalog';
+
+function Editor({ dish, onCancel }) {
+  const account = useAccount();
+  const form = useDishForm(dish, () => leave());
+  const leave = useLeaveGuard(form.dirty);
+  const namesakeHint = useNamesakeHint('dishes', form.dish);
+  const remove = async () => (await deleteDish(account, dish.id)) && leave();
+  const hasTotals = form.dish.components.length > 0 && form.dish.servings > 0;
+  return (
+    <Screen
+      title={dish.id ? 'Edit dish' : 'New dish'}
+      action={dish.id && <IconButton icon="trash-outline" tone="red" label="Delete dish" onPress={remove} />}
+      footer={
+        <>
+          {hasTotals && <DishTotals dish={form.dish} weightUnit={form.weightUnit} />}
+          <SaveButtons form={form} label="Save dish" onCancel={onCancel} />
+        </>
+      }
+    >
+      <FormikProvider value={form}>
+        <Card>
+          <FormField
+            name="name"
+            label="Name"
+            placeholder="What you'd call it when logging"
+            hint={namesakeHint}
+          />
+        </Card>
+        <DishComponents form={form} />
+        <Card title="It makes">
+          <View style={layout.columns}>
+            <FormField numeric name="servings" label="Servings" placeholder="1" style={layout.grow} />
+            <FormField
+              numeric
+              name="cookedWeightG"
+              label="Cooked weight"
+              placeholder="Optional"
+              trailing={form.weightUnit}
+              style={layout.grow}
+            />
+          </View>
+          <AppText variant="caption" tone="soft">
+            Weigh the finished dish, without its pot, to log any portion by weight.
+          </AppText>
+        </Card>
+      </FormikProvider>
+    </Screen>
+  );
+}
+
+export function DishEditor({ navigation, route: { params: { dishId, name } = {} } }) {
+  const { replica } = useAccount();
+  const [dish] = useState(() => (dishId ? replica.find('dishes', dishId) : { name }));
+  return dish ? <Editor dish={dish} onCancel={() => navigation.goBack()} /> : <GoneScreen title="Dish" />;
+}

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useFoodForm } from '../components/catalog/food-form';
+import { FoodFields } from '../components/catalog/FoodFields';
+import { GoneScreen } from '../components/catalog/GoneScreen';
+import { SaveButtons } from '../components/catalog/SaveButtons';
+import { IconButton } from '../components/common/Button';
+import { Card } from '../components/common/Card';
+import { Screen } from '../components/common/Screen';
+import { useAccount } from '../hooks/account';
+import { useLeaveGuard } from '../hooks/leave-guard';
+import { deleteFood } from '../store/catalog';
+
+function Editor({ food, onCancel }) {
+  const account = useAccount();
+  const form = useFoodForm(food, () => leave());
+  const leave = useLeaveGuard(form.dirty);
+  const remove = async () => (await deleteFood(account, food.id)) && leave();
+  return (
+    <Screen
+      title={food.id ? 'Edit food' : 'New food'}
+      action={food.id && <IconButton icon="trash-outline" tone="red" label="Delete food" onPress={remove} />}
+      footer={<SaveButtons form={form} label="Save food" onCancel={onCancel} />}
+    >
+      <FoodFields form={form} foodId={food.id} Group={Card} />
+    </Screen>
+  );
+}
+
+export function FoodEditor({ navigation, route: { params: { foodId, name } = {} } }) {
+  const { replica } = useAccount();
+  const [food] = useState(() => (foodId ? replica.find('foods', foodId) : { name }));
+  return food ? <Editor food={food} onCancel={() => navigation.goBack()} /> : <GoneScreen title="Food" />;
+}

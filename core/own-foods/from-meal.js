@@ -1,0 +1,71 @@
+import { totalDish } from '../dishes.js';
+import { roundTo } from '../numbers.js';
+import { nutrientKeys, scaleNutrients } from '../nutrients.js';
+import { isMeasure, toGrams, toMillilitres } from '../text/units.js';
+import { wordsOf } from '../text/tokens.js';
+import { setOf } from '../text/word-lists.js';
+import { recordsNamed } from './lookup.js';
+import { dishGrams } from './portions.js';
+import { gramsOfItem } from './weights.js';
+
+const VESSELS = setOf('serving bowl plate glass mug handful scoop spoon splash drizzle');
+
+/** An item's amount in a unit that a food can have. What is counted, such as eggs or slices, becomes pieces. */
+function storedAmount(item) {
+  const unit = item.unit.toLowerCase();
+  const ml = toMillilitres(item.qty, unit);
+  if (isMeasure(unit)) return ml ? [ml, 'ml'] : [toGrams(item.qty, unit), 'g'];
+  const grams = gramsOfItem(item);
+  if (grams && (ml || VESSELS.has(unit))) return [Math.ceil(grams), 'g'];
+  return ml ? [ml, 'ml'] : [item.qty, 'piece'];
+}
+
+/** A new food, without its id, that has a meal item's values. */
+export function foodFromItem(item) {
+  const [qty, servingUnit] = storedAmount(item);
+  const servingQty = servingUnit === 'piece' ? 1 : roundTo(qty, 2);
+  return {
+    name: item.name,
+    servingQty,
+    servingUnit,
+    ...scaleNutrients(item, servingQty / qty),
+    source: 'manual',
+  };
+}
+
+/** Items hold rounded values, and a food may have changed since one was made from it. */
+function addsUpTo(item, components, foods) {
+  const totals = totalDish({ components }, foods);
+  return nutrientKeys.every((key) =>
+    totals.unknown.includes(key)
+      ? item[key] === null
+      : item[key] !== null && Math.abs(totals[key] - item[key]) <= (key === 'kcal' ? 0.6 : 0.11),
+  );
+}
+
+/** The ways to write an item with what the catalog already holds, as lists of components. */
+function knownComponents(item, catalog) {
+  const { foods, dishes } = catalog;
+  const dish = dishes.get(item.refId);
+  if (dish) {
+    const share =
+      item.unit === 'serving' ? item.qty / (dish.servings ?? 1) : gramsOfItem(item) / dishGrams(dish, foods);
+    return [dish.components.map((each) => ({ ...each, qty: roundTo(each.qty * share, 4) }))];
+  }
+  const [qty, unit] = storedAmount(item);
+  return [foods.get(item.refId), ...recordsNamed(wordsOf(item.name), catalog)]
+    .filter((food) => food?.servingUnit === unit)
+    .map(({ id }) => [{ foodId: id, qty: roundTo(qty, 4) }]);
+}
+
+/** A meal's items as a dish's `components`, with the `newFoods` that those need. */
+export function componentsFromItems(items, catalog, newId) {
+  const newFoods = [];
+  const components = items.flatMap((item) => {
+    const known = knownComponents(item, catalog).find((each) => addsUpTo(item, each, catalog.foods));
+    if (known) return known;
+    newFoods.push({ ...foodFromItem(item), id: newId() });
+    return { foodId: newFoods.at(-1).id, qty: roundTo(storedAmount(item)[0], 2) };
+  });
+  return { components, newFoods };
+}
