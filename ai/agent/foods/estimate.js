@@ -1,0 +1,38 @@
+import { nutrientsFromAi, nutrientsToAi } from '../../../core/ai-items.js';
+import { limits } from '../../../core/limits.js';
+import { matchOwnFoods } from '../../../core/own-foods/match.js';
+import { estimateMeal } from '../../estimator/index.js';
+
+export const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
+/** Items for a food phrase, found as Meal review finds them: the user's Foods and Dishes first, then the estimator. */
+export function estimateFood(phrase, view) {
+  const text = phrase.slice(0, limits.mealText);
+  const own = matchOwnFoods(text, { foods: byId(view.foods), dishes: byId(view.dishes), corrections: [] });
+  if (own.isComplete) return own.items;
+  const catalogMatches = own.items.map(({ phrase: words, name }) => ({ phrase: words, name }));
+  const { items, overruledMatches } = estimateMeal({ text, allergies: view.allergies, catalogMatches });
+  return [
+    ...own.items.filter((item) => !overruledMatches.includes(item.phrase)),
+    ...items.map((item) => ({ ...item, ...nutrientsFromAi(item), source: 'ai' })),
+  ];
+}
+
+/** A "Log this" button that opens Meal review with these items. */
+export const offerOf = (title, items, { type, date } = {}) => ({
+  title: title.slice(0, limits.name),
+  text: title.slice(0, limits.mealText),
+  type,
+  date,
+  items: items.map((item) => ({
+    name: item.name,
+    qty: item.qty,
+    unit: item.unit,
+    ...nutrientsToAi(item),
+    confidence: item.confidence ?? 'med',
+    source: item.source,
+    refId: item.refId ?? undefined,
+    grams: item.grams,
+    allergens: item.allergens ?? undefined,
+  })),
+});

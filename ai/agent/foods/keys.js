@@ -1,0 +1,15 @@
+import { LRUCache } from 'lru-cache';
+import { wordsOf } from '../../../core/text/tokens.js';
+
+const remembered = new LRUCache({ max: 30_000, memoMethod: (word) => wordsOf(word).join(' ') || word });
+
+/** The one spelling of a word, in the singular. It is remembered, since a diary repeats its words endlessly. */
+export const keyOf = (word) => remembered.memo(word);
+
+export const keysOf = (name) =>
+  name
+    .toLowerCase()
+    .replace(/&/g, ' and ')
+    .split(/[^\p{L}\d%'’]+/u)
+    .filter(Boolean)
+    .map(keyOf);

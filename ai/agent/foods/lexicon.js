@@ -1,0 +1,44 @@
+import { loadKnowledge, namesOf } from '../../knowledge/foods.js';
+import { everydayWords } from '../understand/utterances.js';
+import { keyOf, keysOf } from './keys.js';
+
+const LONGEST_NAME = 5;
+
+function buildLexicon() {
+  const [byKey, words, endings, nouns] = [new Map(), new Set(), new Set(), new Set()];
+  for (const food of loadKnowledge().foods) {
+    for (const keys of namesOf(food).map(keysOf)) {
+      byKey.set(keys.join(' '), food);
+      keys.forEach((key) => words.add(key));
+      if (keys.length === 1 || endings.has(keys.at(-1))) nouns.add(keys.at(-1));
+      endings.add(keys.at(-1));
+    }
+  }
+  return { byKey, words, nouns };
+}
+
+let lexicon;
+
+/** The known foods `byKey`, all `words` of their names, and the `nouns` that can name a food alone. */
+export const foodLexicon = () => (lexicon ??= buildLexicon());
+
+/** The longest names in a row of words, as `{start, end, food}`. Everyday words alone never make a name. */
+export function spotFoods(words, ownNames = new Set()) {
+  const { byKey } = foodLexicon();
+  const keys = words.map(keyOf);
+  const spots = [];
+  for (let start = 0; start < keys.length; start += 1) {
+    for (let end = Math.min(keys.length, start + LONGEST_NAME); end > start; end -= 1) {
+      const key = keys.slice(start, end).join(' ');
+      if (!byKey.has(key) && !ownNames.has(key)) continue;
+      if (keys.slice(start, end).every((each) => everydayWords.has(each) || /^\d/.test(each))) continue;
+      spots.push({ start, end, food: byKey.get(key) });
+      start = end - 1;
+      break;
+    }
+  }
+  return spots;
+}
+
+/** The known foods that a name or a line of text mentions. */
+export const foodsIn = (text) => spotFoods(keysOf(text)).map(({ food }) => food);

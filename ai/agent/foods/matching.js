@@ -1,0 +1,77 @@
+import { keysOf } from './keys.js';
+import { foodLexicon, foodsIn } from './lexicon.js';
+
+const ofKind =
+  (...kinds) =>
+  (food) =>
+    kinds.includes(food.kind);
+const tagged = (tag) => (food) => food.tags.includes(tag);
+const holding =
+  (...ids) =>
+  (food) =>
+    food.allergens.some((id) => ids.includes(id));
+
+/** Words for whole families of food, in the singular. */
+export const foodGroups = new Map(
+  [
+    ['fruit', ofKind('fruit', 'dried-fruit')],
+    ['vegetable, green', ofKind('vegetable', 'salad')],
+    ['meat', (food) => food.diet === 'meat'],
+    [
+      'red meat',
+      (food) => ['beef', 'pork'].some((tag) => food.tags.includes(tag)) || /lamb/i.test(food.name),
+    ],
+    ['beef', tagged('beef')],
+    ['pork', tagged('pork')],
+    ['fish', (food) => food.kind === 'fish' || (food.diet === 'pescatarian' && holding('fish')(food))],
+    ['seafood', (food) => food.diet === 'pescatarian'],
+    ['shellfish', holding('crustacean', 'mollusc')],
+    ['dairy', (food) => ofKind('milk', 'yogurt', 'cheese', 'cream')(food) && holding('milk')(food)],
+    ['alcohol, booze', tagged('alcohol')],
+    ['nut, nutty', ofKind('nut')],
+    ['dessert, pudding, treat', ofKind('dessert', 'cake', 'ice-cream', 'cookie', 'candy')],
+    ['soda, fizzy drink', ofKind('soft-drink')],
+    ...['coffee', 'cheese', 'pasta', 'soup', 'curry', 'beer', 'wine', 'yogurt', 'burger'].map((kind) => [
+      kind,
+      ofKind(kind),
+    ]),
+  ].flatMap(([names, isMember]) => names.split(', ').map((name) => [name, isMember])),
+);
+
+export const amountWords = new Set(
+  `a an the my some of one two three four five six half quarter couple few whole double single x g kg ml l oz lb litre liter
+  pint cup tbsp tsp tablespoon teaspoon spoon spoonful slice piece scoop bowl plate glass can tin bottle handful portion
+  serving bag pack packet pot tub square shot mug bar small medium large big regular another extra usual`.split(
+    /\s+/,
+  ),
+);
+
+const isAmount = (key) => amountWords.has(key) || /^\d/.test(key);
+
+/** The words that name the food in a phrase: "2 slices of my rye bread" gives rye and bread. */
+export function namingKeys(phrase) {
+  const keys = keysOf(phrase);
+  const start = keys.findIndex((key) => !isAmount(key));
+  return start < 0 ? keys : keys.slice(start).filter((key) => !/^\d/.test(key));
+}
+
+/** Tells whether a logged or saved name is the food that someone asked about, by its words, synonym or family. */
+export function matcherFor(phrase) {
+  const wanted = namingKeys(phrase);
+  const entry = foodLexicon().byKey.get(wanted.join(' '));
+  const isMember = foodGroups.get(wanted.join(' '));
+  const verdicts = new Map();
+  const judge = (name) => {
+    const keys = keysOf(name);
+    const has = (word) =>
+      keys.some((key) => key === word || (word.length > 4 && key.endsWith(word) && word !== 'apple'));
+    return (
+      (wanted.length > 0 && wanted.every(has)) ||
+      foodsIn(name).some((food) => food === entry || isMember?.(food))
+    );
+  };
+  return (name) => {
+    if (!verdicts.has(name)) verdicts.set(name, judge(name));
+    return verdicts.get(name);
+  };
+}

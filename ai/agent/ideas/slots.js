@@ -1,0 +1,36 @@
+import { minutesOf } from '../../../core/days.js';
+import { scheduleOf } from '../../../core/schedule.js';
+
+// How a day's energy is shared between its meals.
+
+const WEIGHTS = { breakfast: 0.25, lunch: 0.32, dinner: 0.36, snack: 0.11 };
+const SMALLEST_KCAL = { breakfast: 250, lunch: 300, dinner: 300, snack: 90 };
+const LATE_MINUTES = { breakfast: 180, lunch: 150, dinner: 200, snack: 60 };
+const SAME_SNACK_MINUTES = 90;
+const LARGEST_SHARE = 1.5;
+const USUAL_DAY_KCAL = 2000;
+
+const weightOf = (slots) => slots.reduce((sum, { type }) => sum + WEIGHTS[type], 0);
+
+/** The scheduled meals that a day still has to come. */
+export function slotsAhead(day, eatenMeals, view) {
+  const slots = scheduleOf(view.profile).toSorted((a, b) => a.time.localeCompare(b.time));
+  if (day > view.today) return slots;
+  const isEaten = ({ type, time }) =>
+    eatenMeals.some(
+      (meal) =>
+        meal.type === type &&
+        (type !== 'snack' || Math.abs(minutesOf(meal.time) - minutesOf(time)) <= SAME_SNACK_MINUTES),
+    );
+  return slots.filter(
+    (slot) => !isEaten(slot) && minutesOf(view.time) <= minutesOf(slot.time) + LATE_MINUTES[slot.type],
+  );
+}
+
+/** One meal's part of `leftKcal`, leaving enough for the other meals `ahead`. */
+export function kcalFor(type, { ahead, leftKcal, targetKcal = USUAL_DAY_KCAL }, view) {
+  const sharers = ahead.some((slot) => slot.type === type) ? ahead : [...ahead, { type }];
+  const usual = (targetKcal * WEIGHTS[type]) / Math.max(1, weightOf(scheduleOf(view.profile)));
+  const share = leftKcal === undefined ? usual : (leftKcal * WEIGHTS[type]) / weightOf(sharers);
+  return Math.max(SMALLEST_KCAL[type], Math.min(share, usual * LARGEST_SHARE));
+}

@@ -1,0 +1,75 @@
+import { warmEstimator } from '../estimator/index.js';
+import { viewDiary } from './diary-view.js';
+import { guardAllergens } from './guards/allergens.js';
+import { careReply } from './guards/care.js';
+import { finishReply } from './reply.js';
+import { lastState, requestSchema } from './request.js';
+import * as tools from './tools/index.js';
+import { clarify, untracked } from './tools/talk.js';
+import { understand } from './understand/index.js';
+
+export { careReply, guardAllergens, requestSchema };
+
+const MOST_OWN_NAMES = 1500;
+const NEEDS_FIGURES = [
+  'totals',
+  'remaining',
+  'average',
+  'compare',
+  'extreme',
+  'sources',
+  'progress',
+  'facts',
+  'history',
+  'profile',
+];
+
+const openTurn = (context, diary) => ({
+  context,
+  view: viewDiary(diary, context),
+  state: lastState(context.history ?? []),
+});
+
+function run(request, turn) {
+  const lacksFigures =
+    request.untracked && request.nutrients.length === 0 && NEEDS_FIGURES.includes(request.operation);
+  const tool = lacksFigures ? untracked : tools[request.operation];
+  return finishReply(tool(request, turn.view, turn.state), { ...turn, request });
+}
+
+/** Answers a structured request, as `requestSchema` describes it. */
+export const runRequest = (request, { context, diary }) =>
+  run(requestSchema.parse(request), openTurn(context, diary));
+
+/** Answers a message as `chatReplySchema` describes it, with `unsure` when it was not understood or is open talk. */
+export function answerMessage({ message, context, diary }) {
+  const turn = openTurn(context, diary);
+  const { view, state } = turn;
+  const care = careReply(message, diary.profile);
+  if (care) return finishReply({ blocks: [care] }, { ...turn, state: null });
+
+  const { today, monthFirst } = view;
+  const { request, isSure, runnerUp, hasBadDate } = understand(message, state, {
+    today,
+    monthFirst,
+    ownNames: view.ownNames(MOST_OWN_NAMES),
+  });
+  if (hasBadDate)
+    return finishReply({ blocks: ["I can't find that date in the calendar. Which day do you mean?"] }, turn);
+  return isSure ? run(request, turn) : finishReply(clarify([request.operation, runnerUp], view), turn);
+}
+
+/** Trains the classifier and loads the ideas and passages, so that the first answer is as quick as the rest. */
+export function warmAgent() {
+  warmEstimator();
+  const diary = { profile: null, settings: null, targets: [], foods: [], dishes: [], mealsByDay: new Map() };
+  const context = { now: '2026-01-05T12:00', history: [] };
+  for (const message of [
+    'a quick lunch idea',
+    'what is fibre for',
+    'protein on 2 January',
+    'fat in an egg',
+  ]) {
+    answerMessage({ message, context, diary });
+  }
+}

@@ -1,0 +1,92 @@
+import { totalMeals } from '../../../core/counting.js';
+import { daysBetween, daysFrom, formatDay } from '../../../core/days.js';
+import { mealTypes } from '../../../core/fields.js';
+import { isAllTime, isOneDay, lastDays, periodBefore } from '../period.js';
+import { amountsOf, bold, capitalise, gapOf, measure, nutrientTable, sentences } from '../wording.js';
+import { compare } from './compare.js';
+import { basisOf, draftNote, forMeals, keysAsked, nothingLogged, periodsAsked, summarise } from './shared.js';
+import { totals } from './totals.js';
+
+const LONGEST_TABLE = 31;
+const USUAL_TABLE = 8;
+
+/** A row for each day of a period, if that is at most `longest` rows. */
+export function dayTable(period, { days }, keys, view, longest = USUAL_TABLE) {
+  const first = period.from > view.firstDay ? period.from : view.firstDay;
+  const count = daysBetween(first, period.to < view.today ? period.to : view.today) + 1;
+  if (count > longest || count < 2 || period.weekdays) return false;
+  const byDay = new Map(days.map(({ day, totals }) => [day, totals]));
+  const label = (day) =>
+    (day === view.today ? 'Today so far' : formatDay(day)) + (byDay.has(day) ? '' : ' (not logged)');
+  return nutrientTable(
+    'Day',
+    daysFrom(first, count).map((day) => [label(day), byDay.get(day)]),
+    keys,
+  );
+}
+
+/** For a period with no finished day, which therefore has no average. */
+export function tooEarly(period, request, view, what) {
+  const today = view.mealsIn(period, request.meals).filter(({ date }) => date === view.today);
+  if (today.length === 0) {
+    const { blocks, ...rest } = nothingLogged(period, request.meals, view);
+    return {
+      ...rest,
+      blocks: [
+        ...blocks,
+        `I can tell you ${what} once there's a full day, and a few days make it more useful.`,
+      ],
+    };
+  }
+  const soFar = amountsOf(totalMeals(today), keysAsked(request, ['kcal', 'proteinG']), bold);
+  return {
+    blocks: [
+      `There's no full day logged ${view.during(period)} yet, so it's too early for ${what}. Today so far you've had ${soFar}${forMeals(request.meals)}.`,
+    ],
+    followUps: ['What do I have left today?', 'What should I eat next?'],
+  };
+}
+
+function byMealType(period, keys, view) {
+  const rows = mealTypes.map((type) => [capitalise(type), summarise(period, [type], view).mean]);
+  return nutrientTable(
+    'Average',
+    rows.filter(([, mean]) => mean),
+    keys,
+  );
+}
+
+export function average(request, view) {
+  const periods = periodsAsked(request, lastDays(7, view.today));
+  const [period] = periods;
+  if (periods.length > 1) return compare(request, view);
+  if (isOneDay(period)) return totals(request, view);
+  const summary = summarise(period, request.meals, view);
+  const { mean, target } = summary;
+  if (!mean) return tooEarly(period, request, view, 'a daily or weekly average');
+  if (request.aspects.includes('trend') && !isAllTime(period) && view.firstDay < period.from) {
+    return compare({ ...request, periods: [period, periodBefore(period)] }, view);
+  }
+  const keys = keysAsked(request, ['kcal', 'proteinG']);
+  const [key] = keys;
+  const wantsDays = request.table || request.aspects.includes('daily') || request.aspects.includes('trend');
+  const isByMeal = request.aspects.includes('meals') && request.meals.length === 0;
+  const days = !isByMeal && dayTable(period, summary, keys, view, wantsDays ? LONGEST_TABLE : USUAL_TABLE);
+  return {
+    blocks: [
+      sentences(
+        `${capitalise(view.during(period))} you averaged ${amountsOf(mean, keys, bold)} a day${forMeals(request.meals)} (${basisOf(summary)}).`,
+        target &&
+          request.meals.length === 0 &&
+          mean[key] !== null &&
+          `That's ${gapOf(key, mean[key], target[key])} your ${measure(key, target[key])} target.`,
+      ),
+      isByMeal
+        ? byMealType(period, keys, view)
+        : days || (request.table && nutrientTable('Period', [['Average', mean]], keys)),
+      draftNote(periods, view),
+    ],
+    followUps: ['Which day was highest?', 'Compare this week with last week'],
+    focus: { periods, meals: request.meals },
+  };
+}

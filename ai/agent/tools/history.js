@@ -1,0 +1,91 @@
+import { daysBetween } from '../../../core/days.js';
+import { totalNutrients } from '../../../core/nutrients.js';
+import { matcherFor, namingKeys } from '../foods/matching.js';
+import { allTime, isAllTime, isOneDay, oneDay } from '../period.js';
+import { amountsOf, bold, counted, escapeText, listed, quantityOf, sentences, table } from '../wording.js';
+import { draftNote, forMeals, keysAsked, nameItems, periodsAsked } from './shared.js';
+
+const MOST_DATES = 8;
+
+/** The meals that held a food, each with just its matching items. What was typed counts if no item's name does. */
+function servingsOf(food, meals) {
+  const matches = matcherFor(food);
+  const byName = meals.flatMap((meal) => {
+    const items = meal.items.filter(({ name }) => matches(name));
+    return items.length > 0 ? { meal, items } : [];
+  });
+  if (byName.length > 0) return byName;
+  const typed = ` ${namingKeys(food).join(' ')}`;
+  return meals
+    .filter(({ rawText = '' }) => ` ${rawText.toLowerCase()}`.includes(typed))
+    .map((meal) => ({ meal, items: meal.items }));
+}
+
+function whenWas({ meal }, view) {
+  const ago = daysBetween(meal.date, view.today);
+  return `${bold(view.onDay(meal.date))}${ago > 1 ? ` (${counted(ago, 'day')} ago)` : ''}, ${meal.type === 'snack' ? 'as a' : 'at'} ${meal.type}`;
+}
+
+function neverEaten(food, label, period, request, view) {
+  const isNarrowed = !isAllTime(period) || request.meals.length > 0;
+  const latest = isNarrowed && servingsOf(food, view.mealsIn(allTime(view.today))).at(-1);
+  return sentences(
+    `You haven't logged ${label}${forMeals(request.meals)} ${isAllTime(period) ? 'at any point' : view.during(period)}.`,
+    latest && `The last time was ${whenWas(latest, view)}.`,
+  );
+}
+
+function tellHistory(food, period, request, view) {
+  const label = escapeText(food.replace(/^((an?|the|my|some) )+/, ''));
+  const servings = servingsOf(food, view.mealsIn(period, request.meals));
+  if (servings.length === 0) return { blocks: [neverEaten(food, label, period, request, view)] };
+  const items = servings.flatMap((serving) => serving.items);
+  const days = [...new Set(servings.map(({ meal }) => meal.date))];
+  const isFirst = request.aspects.includes('first');
+  const chosen = isFirst ? servings[0] : servings.at(-1);
+  const times = { 1: 'once', 2: 'twice' }[servings.length] ?? counted(servings.length, 'time');
+  const onDays = days.length > 1 || servings.length > 1 ? `, on ${counted(days.length, 'day')}` : '';
+  const howOften = `logged ${label} ${bold(times)}${forMeals(request.meals)} ${view.during(period)}${isOneDay(period) ? '' : onDays}.`;
+  const when = `${isFirst ? 'first' : 'last'} had ${label} ${whenWas(chosen, view)}: ${nameItems(chosen.items, view)}.`;
+  const sameUnit = items.every(({ unit }) => unit === items[0].unit);
+  const quantity =
+    sameUnit &&
+    quantityOf({ qty: items.reduce((sum, { qty }) => sum + qty, 0), unit: items[0].unit }, view.units);
+  const recent = servings.slice(-MOST_DATES).reverse();
+  const lead = request.aspects.includes('count')
+    ? [`You've ${howOften}`, `You ${when}`]
+    : [`You ${when}`, `You've ${howOften}`];
+  return {
+    blocks: [
+      sentences(...lead),
+      servings.length > 1 &&
+        (request.table
+          ? table(
+              ['Day', 'Food', 'kcal'],
+              recent.map((each) => [
+                view.nameDay(each.meal.date),
+                nameItems(each.items, view),
+                Math.round(totalNutrients(each.items).kcal),
+              ]),
+              2,
+            )
+          : days.length > 1 &&
+            `${days.length > MOST_DATES ? 'Most recently' : 'The days'}: ${listed(days.slice(-MOST_DATES).map(view.nameDay))}.`),
+      `In all, that's ${quantity ? `${quantity}, with ` : ''}${amountsOf(totalNutrients(items), keysAsked(request))}.`,
+    ],
+    focus: { periods: [oneDay(chosen.meal.date)] },
+  };
+}
+
+export function history(request, view) {
+  if (request.foods.length === 0) return { blocks: ['Which food should I look for?'], unsure: true };
+  const periods = periodsAsked(request, allTime(view.today));
+  const told = request.foods
+    .slice(0, 3)
+    .flatMap((food) => periods.slice(0, 2).map((period) => tellHistory(food, period, request, view)));
+  return {
+    blocks: [...told.flatMap(({ blocks }) => blocks), draftNote(periods, view)],
+    followUps: told[0].focus ? ['What did I eat that day?'] : [],
+    focus: told[0].focus,
+  };
+}

@@ -1,0 +1,16 @@
+export { average } from './average.js';
+export { compare } from './compare.js';
+export { extreme } from './extreme.js';
+export { facts } from './facts.js';
+export { fit, log } from './fit.js';
+export { history } from './history.js';
+export { plan } from './plan.js';
+export { profile, why } from './profile.js';
+export { progress } from './progress.js';
+export { recall } from './recall.js';
+export { recipe } from './recipe.js';
+export { remaining } from './remaining.js';
+export { favourites, sources } from './sources.js';
+export { suggest } from './suggest.js';
+export { chat, edit, explain, medical, offtopic } from './talk.js';
+export { totals, without } from './totals.js';

@@ -1,0 +1,81 @@
+import { mealTypes } from '../../../core/fields.js';
+import { totalNutrients } from '../../../core/nutrients.js';
+import { chooseIdeas, prepareSearch } from '../ideas/choose.js';
+import { kcalFor } from '../ideas/slots.js';
+import { amountOf, amountsOf, bold, capitalise, cellOf, gapOf, sentences, table } from '../wording.js';
+import { NO_TARGETS } from './shared.js';
+import { describeWishes, handOn, situationFor, suggest, titleOf } from './suggest.js';
+
+const SMALLEST_PLAN_KCAL = 150;
+const GAP_WORTH_A_SNACK = 200;
+const MOST_EXTRA_SNACKS = 2;
+
+function fillSlots(slots, request, situation, seen, view) {
+  const search = prepareSearch({ ...request, foods: [] }, view);
+  const wishes = { ...request.wishes, atMost: {}, atLeast: {} };
+  const planned = [];
+  let { leftKcal } = situation;
+  const fill = (slot, ahead) => {
+    const kcal = kcalFor(slot.type, { ...situation, ahead, leftKcal }, view);
+    const order = {
+      type: slot.type,
+      isTypeFixed: true,
+      kcalOf: () => kcal,
+      count: 1,
+      wishes,
+      beside: planned,
+      seen: [...seen, ...planned.map(({ id }) => id)],
+    };
+    const [idea = chooseIdeas({ ...order, isLoose: true }, search)[0]] = chooseIdeas(order, search);
+    if (!idea) return;
+    planned.push({ ...idea, mealType: slot.type, time: slot.time });
+    leftKcal -= idea.totals.kcal;
+  };
+  slots.forEach((slot, index) => fill(slot, slots.slice(index)));
+  for (let extra = 0; extra < MOST_EXTRA_SNACKS && leftKcal > GAP_WORTH_A_SNACK; extra += 1)
+    fill({ type: 'snack' }, []);
+  return planned;
+}
+
+export function plan(request, view, state) {
+  const situation = situationFor(request, view);
+  const { day, left, ahead, targetKcal } = situation;
+  if (!left) return { blocks: [NO_TARGETS] };
+  const asked = request.meals.filter((meal) => mealTypes.includes(meal));
+  const slots =
+    asked.length > 1 ? asked.map((type) => ahead.find((slot) => slot.type === type) ?? { type }) : ahead;
+  if (left.kcal < SMALLEST_PLAN_KCAL || slots.length === 0) {
+    const { blocks, ...rest } = suggest({ ...request, meals: [] }, view, state);
+    return {
+      ...rest,
+      blocks: ["There's little of today left to plan.", ...blocks],
+      followUps: ['Plan tomorrow'],
+    };
+  }
+  // A figure of the user's own can set the day's size, but never to a crash diet.
+  const ownKcal = request.stated.kcal ?? request.wishes.atMost.kcal;
+  const isOwnSize = ownKcal >= Math.min(1200, targetKcal) && situation.meals.length === 0;
+  const sized = isOwnSize ? { ...situation, leftKcal: ownKcal, targetKcal: ownKcal } : situation;
+  const planned = fillSlots(slots, request, sized, state?.seen ?? [], view);
+  if (planned.length === 0)
+    return { blocks: ["I can't build a plan within all of that. Could you loosen one of the limits?"] };
+
+  const totals = totalNutrients(planned.flatMap(({ items }) => items));
+  const when = day === view.today && situation.meals.length > 0 ? 'the rest of today' : view.nameDay(day);
+  const row = (idea) => [
+    sentences(capitalise(idea.mealType), idea.time),
+    titleOf(idea, view),
+    cellOf(idea.totals, 'kcal'),
+    cellOf(idea.totals, 'proteinG'),
+  ];
+  const proteinGap = left.proteinG - totals.proteinG;
+  return {
+    blocks: [
+      `${sentences("Here's a", describeWishes(request.wishes).join(', '), 'plan')} for ${when}. It adds ${amountsOf(totals, ['kcal', 'proteinG'], bold)}.`,
+      table(['Meal', 'Food', 'kcal', 'Protein g'], planned.map(row), 2),
+      `You'd finish ${gapOf('kcal', totals.kcal, left.kcal)} your target, ${proteinGap > 5 ? `with ${amountOf('proteinG', proteinGap)} to go` : 'with your protein covered'}.`,
+    ],
+    followUps: ['How do I make the first one?', 'Something else'],
+    ...handOn(planned, day, view),
+  };
+}

@@ -1,0 +1,61 @@
+import { nutrientKeys } from '../../../core/nutrients.js';
+import { matcherFor } from '../foods/matching.js';
+import { allergiesIn, nameFood } from '../guards/allergens.js';
+import { canBeLogged, resize } from '../ideas/candidate.js';
+import { loadIdeas } from '../ideas/library.js';
+import { ownCandidates } from '../ideas/own.js';
+import { amountsOf, bold, bullets, quantityOf } from '../wording.js';
+import { handOn, suggest, titleOf } from './suggest.js';
+
+/** The idea of the last list that a request points to: by number, by a food in it, or else the first. */
+export function chosenIdea({ choice, foods }, view, state) {
+  if (!state?.shown.length) return undefined;
+  const pool = [...loadIdeas(), ...ownCandidates(view)];
+  const shown = state.shown.map(({ id, scale, type }) => {
+    const candidate = pool.find((each) => each.id === id);
+    const idea = candidate && { ...resize(candidate, scale), mealType: type };
+    return idea && canBeLogged(idea) ? idea : undefined;
+  });
+  if (choice || foods.length === 0) return shown[(choice ?? state.request.choice ?? 1) - 1];
+  const matches = matcherFor(foods[0]);
+  return shown.find((idea) => idea && matches(idea.title));
+}
+
+const tellRecipe = (idea, view) => ({
+  blocks: [
+    `${bold(titleOf(idea, view))} comes to ${amountsOf(idea.totals, nutrientKeys)}.`,
+    idea.items.length > 1 &&
+      bullets(idea.items.map((item) => `${nameFood(item, view.allergies)}, ${quantityOf(item, view.units)}`)),
+    idea.method ?? "It's one of your own, so make it the way you usually do.",
+    idea.method && !idea.tags.includes('no-cook') && 'Weights are as eaten, after any cooking.',
+  ],
+  followUps: ['Something else', 'What do I have left today?'],
+  offers: handOn([idea], view.today, view).offers,
+});
+
+export function recipe(request, view, state) {
+  const chosen = chosenIdea(request, view, state);
+  // The list stays on the table, so that "and the second?" works, and so do the wishes behind it.
+  if (chosen) {
+    const choice = state.shown.findIndex(({ id }) => id === chosen.id) + 1;
+    return {
+      ...tellRecipe(chosen, view),
+      shown: state.shown,
+      request: { ...state.request, operation: 'recipe', choice },
+    };
+  }
+  if (request.foods.length === 0)
+    return {
+      blocks: ['Which dish do you mean? Name it, or ask me for ideas first.'],
+      followUps: ['What should I eat next?'],
+      keepsState: true,
+    };
+  const isSafe = request.foods.every((name) => allergiesIn({ name }, view.allergies).length === 0);
+  const found = suggest(
+    { ...request, wishes: { ...request.wishes, count: isSafe ? 1 : undefined } },
+    view,
+    null,
+  );
+  const idea = isSafe && chosenIdea({ foods: request.foods }, view, { shown: found.shown ?? [], request });
+  return idea ? { ...tellRecipe(idea, view), shown: found.shown } : found;
+}

@@ -1,0 +1,79 @@
+import { averageDays } from '../../../core/counting.js';
+import { mapNutrients, nutrientKeys } from '../../../core/nutrients.js';
+import { nameFood } from '../guards/allergens.js';
+import { isAllTime, isOneDay } from '../period.js';
+import { counted, listed, nameNutrient, sentences } from '../wording.js';
+
+export const HOW_TO_LOG = 'Type a meal into “What did you eat?” on Home, or just tell me what you had.';
+export const NO_TARGETS =
+  "You haven't set targets yet. Choose a goal in Home › My profile and I can measure against it.";
+
+/** The nutrients asked for, in the Diary's order. */
+export const keysAsked = ({ nutrients }, otherwise = ['kcal']) =>
+  nutrients.length > 0 ? nutrientKeys.filter((key) => nutrients.includes(key)) : otherwise;
+
+export const periodsAsked = ({ periods }, otherwise) => (periods.length > 0 ? periods : [otherwise]);
+
+export const nameMeals = (meals) =>
+  listed(
+    meals.map((meal) =>
+      /^(morning|afternoon|evening)$/.test(meal) ? `the ${meal}` : meal.replace('snack', 'snacks'),
+    ),
+  );
+
+export const forMeals = (meals) => (meals.length > 0 ? ` for ${nameMeals(meals)}` : '');
+
+export const nameItems = (items, view) => items.map((item) => nameFood(item, view.allergies)).join(', ');
+
+/** Says which meals in the periods still wait for review, and so count nowhere. */
+export function draftNote(periods, view) {
+  const count = new Set(periods.flatMap(view.draftsIn)).size;
+  return count > 0 && `Not counted: ${counted(count, 'draft')} waiting for your review on Home.`;
+}
+
+/** Names the items that leave a total incomplete. */
+export function gapNote(meals, keys, view) {
+  const lacking = meals.flatMap((meal) =>
+    meal.items.filter((item) => keys.some((key) => item[key] === null)),
+  );
+  if (lacking.length === 0) return false;
+  const missing = keys.filter((key) => lacking.some((item) => item[key] === null)).map(nameNutrient);
+  const distinct = [...new Map(lacking.map((item) => [item.name, item])).values()];
+  const names = nameItems(distinct.slice(0, 3), view) + (distinct.length > 3 ? ' and others' : '');
+  return `This is incomplete: ${names} ${distinct.length > 1 ? 'have' : 'has'} no value for ${listed(missing, 'or')}, so the true figure may be higher.`;
+}
+
+/** An unlogged day is never 0 kcal. */
+export function nothingLogged(period, meals, view) {
+  const when = isAllTime(period) && !period.weekdays ? 'yet' : view.during(period);
+  const isToday = isOneDay(period) && period.from === view.today;
+  let next = HOW_TO_LOG;
+  if (period.from > view.today) next = 'That is still ahead, but I can plan it for you.';
+  else if (view.lastDay && !isToday) {
+    next = isOneDay(period)
+      ? 'You can still add it: open that day in the Diary tab.'
+      : `Your latest entry was ${view.onDay(view.lastDay)}.`;
+  }
+  return {
+    blocks: [
+      sentences(`There's nothing logged${forMeals(meals)} ${when}${isToday ? ' yet' : ''}.`, next),
+      draftNote([period], view),
+    ],
+    followUps: ['What should I eat next?', 'What are my targets?'],
+    focus: { periods: [period], meals },
+  };
+}
+
+/** A period's `days`, their `mean` (null without a finished day), and the mean `target` of the days counted. */
+export function summarise(period, meals, view) {
+  const days = view.loggedDays(period, meals);
+  const mean = averageDays(days, view.today);
+  const targets = days.filter(({ day }) => day < view.today).map(({ day }) => view.targetOn(day));
+  const target =
+    targets[0] && mapNutrients((key) => targets.reduce((sum, each) => sum + each[key], 0) / targets.length);
+  return { days, mean, target };
+}
+
+/** "5 logged days, leaving out today". */
+export const basisOf = ({ days, mean }) =>
+  counted(mean.dayCount, 'logged day') + (days.length > mean.dayCount ? ', leaving out today' : '');

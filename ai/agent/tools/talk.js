@@ -1,0 +1,117 @@
+import { medicalReply } from '../guards/care.js';
+import { findPassage } from '../passages/library.js';
+import { bullets, escapeText, listed, sentences } from '../wording.js';
+import { budgetOn } from './remaining.js';
+import { HOW_TO_LOG } from './shared.js';
+import { againstTarget } from './totals.js';
+
+const LOOSEST_PASSAGE = 0.3;
+
+export const starters = ({ lastDay }) =>
+  lastDay
+    ? ['What do I have left today?', 'What should I eat next?', 'How is my week going?']
+    : ['What should I eat next?', 'What are my targets?', 'Plan my day'];
+
+export function explain({ question = '' }, view) {
+  const passage = findPassage(question);
+  if (passage?.closeness >= LOOSEST_PASSAGE)
+    return { blocks: [passage.text], unsure: passage.closeness < 0.5 || undefined };
+  return {
+    blocks: [
+      "I don't have a reliable answer to that. I can help with your diary, meal ideas and the basics of nutrition. Could you ask it another way?",
+    ],
+    followUps: starters(view),
+    unsure: true,
+  };
+}
+
+export function chat({ aspects }, view) {
+  if (aspects.includes('help')) {
+    const abilities = [
+      'Look back: “protein yesterday”, “when did I last have pizza?”',
+      'Check progress: “how is my week going?”',
+      'Find food: “a quick dinner under 600 kcal”, “plan my day”',
+      'Try things out: “can I fit a slice of cake?”',
+    ];
+    return {
+      blocks: [
+        'I answer from your diary and goal. You can ask me to:',
+        bullets(abilities),
+        !view.lastDay && HOW_TO_LOG,
+      ],
+      followUps: starters(view),
+      unsure: true,
+    };
+  }
+  if (aspects.includes('thanks'))
+    return { blocks: ["Any time. I'm here when you need me."], keepsState: true };
+  const { eaten } = budgetOn(view.today, view);
+  const standing = eaten.logged
+    ? sentences("You've made a start on today.", againstTarget('kcal', eaten, view.today, view))
+    : 'Nothing is logged today yet.';
+  return { blocks: [`Hello! ${standing} What can I help with?`], followUps: starters(view) };
+}
+
+export const medical = () => ({ blocks: [medicalReply()] });
+
+export const offtopic = (_, view) => ({
+  blocks: [
+    "That's outside what I can help with. I stick to food: your diary, your goal, meal ideas and nutrition questions.",
+  ],
+  followUps: starters(view),
+  unsure: true,
+});
+
+export function edit({ foods, aspects, meals, periods }, view) {
+  const isProfile = ['allergies', 'tastes', 'body', 'schedule'].some((aspect) => aspects.includes(aspect));
+  if (isProfile || (aspects.includes('targets') && foods.length + meals.length === 0)) {
+    return {
+      blocks: [
+        "I can't change your profile, but you can: open Home › My profile and tap what you want to edit. I'll use it from your next message.",
+      ],
+    };
+  }
+  const what = foods.length > 0 ? `the meal with ${escapeText(listed(foods))}` : 'the meal';
+  const day = periods.length > 0 ? `, pick ${view.name(periods[0])}` : '';
+  return {
+    blocks: [
+      `I can't change your diary myself. Open the Diary tab${day} and tap ${what} to edit or remove an item, or swipe the meal to delete all of it.`,
+    ],
+  };
+}
+
+/** The diary holds four nutrients, and a guess at any other would pass for a count. */
+export function untracked(request, view) {
+  const passage = findPassage(request.untracked);
+  return {
+    blocks: [
+      `I can't give you a figure for ${escapeText(request.untracked)}: the diary tracks only calories, protein, carbs and fat.`,
+      passage?.closeness === 1 && passage.text,
+    ],
+    followUps: starters(view),
+  };
+}
+
+const READINGS = {
+  recall: 'What did I eat today?',
+  totals: 'What are my totals today?',
+  remaining: 'What do I have left today?',
+  average: 'What is my daily average?',
+  progress: 'How is my week going?',
+  suggest: 'What should I eat next?',
+  plan: 'Plan the rest of my day',
+  profile: 'What are my targets?',
+};
+
+/** One short question back, with the likeliest readings as chips. */
+export function clarify(operations, view) {
+  const readings = operations.flatMap((operation) => READINGS[operation] ?? []);
+  return {
+    blocks: [
+      "I'm not sure I followed. I can help with your diary, your goal or meal ideas: which did you mean?",
+    ],
+    followUps: [...new Set([...readings, ...starters(view)])].slice(0, 3),
+    unsure: true,
+    keepsState: true,
+  };
+}

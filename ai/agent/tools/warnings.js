@@ -1,0 +1,20 @@
+import { allergiesIn, nameAllergy, WARNING_SIGN } from '../guards/allergens.js';
+import { bold, capitalise, escapeText, listed, sentences } from '../wording.js';
+
+/** Leads an answer about foods that touch an allergy, whatever the user has said about it. Null if none does. */
+export function allergyWarning(foods, view) {
+  const hits = foods
+    .map((food) => ({ food, found: allergiesIn(food, view.allergies) }))
+    .filter(({ found }) => found.length > 0);
+  if (hits.length === 0) return null;
+  const isCertain = hits.some(({ found }) => found.some(({ certain }) => certain));
+  const told = hits.slice(0, 3).map(({ food, found }) => {
+    const verb = found.every(({ certain }) => certain) ? 'contains' : 'often contains';
+    return `${capitalise(escapeText(food.name))} ${verb} ${listed(found.map(({ allergy }) => nameAllergy(allergy)))}`;
+  });
+  const advice = isCertain
+    ? "Please don't risk it, even a little: a mild reaction one time can be severe the next."
+    : 'Check the label or tell the kitchen, and skip it unless they can rule that out.';
+  const finding = `${WARNING_SIGN} ${bold('Allergy warning.')} ${told.join('. ')}, which is on your allergy list.`;
+  return { isCertain, finding, text: sentences(finding, advice) };
+}

@@ -1,0 +1,91 @@
+import { NUMBER, numberOf } from './figures.js';
+
+// The finer points of a request, which the same few words signal whatever the operation.
+
+const cues = (table) =>
+  Object.entries(table).map(([name, source]) => [name, new RegExp(`\\b(?:${source})\\b`)]);
+
+const ASPECTS = cues({
+  daily:
+    'day by day|by day|each day|every day|daily (?:\\w+ )?(?:breakdown|totals)|breakdown|chart|graph|per day (?:for|in)',
+  trend:
+    'trend\\w*|going (?:up|down)|up or down|increasing|decreasing|dropping|rising|creeping|improving|over time|than (?:before|usual|i used to)',
+  meals: 'meals?|sitting',
+  share: 'percent(?:ages?)?|ratio|proportion|share|(?:macros|kcal) split',
+  whole: 'whole|entire|incl\\w*|including|everything|all in',
+  sum: 'total|sum|altogether|combined|together|add(?:ed)? up|cumulative',
+  single: 'single|one (?:thing|item)',
+  mean: 'average|mean|typical|how (?:far|much)',
+  first: 'first',
+  count: 'how (?:many|much|often|frequently)|times|count|number of|days|dates',
+  over: 'over(?! (?:the|my whole|last|time|this))|above|exceed\\w*|overeat|overate|blow|blew|bust',
+  under: 'under|below|short|miss(?:ed)? (?:my|protein|the)|within|deficit',
+  hit: 'hit|hitting|meet|met|reach|reached|nail|nailed|on target|enough',
+  logged:
+    'log|logged|logging|track(?:ed|ing)|record(?:ed)?|missing|empty|forget|forgot|(?:miss|missed|skip|skipped)(?! (?:my|protein|the))',
+  streak: 'streak|in a row',
+  weight: 'lose|losing|gain|gaining|put on|deficit|surplus|maintenance|tdee|bmr|burn',
+  portion:
+    'how (?:much|many|big)(?! (?:kcal|protein|carbs|fat|is|would|will|do|have|over|left|more|am)\\b)(?= \\w)|what portion',
+  swap: 'swap|instead of|alternatives?|substitute|replace(?:ment)?',
+  targets:
+    'targets?|goal|limit|budget|aim\\w*|cut(?:ting)?|bulk(?:ing)?|supposed|meant to (?:eat|have)|kcal|protein|carbs|fat|macros',
+  allergies: 'allerg\\w+|intoleran\\w+|restrictions?|avoid|not allowed|can not (?:eat|have)',
+  tastes: 'likes?|dislikes?|hate|love|enjoy|preferences?|prefer|tastes?|favourite',
+  schedule: 'schedule\\w*|times?|when|next meal|routine|timetable|until|till',
+  body: 'weigh|weight|height|tall|age|old|activity|bmi|stats',
+  catalog: 'saved (?:foods|dishes)|catalog|my dishes|(?:foods|dishes) (?:have i|do i have|are) saved',
+  thanks:
+    'thanks|thank|cool|nice|perfect|great|got it|ok|bye|goodbye|night|sense|helps|sounds|never mind|love it|will do',
+  help: 'help|can you do|ask|work|who|what are you|start\\w*|use|new|first|wrong|useless|not',
+});
+
+const DIRECTIONS = cues({
+  low: '(?<!at )least|lowest|smallest|lightest|fewest|min(?:imum)?|leanest|low|dip',
+  high: 'most|highest|biggest|largest|heaviest|max(?:imum)?|peak|top|greatest|high|record',
+  worst: 'worst',
+  best: 'best',
+});
+
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
+const CHOICE = new RegExp(
+  `\\b(?:the (${ORDINALS.join('|')})(?! time| day)|(${ORDINALS.join('|')}) (?:one|option|idea)|(?:number|option|idea|for|make|log) ([1-9]|two|three)(?= ,|$| \\w+$| sounds)|([1-9])(?:st|nd|rd|th) (?:one|option|idea))\\b`,
+);
+const COUNT = new RegExp(
+  `\\b(?:top (${NUMBER})|(${NUMBER}) (?:[a-z]+ ){0,3}?(?:ideas?|options?|suggestions?|meals|dishes|recipes|breakfast|lunch|dinner|snack|foods|sources|days|ways|things))\\b`,
+);
+const MOST_COUNTED = 10;
+
+function readChoice(plain, shownCount) {
+  if (/\bthe last (one|option|idea)\b/.test(plain)) return shownCount || undefined;
+  const word = plain.match(CHOICE)?.slice(1).find(Boolean);
+  return word && (ORDINALS.indexOf(word) + 1 || numberOf(word));
+}
+
+function readCount(plain) {
+  const word = plain
+    .replace(/\b(last|past|previous) \w+/g, '')
+    .match(COUNT)
+    ?.slice(1)
+    .find(Boolean);
+  const count = word && numberOf(word);
+  return count >= 1 && count <= MOST_COUNTED ? count : undefined;
+}
+
+const matching = (table, plain) => table.filter(([, pattern]) => pattern.test(plain)).map(([name]) => name);
+
+export const readDetails = (plain, shownCount) => ({
+  aspects: matching(ASPECTS, plain),
+  direction: matching(DIRECTIONS, plain)[0],
+  choice: readChoice(plain, shownCount),
+  count: readCount(plain),
+  versus: /\b(vs|or|than|compare\w*|difference|which)\b/.test(plain) || undefined,
+  table: /\b(table|tabular|tabulate|chart|grid|spreadsheet|side by side|columns)\b/.test(plain) || undefined,
+  reserves: /\b(keep|save|saving|reserve|leave|leaving|aside|hold|bank|back)\b/.test(plain),
+  size: plain.match(
+    /\b(?:(smaller|lighter|too big|too (?:many|much) kcal|(?:fewer|less) kcal)|(bigger|larger|too small|more (?:kcal|substantial|food)))\b/,
+  ),
+  refersBack: /^(ok |so |, )*(and|what about|how about)\b|\b(that|it|then|those|them|there|same)\b/.test(
+    plain,
+  ),
+});

@@ -1,0 +1,157 @@
+import { isOneDay } from '../period.js';
+
+// How a message borrows what it leaves unsaid from the turn before.
+
+const ABOUT_THE_DIARY = [
+  'recall',
+  'totals',
+  'remaining',
+  'average',
+  'compare',
+  'extreme',
+  'sources',
+  'progress',
+  'history',
+];
+const ABOUT_IDEAS = ['suggest', 'plan', 'recipe'];
+const ABOUT_A_FOOD = ['facts', 'fit', 'history', 'log'];
+const SMALLER = 0.75;
+const BIGGER = 1.2;
+
+const isGiven = (value) =>
+  value !== undefined && !(typeof value === 'object' && Object.keys(value).length === 0);
+const given = (slots) => Object.fromEntries(Object.entries(slots).filter(([, value]) => isGiven(value)));
+const union = (a, b) => [...new Set([...a, ...b])];
+
+function mergeWishes(before, now) {
+  const merged = { ...before, ...given(now) };
+  for (const list of ['tags', 'avoid', 'more', 'less'])
+    merged[list] = union(before[list], now[list]).slice(-12);
+  for (const bound of ['atMost', 'atLeast']) merged[bound] = { ...before[bound], ...now[bound] };
+  if (now.atMost.kcal && !now.atLeast.kcal) delete merged.atLeast.kcal;
+  if (now.atLeast.kcal && !now.atMost.kcal) delete merged.atMost.kcal;
+  return merged;
+}
+
+function refineIdeas(request, { request: before, shown }, { size, plain }) {
+  const wishes = { ...request.wishes };
+  const sizes = shown.map(({ kcal }) => kcal);
+  if (
+    size &&
+    sizes.length > 0 &&
+    !wishes.atMost.kcal &&
+    !wishes.atLeast.kcal &&
+    before.operation !== 'plan'
+  ) {
+    if (size[1])
+      wishes.atMost = { ...wishes.atMost, kcal: Math.round((Math.max(...sizes) * SMALLER) / 10) * 10 };
+    else wishes.atLeast = { ...wishes.atLeast, kcal: Math.round((Math.max(...sizes) * BIGGER) / 10) * 10 };
+  }
+  const side = /\b(less|fewer|too)\b/.test(plain) ? 'less' : 'more';
+  wishes[side] = union(
+    wishes[side],
+    request.nutrients.filter((key) => key !== 'kcal'),
+  );
+  const isNewMeal = request.meals.length > 0 && request.meals[0] !== before.meals[0];
+  const kept = isNewMeal ? { ...before.wishes, atMost: {}, atLeast: {} } : before.wishes;
+  return {
+    ...before,
+    foods: isNewMeal ? [] : before.foods.filter((food) => !wishes.avoid.includes(food)),
+    ...given(request),
+    operation: before.operation === 'plan' ? 'plan' : 'suggest',
+    wishes: mergeWishes(kept, wishes),
+  };
+}
+
+function refinedOperation(request, before, plain) {
+  const [period] = request.periods;
+  if (/\baverage\b/.test(plain) || request.aspects.includes('daily')) return 'average';
+  if (request.direction && before.operation !== 'sources') return 'extreme';
+  if (request.foods.length > 0 && !ABOUT_A_FOOD.includes(before.operation)) {
+    return before.operation === 'remaining' ? 'fit' : before.operation === 'without' ? 'without' : 'history';
+  }
+  if (before.operation === 'recall' && request.nutrients.length > 0) return 'totals';
+  if (before.operation === 'history' && request.nutrients.length > 0) return 'totals';
+  if (before.operation === 'average' && period && isOneDay(period)) return 'totals';
+  if (before.operation === 'compare' && request.periods.length === 1)
+    return isOneDay(period) ? 'totals' : 'average';
+  return before.operation;
+}
+
+/** "And Tuesday?": the last request again, with whatever this message changes. */
+export function refine(request, state, reading) {
+  const before = state.request;
+  if (ABOUT_IDEAS.includes(before.operation)) return refineIdeas(request, state, reading);
+  const refined = {
+    ...before,
+    ...given(request),
+    operation: refinedOperation(request, before, reading.plain),
+  };
+  refined.wishes = mergeWishes(before.wishes, request.wishes);
+  refined.aspects = union(before.aspects, request.aspects).slice(-12);
+  if (request.nutrients.length > 0) refined.untracked = undefined;
+  if (/\b(whole|full|all|entire) day\b/.test(reading.plain)) refined.meals = [];
+  const meansFocus = /\b(that day|then|that one)\b/.test(reading.plain) && before.operation === 'extreme';
+  if (meansFocus && request.nutrients.length > 0) refined.operation = 'totals';
+  if (refined.operation === 'totals' && before.operation !== 'totals' && request.periods.length === 0) {
+    Object.assign(refined, given(state.focus), given({ meals: request.meals }));
+  }
+  if (request.foods.length > 0) refined.stated = request.stated;
+  else if (isGiven(request.stated) && before.operation === 'fit') refined.foods = [];
+  else if (reading.newAmount)
+    refined.foods = before.foods.map((food) => `${reading.newAmount} ${reading.nameOf(food)}`);
+  return refined;
+}
+
+/** A whole question that still leans on the last one: "how much protein was that?" */
+export function fillGaps(request, state, { refersBack, plain }) {
+  const { request: before, focus } = state;
+  const { operation } = request;
+  const filled = { ...request };
+  const borrow = (slot, from = before) => {
+    if (!isGiven(filled[slot])) filled[slot] = from[slot];
+  };
+  if (operation === 'suggest' && ABOUT_IDEAS.includes(before.operation)) {
+    const isNewMeal = request.meals.length > 0 && request.meals[0] !== before.meals[0];
+    if (!isNewMeal && request.foods.length === 0) return refineIdeas(request, state, { plain });
+    filled.wishes = {
+      ...request.wishes,
+      avoid: union(before.wishes.avoid, request.wishes.avoid).slice(-12),
+      diet: request.wishes.diet ?? before.wishes.diet,
+    };
+  }
+  if (
+    ABOUT_A_FOOD.includes(operation) &&
+    ABOUT_A_FOOD.includes(before.operation) &&
+    !isGiven(request.stated)
+  ) {
+    if (request.foods.length === 0) ['foods', 'stated'].forEach((slot) => borrow(slot));
+  }
+  if (operation === 'totals' && request.periods.length === 0 && request.meals.length === 0 && refersBack) {
+    if (['facts', 'fit', 'log'].includes(before.operation))
+      return { ...before, operation: 'facts', nutrients: request.nutrients };
+    if (ABOUT_IDEAS.includes(before.operation)) return { ...request, operation: 'recipe' };
+    if (before.operation === 'history') borrow('foods');
+  }
+  if (operation === 'why' && ['profile', 'why'].includes(before.operation)) borrow('nutrients');
+  if (![...ABOUT_THE_DIARY, 'without'].includes(operation) || !ABOUT_THE_DIARY.includes(before.operation))
+    return filled;
+
+  const isAboutNow = /\b(so far|have i|am i|do i|left|remaining)\b/.test(plain);
+  const wantsSpan =
+    ['average', 'extreme', 'history'].includes(operation) && !request.aspects.includes('meals');
+  if (operation === 'compare' && request.periods.length === 1 && request.meals.length < 2) {
+    filled.periods = [...focus.periods.slice(-1), ...request.periods];
+  } else if (request.periods.length === 0 && (refersBack || !isAboutNow)) {
+    const periods = wantsSpan || operation === 'compare' ? before.periods : focus.periods;
+    if (!(wantsSpan && periods.length === 1 && isOneDay(periods[0]))) filled.periods = periods;
+    if (!/\b(day|total)\b/.test(plain) && ['totals', 'recall', 'sources'].includes(operation))
+      borrow('meals', focus);
+  }
+  if (
+    operation !== 'recall' &&
+    (refersBack || ['extreme', 'average', 'sources', 'compare'].includes(operation))
+  )
+    borrow('nutrients');
+  return filled;
+}

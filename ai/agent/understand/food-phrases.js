@@ -1,0 +1,70 @@
+import { keyOf } from '../foods/keys.js';
+import { foodLexicon, spotFoods } from '../foods/lexicon.js';
+import { amountWords, foodGroups } from '../foods/matching.js';
+import { everydayWords } from './utterances.js';
+
+const REFUSAL =
+  /\b(no|not|without|minus|except|excluding|skip|avoid|hate|dislike|nothing with|anything but|hold|(sick|tired|bored|out|instead) of|fed up with|allergic to|intolerant to|not( \w+){0,2} (like|want|eat|have|fancy|stand|do|feeling|in the mood for|a fan of|keen on))( any| more| the)?$/;
+const JOINING = /^(,|or|and|nor)$/;
+const AMOUNT = /\b(?:per |for |in )?(\d+(?:\.\d+)? (?:g|ml|oz|kg))\b(?! of)/;
+
+/** Ties the words of each longer food name together, so that "protein bar" is not read as a nutrient. */
+export function tieNames(words, ownNames) {
+  const tied = [...words];
+  for (const { start, end } of spotFoods(words, ownNames).reverse()) {
+    tied.splice(start, end - start, words.slice(start, end).join('_'));
+  }
+  return tied;
+}
+
+function roleOf(word, ownWords) {
+  const { nouns, words } = foodLexicon();
+  if (word.includes('_')) return 'food';
+  if (word.startsWith('@') || word === ',') return 'frame';
+  const key = keyOf(word);
+  if (amountWords.has(key) || /^\d/.test(word)) return 'amount';
+  if (everydayWords.has(key)) return word === 'with' ? 'amount' : 'frame';
+  if (nouns.has(key) || ownWords.has(key) || foodGroups.has(key)) return 'food';
+  return words.has(key) ? 'modifier' : 'unknown';
+}
+
+function findRuns(words, roles) {
+  const belongs = (index) => ['food', 'amount', 'modifier'].includes(roles[index]);
+  const runs = [];
+  for (let index = roles.indexOf('food'); index >= 0; index = roles.indexOf('food', runs.at(-1).end)) {
+    let [start, end] = [index, index];
+    while (belongs(start - 1)) start -= 1;
+    while (belongs(end)) end += 1;
+    while (/^(with|of)$/.test(words[start])) start += 1;
+    while (/^(with|of|a|an|the|my|one|some)$/.test(words[end - 1])) end -= 1;
+    runs.push({ start, end });
+  }
+  return runs;
+}
+
+/** Replaces each food, with its amount, by @food. `avoid` has those that the user turned down. */
+export function readFoods(text, ownWords) {
+  const words = text.split(' ');
+  const roles = words.map((word) => roleOf(word, ownWords));
+  const [foods, avoid, rest] = [[], [], []];
+  let from = 0;
+  let wasRefused = false;
+  for (const { start, end } of findRuns(words, roles)) {
+    const before = words.slice(from, start).join(' ');
+    wasRefused =
+      REFUSAL.test(before) ||
+      /^(free|intolerant|allergy)$/.test(words[end]) ||
+      (wasRefused && /^(or|and|nor)$/.test(before));
+    (wasRefused ? avoid : foods).push(words.slice(start, end).join(' ').replaceAll('_', ' '));
+    if (!(JOINING.test(before) && before !== 'or' && from > 0)) rest.push(before, '@food');
+    from = end;
+  }
+  const remaining = [...rest, ...words.slice(from)].filter(Boolean).join(' ');
+  return {
+    text: remaining.replace(AMOUNT, '@amount').replace(/(?<![\w@])\d[\d.:/%-]*/g, '@number'),
+    foods,
+    avoid,
+    amount: remaining.match(AMOUNT)?.[1],
+    strangeWords: words.filter((_, index) => ['unknown', 'modifier'].includes(roles[index])),
+  };
+}

@@ -1,0 +1,124 @@
+import { namingKeys } from '../foods/matching.js';
+import { findPassage, passages } from '../passages/library.js';
+import { isOneDay } from '../period.js';
+import { requestSchema } from '../request.js';
+import { trainClassifier } from './classifier.js';
+import { readDetails } from './details.js';
+import { fillGaps, refine } from './follow-up.js';
+import { readMessage } from './reading.js';
+
+const SURE_ENOUGH = 0.25;
+const CLOSE_PASSAGE = 0.75;
+const MOST_LISTED = 12;
+const NEW_AMOUNT = /\b(half|double|two|three|four|\d+(?:\.\d+)?|a (?:small|medium|large))\b/;
+
+let classify;
+
+/** The passages' own questions are examples too, so a new passage needs no new template. */
+export function loadClassifier() {
+  const asExample = (question) => ({
+    label: 'explain',
+    words: readMessage(question, { today: '2026-01-01' }).frame.split(' '),
+  });
+  return (classify ??= trainClassifier(passages.flatMap(({ questions }) => questions.map(asExample))));
+}
+
+/** An operation is passed over when the message and the conversation lack what it works on. */
+function isPossible(operation, { foods, avoid, strangeWords, stated, periods, meals, choice }, state) {
+  const hasFood = foods.length + avoid.length > 0;
+  const recallsFood = state?.request.foods.length > 0 || state?.shown.length > 0;
+  const needs = {
+    refine: state && !['chat', 'offtopic', 'medical', 'explain'].includes(state.request.operation),
+    history: hasFood || recallsFood || strangeWords.length > 0,
+    facts: hasFood || recallsFood || strangeWords.length > 0,
+    fit:
+      hasFood ||
+      recallsFood ||
+      strangeWords.length > 0 ||
+      Object.keys(stated).length > 0 ||
+      state?.request.operation === 'fit',
+    without: hasFood || meals.length > 0,
+    recipe: hasFood || state?.shown.length > 0 || choice,
+    compare: periods.length > 0 || meals.length > 1 || state?.request.periods.length > 1,
+  };
+  return Boolean(Object.hasOwn(needs, operation) ? needs[operation] : true);
+}
+
+/** What a bare fragment most likely asks, when there is no conversation for it to continue. */
+function guessFragment({ foods, nutrients, periods, wishes, atMost, meals }) {
+  if (foods.length > 0) return periods.length > 0 && !isOneDay(periods[0]) ? 'history' : 'facts';
+  if (wishes.tags.length + wishes.more.length + wishes.less.length > 0 || wishes.diet || atMost.kcal)
+    return 'suggest';
+  if (nutrients.length > 0) return 'totals';
+  if (periods.length > 0) return 'recall';
+  return meals.length > 0 ? 'suggest' : undefined;
+}
+
+function chooseOperation(reading, state, message) {
+  const ranked = loadClassifier()(reading.frame.split(' '));
+  const possible = ranked.filter(({ label }) => isPossible(label, reading, state));
+  if (ranked[0].label === 'refine' && possible[0].label !== 'refine') {
+    const operation = possible[0].chance > SURE_ENOUGH / 2 ? possible[0].label : guessFragment(reading);
+    return { operation: operation ?? 'chat', isSure: Boolean(operation) };
+  }
+  const [{ label, chance }, runnerUp] = possible;
+  const isGeneral = reading.periods.length === 0 && !/\b(my|i)\b/.test(reading.plain);
+  const mayBeExplained =
+    ['offtopic', 'medical', 'chat'].includes(label) ||
+    (chance < 0.6 && reading.periods.length === 0) ||
+    (isGeneral && chance < 0.8 && runnerUp.label === 'explain');
+  if (mayBeExplained && findPassage(message)?.closeness >= CLOSE_PASSAGE)
+    return { operation: 'explain', isSure: true };
+  const total = possible.reduce((sum, each) => sum + each.chance, 0);
+  return { operation: label, isSure: chance / total >= SURE_ENOUGH, runnerUp: runnerUp.label };
+}
+
+function foodsFor(operation, { foods, avoid, strangeWords, amount, refersBack }) {
+  if (['without', 'edit', 'history'].includes(operation) && avoid.length > 0) return [...foods, ...avoid];
+  const needsFood = ['history', 'facts', 'fit', 'log'].includes(operation);
+  if (foods.length === 0 && needsFood && strangeWords.length > 0 && !refersBack)
+    return [strangeWords.slice(0, 4).join(' ')];
+  return foods.map((food) => (amount && !/\d/.test(food) ? `${amount} ${food}` : food));
+}
+
+function composeRequest(operation, reading) {
+  const { wishes, atMost, atLeast, avoid, count, stated, reserves } = reading;
+  const keepsBack = operation === 'remaining' && (reserves || stated.kcal > 0);
+  const request = {
+    ...reading,
+    operation,
+    foods: foodsFor(operation, reading).map((food) => food.slice(0, 120)),
+    wishes: {
+      ...wishes,
+      atMost,
+      atLeast,
+      avoid: avoid.map((food) => food.slice(0, 120)).slice(0, MOST_LISTED),
+      count,
+    },
+    nutrients:
+      reading.nutrients.length > 0 || ['suggest', 'plan', 'refine'].includes(operation)
+        ? reading.nutrients
+        : [...new Set([...wishes.more, ...wishes.less])],
+    reserveKcal: keepsBack ? stated.kcal : undefined,
+    question: operation === 'explain' || reading.untracked ? reading.plain.slice(0, 1000) : undefined,
+  };
+  for (const list of ['periods', 'meals', 'foods', 'aspects'])
+    request[list] = request[list].slice(0, MOST_LISTED);
+  request.wishes.tags = request.wishes.tags.slice(0, MOST_LISTED);
+  return { ...requestSchema.parse({ ...request, operation: 'chat' }), operation };
+}
+
+/** One structured request from a message and the conversation's `state`. */
+export function understand(message, state, { today, monthFirst, ownNames }) {
+  const slots = readMessage(message, { today, monthFirst, ownNames, anchor: state?.focus.periods.at(-1) });
+  const reading = { ...slots, ...readDetails(slots.plain, state?.shown.length) };
+  const { operation, isSure, runnerUp } = chooseOperation(reading, state, slots.plain);
+  let request = composeRequest(operation, reading);
+  if (operation === 'refine') {
+    const newAmount =
+      slots.amount ??
+      (slots.periods.length === 0 && slots.plain.match(NEW_AMOUNT)?.[0].replace('double', '2'));
+    request = refine(request, state, { ...reading, newAmount, nameOf: (food) => namingKeys(food).join(' ') });
+  } else if (state) request = fillGaps(request, state, reading);
+  return { request, isSure, runnerUp, hasBadDate: slots.hasBadDate };
+}

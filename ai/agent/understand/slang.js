@@ -1,0 +1,125 @@
+// Each line is the agent's own wording, then what people type for it.
+const SPELLINGS = `
+kcal: cal cals calorie calories kcals kilocalories calorific caloric calroies cals. kalories energy
+protein: proteins prot protien protine
+carbs: carb carbohydrate carbohydrates
+fat: fats
+macros: macro macronutrients macronutrient pcf
+breakfast: breakfasts brekkie brekky brekie bfast brek brunch
+lunch: lunches lunchtime
+dinner: dinners supper suppers din dins dindins dinnertime teatime
+snack: snacks snacking snacked nibble nibbles snackies
+today: todays 2day tdy tday
+tonight: tonights tonite 2nite 2night
+yesterday: yesterdays yday ydays yest yesty yda ystrdy yesterdy ytd
+tomorrow: tomorrows tmrw tmr tmrrw tomoz tmoz tomo 2moro 2morrow tomoro
+night: nite nights
+morning: mornings morn
+afternoon: arvo afternoons
+evening: evenings eve
+last night: lastnight
+last week: lastweek
+monday: mon
+tuesday: tue tues
+wednesday: wed weds
+thursday: thu thur thurs
+friday: fri
+saturday: sat
+sunday: sun
+week: wk
+weeks: wks
+weekend: wknd wkend
+month: mth
+average: avg averages averaged averaging ave
+vs: versus v
+what: wat wot wht whut wut
+what is: whats wats
+how is: hows
+how did: howd
+what did: whatd
+when is: whens
+where is: wheres
+that is: thats
+there is: theres
+i am: im
+i have: ive
+i would: id
+i will: ill
+do not: dont
+did not: didnt
+have not: havent hasnt
+had not: hadnt
+can not: cant cannot
+is not: isnt arent
+was not: wasnt
+will not: wont
+does not: doesnt
+would not: wouldnt
+should not: shouldnt
+give me: gimme gimmie
+going to: gonna
+want to: wanna
+got to: gotta
+how much: hm
+you: u ya
+your: ur
+are: r
+and: n nd
+please: pls plz plse
+thanks: thx ty thanx cheers ta thankyou
+right now: rn atm
+before: b4
+about: abt bout
+something: smth sth somethin summat sumthing smthn
+ok: okay k kk
+no: nah nope
+yes: yeah yep yup yea
+target: tgt targets
+goal: goals
+allergy: allergies allergens allergen
+favourite: favorite fave fav favourites favorites faves
+recommend: rec recs recommendation recommendations
+vegetarian: meatless
+savoury: savory
+fibre: fiber
+g: gram grams gr gms
+eat: eatin
+`;
+
+export const slang = new Map(
+  SPELLINGS.trim()
+    .split('\n')
+    .flatMap((line) => {
+      const [wording, typed] = line.split(': ');
+      return typed.split(' ').map((word) => [word, wording]);
+    }),
+);
+
+/** Lower-case words in the agent's own wording, with "," for every break between clauses. */
+export function splitWords(message) {
+  return message
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’‘`]/g, '')
+    .replace(/\u2044/g, '/')
+    .replace(/(\d),(?=\d{3}\b)/g, '$1')
+    .replace(/(\d),(?=\d)/g, '$1.')
+    .replace(/\b(\d(?:\.\d)?)k\b/g, (_, thousands) => Math.round(thousands * 1000))
+    .replace(/\bsat(urated)?\.? fats?\b/g, 'saturates')
+    .replace(/\bw\/o\b/g, ' without ')
+    .replace(/\bw\/|\bw\b/g, ' with ')
+    .replace(/\bp\/[cf]\/[cf]\b/g, 'macros')
+    .replace(/(#|\bnumber |\bno\.? ?)1\b(?= \w)/g, ' top ')
+    .replace(/\/ ?(?=day|100)/g, ' per ')
+    .replace(/[+&]/g, ' and ')
+    .replace(/<=?|≤/g, ' under ')
+    .replace(/(?<!\d)%/g, ' percent ')
+    .replace(/(\d)(?!(?:st|nd|rd|th|day|nite|night|moro|morrow)\b)([a-z])/g, '$1 $2')
+    .replace(/(?<!\d)[-/](?=\S)|(?<=\S)[-/](?!\d)/g, ' ')
+    .replace(/[?!,;=()\n–—]|\s-\s|(?<!\d)[.:]|[.:](?!\d)/g, ' , ')
+    .replace(/[^\p{L}\d%.,:/-]+/gu, ' ')
+    .replace(/([a-z])\1{2,}/g, '$1$1')
+    .split(' ')
+    .filter(Boolean)
+    .flatMap((word) => (slang.get(word) ?? word).split(' '));
+}
