@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { scaleNutrients } from '../../../core/nutrients.js';
 import { loadKnowledge } from '../../knowledge/foods.js';
+import { capitalise } from '../wording.js';
 import { describeCandidate } from './candidate.js';
 
 const FOLDER = new URL('./recipes/', import.meta.url);
@@ -13,7 +14,7 @@ function readIngredient(text) {
   const grams = (pieces ?? 1) * each;
   const amount = pieces ? { qty: Number(pieces), unit: 'piece' } : { qty: grams, unit: 'g' };
   return {
-    name: food.name,
+    name: capitalise(name),
     ...amount,
     grams,
     ...scaleNutrients(food.per100g, grams / 100),

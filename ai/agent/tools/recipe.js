@@ -27,7 +27,7 @@ const tellRecipe = (idea, view) => ({
     idea.items.length > 1 &&
       bullets(idea.items.map((item) => `${nameFood(item, view.allergies)}, ${quantityOf(item, view.units)}`)),
     idea.method ?? "It's one of your own, so make it the way you usually do.",
-    idea.method && !idea.tags.includes('no-cook') && 'Weights are as eaten, after any cooking.',
+    idea.method && !idea.tags.includes('no-cook') && 'Weights are after cooking, except for dry ingredients.',
   ],
   followUps: ['Something else', 'What do I have left today?'],
   offers: handOn([idea], view.today, view).offers,
