@@ -11,9 +11,11 @@ const port = execFileSync(process.execPath, ['-e', PRINT_FREE_PORT], { encoding:
 
 export const serverAddress = `http://127.0.0.1:${port}`;
 
-/** Runs the real server, with an empty database, at `serverAddress`. Returns how to stop it. */
-export async function startServer() {
-  const folder = mkdtempSync(join(tmpdir(), 'nutrition-diary-'));
+export const newDataFolder = () => mkdtempSync(join(tmpdir(), 'nutrition-diary-'));
+
+/** Runs the real server at `serverAddress`, on an empty database or in `keptFolder`. Returns how to stop it. */
+export async function startServer(keptFolder) {
+  const folder = keptFolder ?? newDataFolder();
   const server = spawn(process.execPath, [require.resolve('../../backend/server.js')], {
     env: { PORT: port, DATA_DIR: folder, RATE_LIMITS: 'off' },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -22,6 +24,6 @@ export async function startServer() {
   return async () => {
     server.kill('SIGKILL');
     await once(server, 'close');
-    rmSync(folder, { recursive: true });
+    if (!keptFolder) rmSync(folder, { recursive: true });
   };
 }

@@ -44,8 +44,9 @@ export function Gate() {
   if (failure) {
     return (
       <Screen contentStyle={layout.centre}>
-        <EmptyState icon="alert-circle" title="Couldn't open your diary" hint={failure}>
+        <EmptyState icon="alert-circle" title="Couldn't open your diary" hint={failure.message}>
           <Button label="Try again" onPress={restoreSession} />
+          {failure.user && <Button kind="link" label="Sign out" onPress={() => signOut(failure)} />}
         </EmptyState>
       </Screen>
     );

@@ -18,7 +18,7 @@ export async function openAccountStorage(device, userId) {
 
   return {
     read,
-    /** All or nothing on Android and the web, and in order on iOS. Refused in every tab once erased. */
+    /** Refused, in every tab, once the account has been erased. */
     write: (entries) =>
       withDisk(async () => {
         if (!(await isOpen())) throw new Error('This account has been deleted.');

@@ -25,7 +25,9 @@ export function createSender(baseURL, options) {
   const http = create({ baseURL, timeout: TIMEOUT_MS, ...options });
   return (config) =>
     http.request(config).then(
-      ({ data }) => data,
+      // A web page in place of a reply is some network's sign-in page.
+      ({ data, headers }) =>
+        headers['content-type']?.startsWith('text/html') ? Promise.reject(classify({})) : data,
       (error) => Promise.reject(classify(error)),
     );
 }

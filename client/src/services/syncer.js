@@ -1,6 +1,16 @@
 import { recordKinds } from '../../../core/records.js';
 
 const RECORDS_PER_PUSH = 200;
+// At most 750 KB, which passes a proxy's usual 1 MB limit too. The largest record is smaller.
+const CHARACTERS_PER_PUSH = 250_000;
+const TIMEOUT_MS = 60_000;
+
+function fitOnePush(changes) {
+  let size = 0;
+  return changes.filter(
+    ({ record }, index) => (size += JSON.stringify(record).length) <= CHARACTERS_PER_PUSH || index === 0,
+  );
+}
 
 function toBody(changes) {
   const body = {};
@@ -14,32 +24,45 @@ function toBody(changes) {
 const changesIn = (page) =>
   Object.keys(recordKinds).flatMap((kind) => [page[kind] ?? []].flat().map((record) => ({ kind, record })));
 
-/** Returns `sync()`: sends the outbox, then takes what is new. Safe to repeat or to cut off at any point. */
-export function createSyncer({ replica, request }) {
-  async function push() {
-    for (;;) {
-      const changes = await replica.unsent(RECORDS_PER_PUSH);
-      if (changes.length === 0) return;
-      const { rejected } = await request({ method: 'PUT', url: '/sync', data: toBody(changes) }).catch(
-        (error) => {
-          if (error.body?.rejected) return error.body;
-          throw error;
-        },
-      );
-      await replica.acknowledge(changes, rejected);
+/** Returns `sync()`: sends the outbox and takes what is new. Safe to repeat or to cut off at any point. */
+export function createSyncer({ replica, request, now = Date.now }) {
+  const call = (config) => request({ url: '/sync', timeout: TIMEOUT_MS, ...config });
+
+  /** Gives the changes that the server took. */
+  async function push(changes) {
+    const { rejected } = await call({ method: 'PUT', data: toBody(changes) }).catch((error) => {
+      if (error.body?.rejected) return error.body;
+      throw error;
+    });
+    const judged = changes.map((change) => ({
+      ...change,
+      problem: rejected.find(({ kind, id }) => kind === change.kind && id === (change.record.id ?? kind))
+        ?.message,
+    }));
+    if (rejected.length > 0) await replica.setAside(judged.filter(({ problem }) => problem));
+    return judged.filter(({ problem }) => !problem);
+  }
+
+  // A change waits until the cursor covers it. A server restored to before it then has to refuse that cursor.
+  async function pull(accepted) {
+    for (let isDone = false; !isDone;) {
+      const since = await replica.cursor();
+      const askedAt = now();
+      const page = await call({ params: { since } });
+      // The server read its clock at some point during the request, which a sleeping phone can stretch to hours.
+      const offsetRange = [now(), askedAt].map((time) => Date.parse(page.serverTime) - time);
+      if (page.restarted) accepted = [];
+      isDone = await replica.receive({ ...page, since, arrived: changesIn(page), accepted, offsetRange });
     }
   }
 
-  async function pull() {
-    for (let hasMore = true; hasMore;) {
-      const page = await request({ url: '/sync', params: { since: await replica.cursor() } });
-      await replica.receive(changesIn(page), page);
-      hasMore = page.hasMore;
-    }
-  }
+  const nextPush = async () => fitOnePush(await replica.unsent(RECORDS_PER_PUSH));
 
-  return async () => {
-    await push();
-    await pull();
+  return async function sync() {
+    let changes = await nextPush();
+    do {
+      await pull(changes.length > 0 ? await push(changes) : []);
+      changes = await nextPush();
+    } while (changes.length > 0);
   };
 }

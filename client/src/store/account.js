@@ -13,7 +13,7 @@ export async function openAccount({ user, accessToken, device, secrets, send, on
   const storage = await openAccountStorage(device, user.id);
   const replica = await openReplica(storage, now);
   const request = createConnection({ send, secrets, storage, userId: user.id, accessToken, onRejected });
-  const exchange = createSyncer({ replica, request });
+  const exchange = createSyncer({ replica, request, now });
   const wasBeingDeleted = async () => (await storage.read([DELETING]))[0] !== null;
 
   const sync = () =>

@@ -16,7 +16,7 @@ const REVOKE_APPLE =
 const signedOut = { account: null, notice: null, failure: null, isReturning: false };
 
 /**
- * `notice` tells a signed-out user why; `failure` is why the stored diary would not open.
+ * `notice` tells a signed-out user why; `failure` is `{message, user}` when the stored diary would not open.
  * `isReturning` is whether someone has signed in on this device before.
  */
 export const useSession = create(() => ({ restoring: true, ...signedOut }));
@@ -74,9 +74,9 @@ export async function beginSession({ user, accessToken, refreshToken }) {
   deviceStore.announce('session');
 }
 
-export async function signOut(account) {
-  const refreshToken = await secretStore.read(refreshTokenKey(account.user.id));
-  await leave(account);
+export async function signOut({ user }) {
+  const refreshToken = await secretStore.read(refreshTokenKey(user.id));
+  await leave({ user });
   // Offline, the token is gone from the phone all the same, and expires on the server.
   send({ method: 'POST', url: '/auth/logout', data: { refreshToken } }).catch(() => {});
 }
@@ -87,12 +87,13 @@ export async function deleteAccount(account) {
 }
 
 export async function restoreSession() {
+  let user;
   try {
-    const [user] = await deviceStore.read([USER_KEY]);
+    [user] = await deviceStore.read([USER_KEY]);
     if (!user) await showWelcome();
     else if (user.id !== useSession.getState().account?.user.id) await enter(user);
   } catch (error) {
-    show({ failure: error.message });
+    show({ failure: { message: error.message, user } });
   }
 }
 

@@ -8,13 +8,17 @@ const FIRST_RETRY_MS = 1000;
 /** `failure` is the last attempt's RequestError; `syncedAt` changes after each success. */
 export const useSyncStatus = create(() => ({ failure: null, syncedAt: null }));
 
+// A sync that outlives its sign-in says nothing about the next user's.
+const signedOut = new WeakSet();
+
 export async function syncNow(account) {
+  const report = (status) => signedOut.has(account) || useSyncStatus.setState(status);
   try {
     await account.sync();
-    useSyncStatus.setState({ failure: null, syncedAt: Date.now() });
+    report({ failure: null, syncedAt: Date.now() });
     return true;
   } catch (failure) {
-    useSyncStatus.setState({ failure });
+    report({ failure });
     return false;
   }
 }
@@ -23,11 +27,10 @@ export async function syncNow(account) {
 export function keepSynced(account) {
   let timer;
   let failures = 0;
-  let stopped = false;
 
   function schedule(delayMs) {
     clearTimeout(timer);
-    if (!stopped) timer = setTimeout(attempt, delayMs);
+    if (!signedOut.has(account)) timer = setTimeout(attempt, delayMs);
   }
 
   const hasUnsent = ({ outbox }) => Object.values(outbox).some(({ problem }) => !problem);
@@ -39,16 +42,18 @@ export function keepSynced(account) {
     else schedule(hasUnsent(account.replica.store.getState()) ? AFTER_EDIT_MS : IDLE_MS);
   }
 
+  signedOut.delete(account);
   useSyncStatus.setState(useSyncStatus.getInitialState());
   schedule(0);
   const stops = [
     onWake(() => schedule(0)),
     account.replica.store.subscribe((state, before) => {
-      if (state.outbox !== before.outbox && hasUnsent(state)) schedule(AFTER_EDIT_MS);
+      const mustRefetch = state.manifest.cursor === null && before.manifest.cursor !== null;
+      if (mustRefetch || (state.outbox !== before.outbox && hasUnsent(state))) schedule(AFTER_EDIT_MS);
     }),
   ];
   return () => {
-    stopped = true;
+    signedOut.add(account);
     clearTimeout(timer);
     for (const stop of stops) stop();
   };

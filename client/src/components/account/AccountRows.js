@@ -6,11 +6,13 @@ import { syncNow } from '../../store/sync-schedule';
 import { ListRow } from '../common/ListRow';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
+const PATIENCE_MS = 10_000;
 const providerNames = { apple: 'Signed in with Apple', google: 'Signed in with Google' };
 
 async function signOutAfterSync(account) {
   const countUnsent = () => Object.keys(account.replica.store.getState().outbox).length;
-  if (countUnsent() > 0) await syncNow(account);
+  if (countUnsent() > 0)
+    await Promise.race([syncNow(account), new Promise((resolve) => setTimeout(resolve, PATIENCE_MS))]);
   const unsent = countUnsent();
   const mayLeave =
     unsent === 0 ||

@@ -1,84 +1,73 @@
 import { supersedes } from '../../../../core/merge.js';
-import { idOf, kindOfShard, outboxEntry, refOf } from './shards';
+import { recordKinds } from '../../../../core/records.js';
+import { idOf, isMonth, refOf, splitRef } from './shards';
 
-const splitRef = (ref) => ref.split(':');
+/** The replica's side of sync: what to send, what the server refused, and what arrived. */
+export function createExchange({ store, versions, transact }) {
+  const isStillWaiting = ({ ref, record }) => store.getState().outbox[ref]?.updatedAt === record.updatedAt;
 
-/** The replica's side of sync: what to send, what was accepted, and what arrived. */
-export function createExchange({ store, find, transact }, now) {
-  const waitingVersion = (kind, id, { shard, updatedAt }) =>
-    shard ? find(kind, id) : { id, deleted: true, updatedAt };
-
+  /** The oldest `limit` waiting changes, each `{ref, kind, record}`. */
   const unsent = (limit) =>
-    transact(async ({ load, commit }) => {
+    transact(async ({ locate }) => {
       const { outbox } = store.getState();
-      const waiting = Object.entries(outbox)
-        .filter(([, entry]) => !entry.problem)
+      const refs = Object.keys(outbox)
+        .filter((ref) => !outbox[ref].problem)
         .slice(0, limit);
-      await load((name) => waiting.some(([, { shard }]) => shard === name));
-      const changes = waiting.map(([ref, entry]) => ({
-        ref,
-        entry,
-        kind: splitRef(ref)[0],
-        record: waitingVersion(...splitRef(ref), entry),
-      }));
-      // A write that was cut short leaves an entry without its record.
-      const orphans = new Set(changes.filter(({ record }) => !record).map(({ ref }) => ref));
-      if (orphans.size > 0)
-        await commit({
-          outbox: Object.fromEntries(Object.entries(outbox).filter(([ref]) => !orphans.has(ref))),
-        });
-      return changes.filter(({ record }) => record);
+      await locate(refs);
+      return refs.map((ref) => ({ ref, kind: splitRef(ref)[0], record: versions.get(ref) }));
     });
 
-  const acknowledge = (sent, rejected) =>
+  /** Holds back changes, each with the server's `problem`, until the user edits or discards them. */
+  const setAside = (refused) =>
     transact(({ commit }) => {
       const outbox = { ...store.getState().outbox };
-      const problems = new Map(rejected.map(({ kind, id, message }) => [refOf(kind, id), message]));
-      for (const { ref, entry } of sent) {
-        const wasEditedSince = outbox[ref]?.updatedAt !== entry.updatedAt;
-        if (wasEditedSince) continue;
-        if (problems.has(ref)) outbox[ref] = { ...entry, problem: problems.get(ref) };
-        else delete outbox[ref];
-      }
+      for (const { ref, problem } of refused.filter(isStillWaiting))
+        outbox[ref] = { ...outbox[ref], problem };
       return commit({ outbox });
     });
 
-  /** After the server lost its history, everything here has to go up again. */
-  function everythingAsUnsent() {
-    const { profile, settings, targets, foods, dishes, months } = store.getState();
-    const held = {
-      profile: [profile],
-      settings: [settings],
-      targets,
-      foods: [...foods.values()],
-      dishes: [...dishes.values()],
-      meals: Object.values(months).flat(),
-    };
-    return Object.entries(held).flatMap(([kind, records]) =>
-      records.filter(Boolean).map((record) => [refOf(kind, idOf(kind, record)), outboxEntry(kind, record)]),
-    );
-  }
-
-  const receive = (arrived, { cursor, hasMore, serverTime, restarted }) => {
-    const clockOffsetMs = Date.parse(serverTime) - now();
-    return transact(async ({ load, commit }) => {
-      // A meal that isn't in memory may be in a month that has not been read yet.
-      const mayBeUnread = arrived.some(({ kind, record }) => kind === 'meals' && !find(kind, record.id));
-      if (mayBeUnread || restarted) await load((name) => kindOfShard(name) === 'meals');
-      const { outbox: before, manifest } = store.getState();
-      const outbox = { ...(restarted && Object.fromEntries(everythingAsUnsent())), ...before };
-      const changes = arrived.filter(({ kind, record }) => {
-        const id = idOf(kind, record);
-        const waiting = outbox[refOf(kind, id)];
-        if (waiting && !supersedes(record, waitingVersion(kind, id, waiting))) return false;
-        delete outbox[refOf(kind, id)];
-        return JSON.stringify(record) !== JSON.stringify(find(kind, id));
-      });
-      await commit({ changes, outbox, cursor, clockOffsetMs, caughtUp: manifest.caughtUp || !hasMore });
+  /** Gives up a refused change. The next sync reads from the start, to bring back the server's version. */
+  const discardRefused = (kind, id) =>
+    transact(async ({ locate, commit }) => {
+      const { [refOf(kind, id)]: entry, ...outbox } = store.getState().outbox;
+      if (!entry?.problem) return;
+      await locate([refOf(kind, id)]);
+      // The app cannot be without a profile meanwhile.
+      await commit({ changes: recordKinds[kind].single ? [] : [{ kind, id }], outbox, cursor: null });
     });
-  };
 
-  const cursor = () => transact(() => store.getState().manifest.cursor ?? undefined);
+  const everythingAsUnsent = () =>
+    Object.fromEntries([...versions].map(([ref, { updatedAt }]) => [ref, { updatedAt }]));
 
-  return { unsent, acknowledge, receive, cursor };
+  /**
+   * Stores a page of `arrived` records, unless the cursor has moved from `since`. `accepted` are the changes
+   * that the server took just before: its version of those stands, and they stop waiting at the last page.
+   */
+  const receive = ({ since, arrived, accepted, cursor, hasMore, restarted, offsetRange: [least, most] }) =>
+    transact(async ({ load, locate, commit }) => {
+      const { manifest } = store.getState();
+      if (manifest.cursor !== since) return false;
+      const incoming = arrived.map(({ kind, record }) => ({ kind, id: idOf(kind, record), record }));
+      await (restarted ? load(isMonth) : locate(incoming.map(({ kind, id }) => refOf(kind, id))));
+
+      // A server that has lost its history is owed everything here, deletions included.
+      const outbox = { ...(restarted && everythingAsUnsent()), ...store.getState().outbox };
+      const settled = new Set(accepted.filter(isStillWaiting).map(({ ref }) => ref));
+      const changes = incoming.filter(({ kind, id, record }) => {
+        const ref = refOf(kind, id);
+        const held = versions.get(ref);
+        if (outbox[ref] && !settled.has(ref) && supersedes(held, record)) return false;
+        delete outbox[ref];
+        return !held || JSON.stringify(record) !== JSON.stringify(held);
+      });
+      if (!hasMore) for (const ref of settled) delete outbox[ref];
+
+      const clockOffsetMs = Math.min(Math.max(manifest.clockOffsetMs, least), most);
+      await commit({ changes, outbox, cursor, clockOffsetMs, caughtUp: manifest.caughtUp || !hasMore });
+      return !hasMore;
+    });
+
+  const cursor = () => transact(() => store.getState().manifest.cursor);
+
+  return { unsent, setAside, discardRefused, receive, cursor };
 }

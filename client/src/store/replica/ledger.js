@@ -1,14 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import { emptyManifest } from './format';
-import { idOf, kindOfShard, refOf, shardOf, viewOf } from './shards';
-
-const OUTBOX = 'outbox';
+import { emptyManifest, readManifest, readShards, writeShards } from './format';
+import { idOf, isMonth, kindOfShard, refOf, shardOf, viewOf } from './shards';
 
 /**
  * An account's records in memory and in storage, changed only in transactions.
  * The manifest counts each shard's revisions, which is how one tab notices another's writes.
  */
-export function createLedger(storage) {
+export function createLedger(storage, steps) {
   const store = createStore(() => ({
     profile: null,
     settings: null,
@@ -16,96 +14,87 @@ export function createLedger(storage) {
     foods: new Map(),
     dishes: new Map(),
     months: {},
-    // Changes that the server lacks, by ref: `{updatedAt, shard, problem}`. A deletion has no shard.
+    // Changes that the server lacks, by ref: `{updatedAt, problem}`, with a problem if it refused them.
     outbox: {},
-    manifest: emptyManifest(),
+    manifest: emptyManifest(steps),
     fullyLoaded: false,
   }));
   const shards = new Map();
-  const homes = new Map();
+  // Every record and deletion marker in memory, by ref.
+  const versions = new Map();
   const loadedRevisions = new Map();
+  let isOpen = false;
+
+  const entriesOf = (name) => {
+    const kind = kindOfShard(name);
+    return (shards.get(name) ?? []).map((record) => [refOf(kind, idOf(kind, record)), record]);
+  };
 
   function adopt(changed, manifest) {
-    const { [OUTBOX]: outbox = store.getState().outbox, ...records } = changed;
+    const { outbox = store.getState().outbox, ...records } = changed;
     const names = Object.keys(records);
-    const refsIn = (name) =>
-      (shards.get(name) ?? []).map((record) => refOf(kindOfShard(name), idOf(kindOfShard(name), record)));
-    for (const name of names) for (const ref of refsIn(name)) homes.delete(ref);
-    for (const name of names) {
-      shards.set(name, records[name]);
-      for (const ref of refsIn(name)) homes.set(ref, name);
-    }
+    for (const [ref] of names.flatMap(entriesOf)) versions.delete(ref);
+    for (const name of names) shards.set(name, records[name]);
+    for (const [ref, record] of names.flatMap(entriesOf)) versions.set(ref, record);
     for (const name of Object.keys(changed)) loadedRevisions.set(name, manifest.revisions[name]);
     const fullyLoaded = Object.keys(manifest.revisions).every((name) => loadedRevisions.has(name));
     store.setState((view) => ({ ...viewOf(shards, names, view), outbox, manifest, fullyLoaded }));
   }
 
-  async function load(isWanted, manifest = store.getState().manifest) {
-    const names = Object.keys(manifest.revisions).filter(
-      (name) => isWanted(name) && loadedRevisions.get(name) !== manifest.revisions[name],
-    );
-    if (names.length === 0 && JSON.stringify(manifest) === JSON.stringify(store.getState().manifest)) return;
-    const values = await storage.read(names);
-    adopt(
-      Object.fromEntries(names.map((name, index) => [name, values[index] ?? (name === OUTBOX ? {} : [])])),
-      manifest,
-    );
+  const staleAmong = (isWanted, { revisions }) =>
+    Object.keys(revisions).filter((name) => isWanted(name) && loadedRevisions.get(name) !== revisions[name]);
+
+  async function load(isWanted) {
+    const { manifest } = store.getState();
+    const names = staleAmong(isWanted, manifest);
+    if (names.length > 0) adopt(await readShards(storage, manifest, names), manifest);
   }
 
+  /** Months are read on demand at first; after that, whatever another tab has touched. */
   async function catchUp() {
-    const manifest = (await storage.read(['manifest']))[0] ?? emptyManifest();
-    const known = store.getState().manifest.revisions;
-    const isOpening = loadedRevisions.size === 0;
-    // Months are read on demand at first; after that, whatever another tab has touched.
-    await load(
-      (name) => kindOfShard(name) !== 'meals' || (!isOpening && known[name] !== manifest.revisions[name]),
-      manifest,
-    );
+    const manifest = await readManifest(storage, steps);
+    const known = store.getState().manifest;
+    if (isOpen && JSON.stringify(manifest) === JSON.stringify(known)) return;
+    const wasTouched = (name) => isOpen && known.revisions[name] !== manifest.revisions[name];
+    const names = staleAmong((name) => !isMonth(name) || wasTouched(name), manifest);
+    adopt(await readShards(storage, manifest, names), manifest);
+    isOpen = true;
   }
 
-  function find(kind, id) {
-    return shards.get(homes.get(refOf(kind, id)))?.find((record) => idOf(kind, record) === id);
+  /** A meal that is not in memory may be in a month that has not been read yet. */
+  async function locate(refs) {
+    if (refs.some((ref) => ref.startsWith(refOf('meals', '')) && !versions.has(ref))) await load(isMonth);
   }
 
-  /** Stores `changes` (`{kind, record}`, a deletion marker removing) with the new outbox and manifest fields. */
+  /** Stores `changes`, each `{kind, id, record}`, with the outbox and manifest fields. No record leaves no trace. */
   async function commit({ changes = [], outbox, ...fields }) {
-    const targets = new Set(
-      changes.filter(({ record }) => !record.deleted).map(({ kind, record }) => shardOf(kind, record)),
-    );
+    const targets = new Set(changes.map(({ kind, record }) => record && shardOf(kind, record)));
     await load((name) => targets.has(name));
     const drafts = new Map();
-    const draftOf = (name) => {
-      if (!drafts.has(name))
-        drafts.set(
-          name,
-          new Map((shards.get(name) ?? []).map((record) => [idOf(kindOfShard(name), record), record])),
-        );
+    const draftFor = (kind, record) => {
+      const name = shardOf(kind, record);
+      if (!drafts.has(name)) drafts.set(name, new Map(entriesOf(name)));
       return drafts.get(name);
     };
-    for (const { kind, record } of changes) {
-      const id = idOf(kind, record);
-      const home = homes.get(refOf(kind, id));
-      if (home) draftOf(home).delete(id);
-      if (!record.deleted) draftOf(shardOf(kind, record)).set(id, record);
+    for (const { kind, id, record } of changes) {
+      const ref = refOf(kind, id);
+      if (versions.has(ref)) draftFor(kind, versions.get(ref)).delete(ref);
+      if (record) draftFor(kind, record).set(ref, record);
     }
-    // In this order, a write that is cut short can only cause a harmless resend or refetch.
-    const entries = [
-      ...(outbox ? [[OUTBOX, outbox]] : []),
-      ...[...drafts].map(([name, records]) => [name, [...records.values()]]),
-    ];
-    const { manifest: before } = store.getState();
-    const manifest = { ...before, ...fields, revisions: { ...before.revisions } };
-    for (const [name] of entries) manifest.revisions[name] = (manifest.revisions[name] ?? 0) + 1;
-    await storage.write([...entries, ['manifest', manifest]]);
-    adopt(Object.fromEntries(entries), manifest);
+    const before = store.getState();
+    const changed = Object.fromEntries([...drafts].map(([name, records]) => [name, [...records.values()]]));
+    if (outbox && JSON.stringify(outbox) !== JSON.stringify(before.outbox)) changed.outbox = outbox;
+    const hasNewField = Object.entries(fields).some(([name, value]) => before.manifest[name] !== value);
+    if (Object.keys(changed).length === 0 && !hasNewField) return;
+    adopt(changed, await writeShards(storage, { ...before.manifest, ...fields }, changed));
     storage.announce('records');
   }
 
   const transact = (work) =>
     storage.exclusively('write', async () => {
       await catchUp();
-      return work({ load, commit });
+      return work({ load, locate, commit });
     });
 
-  return { store, find, transact, isLoaded: (name) => loadedRevisions.has(name) };
+  return { store, versions, transact, isLoaded: (name) => loadedRevisions.has(name) };
 }

@@ -4,46 +4,50 @@ import { recordKinds } from '../../../../core/records.js';
 import { createExchange } from './exchange';
 import { upgradeStorage } from './format';
 import { createLedger } from './ledger';
-import { kindOfShard, monthShard, outboxEntry, refOf } from './shards';
+import { isMonth, monthShard, refOf } from './shards';
 
 export const RECENT_DAYS = 45;
 const MONTHS_PER_READ = 3;
 
+function checked(kind, record) {
+  const { data, error } = recordKinds[kind].schema.safeParse(record);
+  if (error) throw new Error(`Couldn't save that. ${error.issues[0].message}.`, { cause: error });
+  return data;
+}
+
 /** This device's copy of an account's records. Screens read `store`; every change is on disk before it shows. */
-export async function openReplica(storage, now = Date.now) {
-  await storage.exclusively('write', () => upgradeStorage(storage));
-  const ledger = createLedger(storage);
-  const { store, find, transact } = ledger;
-  // Kept so that an undo outranks the deletion that it takes back.
-  const deletions = new Map();
+export async function openReplica(storage, now = Date.now, steps) {
+  await storage.exclusively('write', () => upgradeStorage(storage, steps));
+  const ledger = createLedger(storage, steps);
+  const { store, versions, transact } = ledger;
 
   const serverNow = () => now() + store.getState().manifest.clockOffsetMs;
   const loadShards = (isWanted) => transact(({ load }) => load(isWanted));
+
+  function find(kind, id) {
+    const version = versions.get(refOf(kind, id));
+    return version?.deleted ? undefined : version;
+  }
 
   /**
    * Applies `[{kind, id, change}]` together. `change(current)` gives the new record, null to delete, or
    * `current` to leave it. A `yielding` edit is stamped just after the last, so any edit by the user beats it.
    */
   const edit = (edits, { yielding } = {}) =>
-    transact(async ({ commit }) => {
+    transact(async ({ locate, commit }) => {
+      await locate(edits.map(({ kind, id }) => refOf(kind, id)));
       const outbox = { ...store.getState().outbox };
       const changes = edits.flatMap(({ kind, id = kind, change }) => {
-        const ref = refOf(kind, id);
         const current = find(kind, id);
         const next = change(current);
         if (next === current || (!next && !current)) return [];
-        const updatedAt = stampAfter(
-          current ?? outbox[ref] ?? deletions.get(ref),
-          yielding ? 0 : serverNow(),
-        );
-        const record = next
-          ? recordKinds[kind].schema.parse({ ...next, updatedAt })
-          : { id, deleted: true, updatedAt };
-        if (!next) deletions.set(ref, record);
-        outbox[ref] = outboxEntry(kind, record);
-        return [{ kind, record }];
+        // Stamped after a deletion marker too, so that an undo outranks the deletion that it takes back.
+        const updatedAt = stampAfter(versions.get(refOf(kind, id)), yielding ? 0 : serverNow());
+        outbox[refOf(kind, id)] = { updatedAt };
+        const record = next ? checked(kind, { ...next, updatedAt }) : { id, deleted: true, updatedAt };
+        return [{ kind, id, record }];
       });
-      if (changes.length > 0) await commit({ changes, outbox });
+      await commit({ changes, outbox });
     });
 
   /** Reads the older months a few at a time, newest first, so that taps get in between. */
@@ -58,7 +62,7 @@ export async function openReplica(storage, now = Date.now) {
   }
 
   const firstRecent = monthShard(monthOf(shiftDay(dayOf(now()), -RECENT_DAYS)));
-  await loadShards((name) => kindOfShard(name) === 'meals' && name >= firstRecent);
+  await loadShards((name) => isMonth(name) && name >= firstRecent);
 
   return {
     store,
@@ -70,7 +74,8 @@ export async function openReplica(storage, now = Date.now) {
     update: (kind, id, change, options) => edit([{ kind, id, change }], options),
     remove: (kind, id) => edit([{ kind, id, change: () => null }]),
     loadMonths: (months) => loadShards((name) => months.map(monthShard).includes(name)),
-    followOtherTabs: () => storage.onAnnounced('records', () => transact(() => {})),
-    ...createExchange(ledger, now),
+    // A failure here comes up again, and is shown, at the next save or sync.
+    followOtherTabs: () => storage.onAnnounced('records', () => transact(() => {}).catch(() => {})),
+    ...createExchange(ledger),
   };
 }

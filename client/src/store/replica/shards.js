@@ -5,32 +5,32 @@ import { recordKinds } from '../../../../core/records.js';
 
 export const monthShard = (month) => `meals/${month}`;
 export const kindOfShard = (shard) => shard.split('/')[0];
+const holdsDeletions = (shard) => shard.includes('/deleted/');
+export const isMonth = (shard) => kindOfShard(shard) === 'meals' && !holdsDeletions(shard);
 
 export function shardOf(kind, record) {
+  if (record.deleted) return `${kind}/deleted/${record.id[0]}`;
   if (kind === 'meals') return monthShard(monthOf(record.date));
   return kind === 'foods' || kind === 'dishes' ? `${kind}/${record.id[0]}` : kind;
 }
 
 export const idOf = (kind, record) => (recordKinds[kind].single ? kind : record.id);
 export const refOf = (kind, id) => `${kind}:${id}`;
+export const splitRef = (ref) => ref.split(':');
 
 /** The parts of the screens' state that the `changed` shards feed. The rest keep their identity. */
 export function viewOf(shards, changed, view) {
   const recordsOf = (kind) =>
-    [...shards].flatMap(([shard, records]) => (kindOfShard(shard) === kind ? records : []));
+    [...shards].flatMap(([shard, records]) =>
+      kindOfShard(shard) === kind && !holdsDeletions(shard) ? records : [],
+    );
   const next = {};
-  for (const kind of new Set(changed.map(kindOfShard))) {
+  for (const kind of new Set(changed.filter((shard) => !holdsDeletions(shard)).map(kindOfShard))) {
     if (kind === 'meals') next.months = { ...view.months };
     else if (recordKinds[kind].single) next[kind] = recordsOf(kind)[0] ?? null;
     else if (kind === 'targets') next.targets = recordsOf(kind);
     else next[kind] = new Map(recordsOf(kind).map((record) => [record.id, record]));
   }
-  for (const shard of changed)
-    if (kindOfShard(shard) === 'meals') next.months[shard.split('/')[1]] = shards.get(shard);
+  for (const shard of changed.filter(isMonth)) next.months[shard.split('/')[1]] = shards.get(shard);
   return next;
 }
-
-export const outboxEntry = (kind, record) => ({
-  updatedAt: record.updatedAt,
-  shard: record.deleted ? null : shardOf(kind, record),
-});
