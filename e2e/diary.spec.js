@@ -10,6 +10,7 @@ import {
   saveReview,
   shown,
   signIn,
+  touchDrag,
 } from './support/actions.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { aMeal, anItem } from './support/records.js';
@@ -22,6 +23,7 @@ const lunchAndDinner = () => [
   aMeal(THURSDAY, { type: 'dinner', time: '19:00', items: [anItem({ name: 'Soup', kcal: 200 })] }),
 ];
 
+test.use({ hasTouch: true });
 test.beforeEach(({ page }) => page.clock.install({ time: `${THURSDAY}T20:00Z` }));
 
 test('acceptance 1: an empty diary', async ({ page, openApp }) => {
@@ -46,11 +48,11 @@ test('R19: a slanted scroll deletes nothing, and two deletions can both be undon
 }) => {
   await openApp({ meals: lunchAndDinner() });
   await openTab(page, 'Diary');
-  await drag(page, button(page, /^Lasagne/), [-130, -220]);
+  await touchDrag(page, button(page, /^Lasagne/), [-130, -220]);
   await button(page, 'More for Soup').click();
   await button(page, 'Delete').click();
   await expect(dayKcal(page)).toHaveText(/^500 /);
-  await drag(page, button(page, /^Lasagne/), [-200, 0]);
+  await touchDrag(page, button(page, /^Lasagne/), [-200, 0]);
   await expect(button(page, 'Undo')).toHaveCount(2);
   await button(page, 'Undo').first().click();
   await button(page, 'Undo').click();

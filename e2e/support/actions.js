@@ -49,3 +49,21 @@ export async function drag(page, locator, [x, y]) {
   await page.mouse.move(from[0] + x, from[1] + y, { steps: 12 });
   await page.mouse.up();
 }
+
+/** As `drag`, with a finger. Needs the `hasTouch` option. */
+export async function touchDrag(page, locator, [x, y]) {
+  await locator.scrollIntoViewIfNeeded();
+  const box = await locator.boundingBox();
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, share) =>
+    browser.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints:
+        type === 'touchEnd'
+          ? []
+          : [{ x: box.x + box.width * 0.8 + x * share, y: box.y + box.height / 2 + y * share }],
+    });
+  await touch('touchStart', 0);
+  for (let step = 1; step <= 20; step++) await touch('touchMove', step / 20);
+  await touch('touchEnd');
+}

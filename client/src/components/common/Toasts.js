@@ -17,7 +17,12 @@ export function Toasts() {
           style={[styles.toast, { borderLeftColor: tones[tone].bright }, !undo && styles.passive]}
         >
           <Icon name={tone === 'red' ? 'alert-circle' : 'checkmark-circle'} tone={tone} />
-          <AppText variant="label" numberOfLines={3} style={styles.message}>
+          <AppText
+            variant="label"
+            numberOfLines={undo ? 1 : 4}
+            onPress={() => dismiss(id)}
+            style={styles.message}
+          >
             {message}
           </AppText>
           {undo && (
@@ -56,5 +61,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
   },
   passive: { pointerEvents: 'none', paddingRight: space.md },
-  message: { flexShrink: 1, paddingVertical: 12 },
+  message: { flexShrink: 1, marginVertical: 12 },
 });

@@ -17,35 +17,36 @@ export function ItemChoices({ row: { id, item }, onSwap }) {
     onSwap(adoptItem({ ...chosen, phrase: item.phrase, ...changes }, choices));
   const kcalOf = ({ kcal }) => `${formatNumber(kcal)} kcal`;
   if (item.source === 'manual' || foods.length + portions.length === 0) return null;
+
+  const foodChips = foods.map((food, index) => (
+    <Chip
+      key={`food-${index}`}
+      icon="swap-horizontal"
+      label={food.name}
+      aria-label={`Switch to ${food.name}`}
+      detail={kcalOf(food)}
+      onPress={() =>
+        swap(food, { corrected: food.source === 'ai' || null }, { alternatives: inPlaceOf(food, foods) })
+      }
+    />
+  ));
+  const portionChips = portions.map((portion, index) => {
+    const label = portion.note ?? formatAmount(portion.qty, portion.unit, units);
+    return (
+      <Chip
+        key={`portion-${index}`}
+        icon="resize"
+        label={label}
+        aria-label={`Switch to ${label}`}
+        detail={kcalOf(portion)}
+        onPress={() => swap(portion, {}, { portions: inPlaceOf(portion, portions) })}
+      />
+    );
+  });
+  // Short of high confidence, the amount is usually what was guessed.
   return (
     <ChipRail>
-      {foods.map((food, index) => (
-        <Chip
-          key={index}
-          icon="swap-horizontal"
-          label={food.name}
-          aria-label={`Switch to ${food.name}`}
-          detail={kcalOf(food)}
-          onPress={() =>
-            swap(food, { corrected: food.source === 'ai' || null }, { alternatives: inPlaceOf(food, foods) })
-          }
-        />
-      ))}
-      {portions.map((portion, index) => {
-        const amount = formatAmount(portion.qty, portion.unit, units);
-        const label =
-          portion.unit === item.unit && portion.qty === item.qty ? (portion.note ?? amount) : amount;
-        return (
-          <Chip
-            key={index}
-            icon="resize"
-            label={label}
-            aria-label={`Switch to ${label}`}
-            detail={kcalOf(portion)}
-            onPress={() => swap(portion, {}, { portions: inPlaceOf(portion, portions) })}
-          />
-        );
-      })}
+      {item.confidence === 'high' ? [...foodChips, ...portionChips] : [...portionChips, ...foodChips]}
     </ChipRail>
   );
 }

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { isSaved } from '../../../../core/counting.js';
 import { nameDay } from '../../../../core/days.js';
+import { splitPhrases } from '../../../../core/text/phrases.js';
 import { mealLooks } from '../../constants/labels';
 import { layout } from '../../constants/theme';
 import { useAccount } from '../../hooks/account';
@@ -33,6 +34,7 @@ export function ReviewEditor({ meal }) {
   const form = useReviewForm(meal, save);
   const { values, changeRow, changeRows, setPlace } = form;
   const leave = useLeaveGuard(isSaved(meal) && form.hasEdits);
+  const [expectedItems] = useState(() => splitPhrases(meal.pendingText ?? '').length);
   const [isAdding, setAdding] = useState(false);
   const [rewordingId, setRewordingId] = useState(null);
   const rewording = values.rows.find(({ id }) => id === rewordingId);
@@ -104,7 +106,7 @@ export function ReviewEditor({ meal }) {
         <ItemCard
           key={row.id}
           row={row}
-          startsFolded={values.rows.length > ITEMS_SHOWN_OPEN}
+          startsFolded={Math.max(values.rows.length, expectedItems) > ITEMS_SHOWN_OPEN}
           submitted={form.submitCount > 0}
           onChange={changeRow}
           onMore={setRewordingId}

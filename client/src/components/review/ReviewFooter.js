@@ -44,7 +44,7 @@ export function ReviewFooter({ form, isPending, onCancel, onKeepDraft }) {
             {formatNumber(totals.kcal)} kcal
             {(totals.incomplete || isPending) && (
               <AppText variant="tag" tone="amber">
-                {' incomplete'}
+                {'\u2002incomplete'}
               </AppText>
             )}
           </AppText>
