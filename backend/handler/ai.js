@@ -5,15 +5,20 @@ import { chatReplySchema } from '../../core/chat.js';
 const loadEstimator = () => import('../../ai/estimator/index.js');
 const loadAgent = () => import('../../ai/agent/index.js');
 
+/** The estimator and the agent backed by the operator's language model, or null without one. */
+async function loadModel({ LLM_URL: url, LLM_MODEL: model, LLM_API_KEY: apiKey }, log) {
+  return url ? (await import('../../ai/llm/index.js')).withModel({ url, model, apiKey, log }) : null;
+}
+
 /** Every answer is checked against the schema that the app reads it with. */
-export const createAi = ({ billing, diaries, labelPhotos }) => ({
+export const createAi = ({ billing, diaries, labelPhotos, settings, log }) => ({
   async warm() {
     await (await loadEstimator()).warmEstimator();
     await (await loadAgent()).warmAgent();
   },
 
   async parseMeal(request) {
-    const { estimateMeal } = await loadEstimator();
+    const { estimateMeal } = (await loadModel(settings, log)) ?? (await loadEstimator());
     return parseMealReplySchema.parse(await estimateMeal(request));
   },
 
@@ -23,7 +28,7 @@ export const createAi = ({ billing, diaries, labelPhotos }) => ({
 
   async chat(userId, { message, context }) {
     await billing.requireChat(userId);
-    const { answerMessage } = await loadAgent();
+    const { answerMessage } = (await loadModel(settings, log)) ?? (await loadAgent());
     const diary = await diaries.diaryOf(userId);
     return chatReplySchema.parse(await answerMessage({ message, context, diary }));
   },
