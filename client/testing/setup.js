@@ -31,5 +31,9 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('@kingstinct/react-native-healthkit', () => require('./phone/healthkit'));
+jest.mock('react-native-health-connect', () => require('./phone/health-connect'));
+jest.mock('expo-notifications', () => require('./phone/notifications'));
+
 // The app talks to a real server over Node's sockets, at the address that `startServer` chooses.
 jest.mock('../src/services/server-address', () => ({ serverAddress: require('./server').serverAddress }));

@@ -4,8 +4,11 @@ import { EditGoal } from '../screens/EditGoal';
 import { EditPreferences } from '../screens/EditPreferences';
 import { FoodEditor } from '../screens/FoodEditor';
 import { Foods } from '../screens/Foods';
+import { Guide } from '../screens/Guide';
+import { Guides } from '../screens/Guides';
 import { MealReview } from '../screens/MealReview';
 import { MyProfile } from '../screens/MyProfile';
+import { Settings } from '../screens/Settings';
 
 /** The screens above the tabs, with their web addresses under /app/. */
 export const stackScreens = {
@@ -17,4 +20,7 @@ export const stackScreens = {
   DishEditor: { component: DishEditor, title: 'Dish', path: 'dish/:dishId?' },
   EditGoal: { component: EditGoal, title: 'Goal and targets', path: 'profile/goal' },
   EditPreferences: { component: EditPreferences, title: 'Food preferences', path: 'profile/preferences' },
+  Settings: { component: Settings, title: 'Settings', path: 'settings' },
+  Guides: { component: Guides, title: 'Guides', path: 'guides' },
+  Guide: { component: Guide, title: 'Guide', path: 'guides/:guideId' },
 };

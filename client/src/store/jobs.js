@@ -2,7 +2,9 @@ import { followClock } from './clock';
 import { followConnectivity } from './connectivity';
 import { keepEstimatingDrafts } from './estimates';
 import { notifyFailure } from './feedback';
+import { keepExportingMeals } from './health/export';
 import { keepUploadingPhotos } from './label-photos';
+import { keepReminding } from './reminder';
 import { keepSynced } from './sync-schedule';
 
 const HISTORY_DELAY_MS = 500;
@@ -21,6 +23,8 @@ const jobs = [
   keepSynced,
   keepEstimatingDrafts,
   keepUploadingPhotos,
+  keepExportingMeals,
+  keepReminding,
 ];
 
 export function startJobs(account) {

@@ -9,6 +9,7 @@ import { AppText } from '../common/AppText';
 import { KcalFigure } from '../common/KcalFigure';
 import { ListRow } from '../common/ListRow';
 import { MacroLine } from '../common/MacroLine';
+import { ExportNote } from '../settings/ExportNote';
 
 function DraftState({ meal }) {
   const hasFailed = useEstimates((estimates) => estimates[meal.id] === 'failed');
@@ -39,6 +40,7 @@ export function MealRow({ meal, standalone, ...row }) {
       {...row}
     >
       {!isSaved(meal) ? <DraftState meal={meal} /> : !standalone && <MacroLine values={totals} />}
+      <ExportNote meal={meal} />
     </ListRow>
   );
 }
