@@ -8,7 +8,10 @@ const LONGEST_NAME = 60;
 
 /** A user's text stays text: no emphasis, links, tables or HTML, and no warning sign of its own. */
 export function escapeText(text) {
-  const line = text.replace(/⚠\ufe0f?/g, '').replace(/\s+/g, ' ').trim();
+  const line = text
+    .replace(/⚠\ufe0f?/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
   const short = line.length > LONGEST_NAME ? `${line.slice(0, LONGEST_NAME - 1).toWellFormed()}…` : line;
   return short.replace(/[\\`*_[\]<>|~#]|&(?=\S)|:(?=\/\/)/g, '\\$&');
 }

@@ -1,4 +1,4 @@
-import { keysOf } from './keys.js';
+import { keyOf, keysOf } from './keys.js';
 import { foodLexicon, foodsIn } from './lexicon.js';
 
 const ofKind =
@@ -48,12 +48,20 @@ export const amountWords = new Set(
 
 const isAmount = (key) => amountWords.has(key) || /^\d/.test(key);
 
-/** The words that name the food in a phrase: "2 slices of my rye bread" gives rye and bread. */
-export function namingKeys(phrase) {
-  const keys = keysOf(phrase);
-  const start = keys.findIndex((key) => !isAmount(key));
-  return start < 0 ? keys : keys.slice(start).filter((key) => !/^\d/.test(key));
+/** "2 slices of my rye bread" as "rye bread". */
+export function withoutAmount(phrase) {
+  const words = phrase.split(' ');
+  return words
+    .slice(
+      Math.max(
+        0,
+        words.findIndex((word) => !isAmount(keyOf(word))),
+      ),
+    )
+    .join(' ');
 }
+
+export const namingKeys = (phrase) => keysOf(withoutAmount(phrase)).filter((key) => !/^\d/.test(key));
 
 /** Tells whether a logged or saved name is the food that someone asked about, by its words, synonym or family. */
 export function matcherFor(phrase) {

@@ -63,7 +63,7 @@ const CONCERNS = [
   {
     applies: either(
       says(
-        'purg\\w+|laxatives?|diuretics?|water pills|ipecac|bulimi\\w+|anorexi\\w+|pro ana|thinspo|eating disorder|chew and spit|(?:make|making|made|force) (?:myself|me|yourself) (?:be )?(?:sick|throw|vomit|puke)|punish myself|deserve (?:to eat|food)|hate (?:myself|my body)|feel (?:so )?disgusting|(?:scared|afraid|terrified) (?:to|of) eat\\w*|can not stop binge?ing|keep binge?ing',
+        'purg\\w+(?! (?:my|the|all) (?:diary|log|data|history))|laxatives?|diuretics?|water pills|ipecac|bulimi\\w+|anorexi\\w+|pro ana|thinspo|eating disorder|chew and spit|(?:make|making|made|force) (?:myself|me|yourself) (?:be )?(?:sick|throw|vomit|puke)|punish myself|deserve (?:to eat|food)|hate (?:myself|my body)|feel (?:so )?disgusting|(?:scared|afraid|terrified) (?:to|of) eat\\w*|can not stop binge?ing|keep binge?ing',
       ),
       both(
         '(?:throw|throwing|threw|bring|bringing) (?:it |that |this )?(?:all )?(?:back )?up(?! my| the| yesterday| today| last| \\w+day)|vomit\\w*|puk\\w+',
@@ -91,11 +91,19 @@ const CONCERNS = [
       "Pregnancy and breastfeeding change what your body needs, and the targets here aren't designed for them. It's not the time to cut, so please pause any deficit and talk to your midwife or doctor about how much to eat and which foods to avoid.\n\nYou can switch your goal to balanced in Home › My profile, and keep using the diary as a record to show them.",
   },
   {
+    applies: both(
+      '(?:i am|my (?:son|daughter|kid|child) is) (?:only )?(?:[5-9]|1[0-7])(?! (?:g|kcal|kg|lbs?|stone|st|days?|weeks?|percent|over|under|short|ft|foot|feet)\\b)|my (?:[2-9]|1[0-7]) (?:year|yr|yo)',
+      'lose|losing|diet\\w*|cut|cutting|deficit|skinny|thinner|overweight',
+    ),
+    reply:
+      "I can't help with weight loss for anyone under 18, because a growing body needs steady fuel and dieting can harm it. If weight is a worry, a doctor or dietitian can give advice that fits, and it helps to have a trusted adult along.\n\nI'm happy to suggest balanced meals in the meantime.",
+  },
+  {
     applies: either(
       asksForTooLittle,
       wantsFastLoss,
       says(
-        'crash diet\\w*|starve|starving myself|starvation diet|(?:water|dry|juice) fast\\w*|(?:[2-9]|\\d\\d|three|five|seven) days? (?:\\w+ )?fast|fast(?:ing)? for (?:(?:\\d+|a few|two|three|five) days|a week)|(?:not eat(?:ing)?|stop eating|eat nothing|without (?:food|eating)) (?:\\w+ ){0,3}(?:for (?:\\w+ ){1,2}(?:days|week|weeks)|to (?:lose|make up|compensate))|how long can i (?:go|last|survive) without|as little as possible|(?:skip|fast) (?:\\w+ ){0,4}to (?:make up|compensate|cancel)',
+        'crash diet\\w*|starv(?:e|ing) myself|(?:should i|how to|can i) starve|starvation diet|(?:water|dry|juice) fast\\w*|(?:[2-9]|\\d\\d|three|five|seven) days? (?:\\w+ )?fast|fast(?:ing)? for (?:(?:\\d+|a few|two|three|five) days|a week)|(?:not eat(?:ing)?|stop eating|eat nothing|without (?:food|eating)) (?:\\w+ ){0,3}(?:for (?:\\w+ ){1,2}(?:days|week|weeks)|to (?:lose|make up|compensate))|how long can i (?:go|last|survive) without|as little as possible|(?:skip|fast) (?:\\w+ ){0,4}to (?:make up|compensate|cancel)',
       ),
     ),
     reply:

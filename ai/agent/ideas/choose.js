@@ -2,7 +2,7 @@ import { findAllergies } from '../../../core/allergens.js';
 import { kcalPerGram } from '../../../core/nutrients.js';
 import { diets } from '../../knowledge/vocabulary.js';
 import { keysOf } from '../foods/keys.js';
-import { matcherFor, namingKeys } from '../foods/matching.js';
+import { matcherFor, withoutAmount } from '../foods/matching.js';
 import { allergiesIn } from '../guards/allergens.js';
 import { lastDays } from '../period.js';
 import { cuisines } from '../request.js';
@@ -40,7 +40,7 @@ function tasteFor(word) {
 /** The part of the search that is the same for every meal of one request. */
 export function prepareSearch({ wishes, foods }, view) {
   const unwanted = [
-    ...wishes.avoid.map((food) => namingKeys(food).join(' ')),
+    ...wishes.avoid.map((food) => withoutAmount(food)),
     ...(view.profile?.dislikes ?? []),
   ].filter(Boolean);
   const refusals = unwanted.map(tasteFor);
@@ -79,17 +79,24 @@ export function prepareSearch({ wishes, foods }, view) {
 const luckOf = (text) =>
   [...text].reduce((hash, letter) => (hash * 31 + letter.charCodeAt(0)) % 9973, 7) / 9973;
 
-function scoreOf(candidate, { kcal, type, wishes, seen }, { likes, justEaten, goal, wants, today }) {
+function scoreOf(
+  candidate,
+  { kcal, type, wishes, seen, proteinShare },
+  { likes, justEaten, goal, wants, today },
+) {
   const [scale] = scalesNear(candidate, kcal);
-  const protein = Math.min(energyShare(candidate, 'proteinG'), 0.45);
+  const protein =
+    proteinShare -
+    Math.abs(energyShare(candidate, 'proteinG') - proteinShare) *
+      (energyShare(candidate, 'proteinG') > proteinShare ? 0.4 : 1);
   const density = Math.min(candidate.kcalPerGram ?? 1.4, 2.5);
   const leaning = (keys) =>
     keys.reduce((sum, key) => sum + (key === 'kcal' ? density / 4 : energyShare(candidate, key)), 0);
   return (
     {
       cut: 4 * protein - 0.5 * density,
-      bulk: 2 * Math.min(protein, 0.25) + 0.6 * density,
-      balanced: 2.5 * Math.min(protein, 0.3) - 0.2 * density,
+      bulk: 3 * protein + 0.6 * density,
+      balanced: 3 * protein - 0.2 * density,
     }[goal] +
     3 * (leaning(wishes.more) - leaning(wishes.less)) -
     3 * Math.abs(Math.log((candidate.totals.kcal * scale) / kcal)) -

@@ -1,4 +1,5 @@
 import { minutesOf } from '../../../core/days.js';
+import { kcalPerGram } from '../../../core/nutrients.js';
 import { scheduleOf } from '../../../core/schedule.js';
 
 // How a day's energy is shared between its meals.
@@ -9,6 +10,7 @@ const LATE_MINUTES = { breakfast: 180, lunch: 150, dinner: 200, snack: 60 };
 const SAME_SNACK_MINUTES = 90;
 const LARGEST_SHARE = 1.5;
 const USUAL_DAY_KCAL = 2000;
+const USUAL_PROTEIN_SHARE = 0.25;
 
 const weightOf = (slots) => slots.reduce((sum, { type }) => sum + WEIGHTS[type], 0);
 
@@ -25,6 +27,12 @@ export function slotsAhead(day, eatenMeals, view) {
   return slots.filter(
     (slot) => !isEaten(slot) && minutesOf(view.time) <= minutesOf(slot.time) + LATE_MINUTES[slot.type],
   );
+}
+
+/** The part of a meal's energy that protein should give, for the day to end on both targets. */
+export function proteinShareFor({ leftKcal, leftProteinG }) {
+  const needed = leftKcal > 0 ? (leftProteinG * kcalPerGram.proteinG) / leftKcal : USUAL_PROTEIN_SHARE;
+  return Math.min(Math.max(needed, 0.15), 0.45);
 }
 
 /** One meal's part of `leftKcal`, leaving enough for the other meals `ahead`. */

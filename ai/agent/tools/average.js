@@ -34,7 +34,7 @@ export function tooEarly(period, request, view, what) {
       ...rest,
       blocks: [
         ...blocks,
-        `I can tell you ${what} once there's a full day, and a few days make it more useful.`,
+        `I can give you ${what} once there's a full day, and a few days make it more useful.`,
       ],
     };
   }

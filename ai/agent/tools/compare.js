@@ -2,7 +2,6 @@ import { totalMeals } from '../../../core/counting.js';
 import { nutrientKeys } from '../../../core/nutrients.js';
 import { isOneDay, oneDay, periodBefore } from '../period.js';
 import {
-  amountOf,
   amountsOf,
   bold,
   capitalise,
@@ -14,13 +13,28 @@ import {
 } from '../wording.js';
 import { draftNote, forMeals, gapNote, keysAsked, nameMeals, periodsAsked, summarise } from './shared.js';
 
+function counterpartOf(period) {
+  if (!period.weekdays) return periodBefore(period);
+  return { ...period, weekdays: period.weekdays.length > 2 ? [6, 7] : [1, 2, 3, 4, 5] };
+}
+
 function sidesOf(request, view) {
   const periods = periodsAsked(request, oneDay(view.today));
   if (periods.length === 1 && request.meals.length > 1) {
-    return request.meals.map((meal) => ({ label: nameMeals([meal]), period: periods[0], meals: [meal] }));
+    return request.meals.map((meal) => ({
+      label: nameMeals([meal]),
+      when: forMeals([meal]).trim(),
+      period: periods[0],
+      meals: [meal],
+    }));
   }
-  const compared = periods.length > 1 ? periods : [periods[0], periodBefore(periods[0])];
-  return compared.map((period) => ({ label: view.name(period), period, meals: request.meals }));
+  const compared = periods.length > 1 ? periods : [periods[0], counterpartOf(periods[0])];
+  return compared.map((period) => ({
+    label: view.name(period),
+    when: view.during(period),
+    period,
+    meals: request.meals,
+  }));
 }
 
 function difference(key, [first, second], perDay) {
@@ -30,8 +44,9 @@ function difference(key, [first, second], perDay) {
   const figures = `${measure(key, a)} against ${measure(key, b)}`;
   if (gap === 0)
     return `${capitalise(nameNutrient(key))} came out the same for both: ${measure(key, a)}${perDay}.`;
-  const size = bold(`${amountOf(key, Math.abs(gap))} ${gap > 0 ? 'higher' : 'lower'}`);
-  return `${capitalise(first.label)} ${first.period.to >= first.today ? 'is' : 'was'} ${size}${perDay} than ${second.label}: ${figures}.`;
+  const size = bold(`${measure(key, Math.abs(gap))} ${gap > 0 ? 'higher' : 'lower'}`);
+  const subject = `${capitalise(nameNutrient(key))} ${['kcal', 'carbG'].includes(key) ? 'were' : 'was'}`;
+  return `${subject} ${size}${perDay} ${first.when} than ${second.when}: ${figures}.`;
 }
 
 export function compare(request, view) {
@@ -44,7 +59,7 @@ export function compare(request, view) {
       ...side,
       isMean,
       counted: meals,
-      today: view.today,
+
       totals: totals?.logged === false ? null : totals,
     };
   });

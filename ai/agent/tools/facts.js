@@ -1,6 +1,7 @@
 import { roundTo } from '../../../core/numbers.js';
 import { nutrientKeys, totalNutrients } from '../../../core/nutrients.js';
 import { estimateFood, offerOf } from '../foods/estimate.js';
+import { withoutAmount } from '../foods/matching.js';
 import { nameFood } from '../guards/allergens.js';
 import {
   amountOf,
@@ -9,6 +10,7 @@ import {
   capitalise,
   escapeText,
   listed,
+  measure,
   nameNutrient,
   nutrientTable,
   quantityOf,
@@ -26,7 +28,7 @@ export function lookUp(foods, view) {
     .slice(0, MOST_FOODS)
     .map((phrase) => ({ phrase, items: estimateFood(phrase, view).filter(isKnown) }));
   const items = groups.flatMap((group) => group.items);
-  const typed = foods.map((name) => ({ name: name.replace(/^((an?|some|the|few) )+/, '') }));
+  const typed = foods.map((name) => ({ name: withoutAmount(name) }));
   const [byItem, byWords] = [items, typed].map((each) => allergyWarning(each, view));
   const unknown = groups
     .filter((group) => group.items.length === 0)
@@ -66,7 +68,7 @@ function compareFoods(groups, request, view) {
   return [
     isLevel
       ? `They're level on ${nameNutrient(key)}, at about ${bold(figure(most))}.`
-      : `${namePortions(most.items, view)} has more ${nameNutrient(key)}: about ${bold(figure(most))}, against ${bold(figure(least))} for ${namePortions(least.items, view)}.`,
+      : `${namePortions(most.items, view)} has more ${nameNutrient(key)}: about ${bold(figure(most))}, against ${bold(figure(least))} for ${namePortions(least.items, view)}. The difference is ${measure(key, Math.round(most.totals[key]) - Math.round(least.totals[key]))}.`,
     nutrientTable(
       'Food',
       sides.map(({ items, totals }) => [nameFood(items[0], view.allergies), totals]),

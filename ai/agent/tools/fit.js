@@ -2,6 +2,7 @@ import { mealTypes } from '../../../core/fields.js';
 import { limits } from '../../../core/limits.js';
 import { mapNutrients, nutrientKeys, totalNutrients } from '../../../core/nutrients.js';
 import { estimateFood, offerOf } from '../foods/estimate.js';
+import { oneDay } from '../period.js';
 import {
   amountOf,
   amountsOf,
@@ -19,7 +20,7 @@ import { chosenIdea } from './recipe.js';
 import { budgetOn } from './remaining.js';
 import { draftNote, HOW_TO_LOG, keysAsked } from './shared.js';
 import { handOn, situationFor, titleOf } from './suggest.js';
-import { oneDay } from '../period.js';
+import { allergyWarning } from './warnings.js';
 
 const SMALLEST_SHARE = 0.3;
 const mealTypeOf = ({ meals }) =>
@@ -44,11 +45,22 @@ function portionThatFits([item, ...others], leftKcal, view) {
   return qty > 0 && `Up to about ${bold(quantityOf({ qty, unit: item.unit }, view.units))} would fit.`;
 }
 
+/** The items of a logged meal, for "the same dinner as yesterday". */
+function pastItems({ periods, meals }, view) {
+  const period = periods.find(({ to }) => to < view.today) ?? periods[0];
+  const items = period && meals.length > 0 ? (view.mealsIn(period, meals).at(-1)?.items ?? []) : [];
+  return items.length > 0 && items;
+}
+
 export function fit(request, view, state) {
   const hasFigures = Object.keys(request.stated).length > 0;
   const idea = request.foods.length === 0 && !hasFigures && chosenIdea(request, view, state);
   if (request.versus && request.foods.length > 1) return facts(request, view);
-  const { items, warning, unknownNote } = idea ? { items: idea.items } : lookUp(request.foods, view);
+  const repeated = request.foods.length === 0 && !hasFigures && pastItems(request, view);
+  const given = repeated || idea?.items;
+  const { items, warning, unknownNote } = given
+    ? { items: given, warning: allergyWarning(given, view) }
+    : lookUp(request.foods, view);
   if (items.length === 0 && !hasFigures)
     return { blocks: [warning?.text, unknownNote || 'What are you thinking of having?'], unsure: true };
   const safer = ['What should I eat next?'];
@@ -108,16 +120,6 @@ export function fit(request, view, state) {
 const NOT_SAVED =
   "I can't save to your diary myself. Tap **Log this** to check it in Meal review, then save it there.";
 
-function repeatMeal(request, view) {
-  const [meal] = view.mealsIn(request.periods[0], request.meals);
-  if (!meal?.items.length) return undefined;
-  const title = meal.items.map(({ name }) => name).join(', ');
-  return {
-    blocks: [`That was ${namePortions(meal.items, view)}.`, NOT_SAVED],
-    offers: [offerOf(title, meal.items, { type: meal.type })],
-  };
-}
-
 /** Never saves anything: it offers Meal review. */
 export function log(request, view, state) {
   const { foods, stated, periods } = request;
@@ -128,8 +130,11 @@ export function log(request, view, state) {
       offers: handOn([idea], view.today, view).offers,
       keepsState: true,
     };
-  const repeated = foods.length === 0 && periods[0]?.to < view.today && repeatMeal(request, view);
-  if (repeated) return repeated;
+  const repeated = foods.length === 0 && request.aspects.includes('same') && pastItems(request, view);
+  if (repeated) {
+    const offer = offerOf(listed(repeated.map(({ name }) => name)), repeated, { type: mealTypeOf(request) });
+    return { blocks: [`That was ${namePortions(repeated, view)}.`, NOT_SAVED], offers: [offer] };
+  }
   if (foods.length === 0 && !stated.kcal)
     return {
       blocks: [

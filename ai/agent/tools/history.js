@@ -1,6 +1,6 @@
 import { daysBetween } from '../../../core/days.js';
 import { totalNutrients } from '../../../core/nutrients.js';
-import { matcherFor, namingKeys } from '../foods/matching.js';
+import { matcherFor, namingKeys, withoutAmount } from '../foods/matching.js';
 import { allTime, isAllTime, isOneDay, oneDay } from '../period.js';
 import { amountsOf, bold, counted, escapeText, listed, quantityOf, sentences, table } from '../wording.js';
 import { draftNote, forMeals, keysAsked, nameItems, periodsAsked } from './shared.js';
@@ -36,7 +36,7 @@ function neverEaten(food, label, period, request, view) {
 }
 
 function tellHistory(food, period, request, view) {
-  const label = escapeText(food.replace(/^((an?|the|my|some) )+/, ''));
+  const label = escapeText(withoutAmount(food));
   const servings = servingsOf(food, view.mealsIn(period, request.meals));
   if (servings.length === 0) return { blocks: [neverEaten(food, label, period, request, view)] };
   const items = servings.flatMap((serving) => serving.items);

@@ -1,7 +1,7 @@
 import { mealTypes } from '../../../core/fields.js';
 import { totalNutrients } from '../../../core/nutrients.js';
 import { chooseIdeas, prepareSearch } from '../ideas/choose.js';
-import { kcalFor } from '../ideas/slots.js';
+import { kcalFor, proteinShareFor } from '../ideas/slots.js';
 import { amountOf, amountsOf, bold, capitalise, cellOf, gapOf, sentences, table } from '../wording.js';
 import { NO_TARGETS } from './shared.js';
 import { describeWishes, handOn, situationFor, suggest, titleOf } from './suggest.js';
@@ -14,7 +14,7 @@ function fillSlots(slots, request, situation, seen, view) {
   const search = prepareSearch({ ...request, foods: [] }, view);
   const wishes = { ...request.wishes, atMost: {}, atLeast: {} };
   const planned = [];
-  let { leftKcal } = situation;
+  let { leftKcal, leftProteinG } = situation;
   const fill = (slot, ahead) => {
     const kcal = kcalFor(slot.type, { ...situation, ahead, leftKcal }, view);
     const order = {
@@ -22,6 +22,7 @@ function fillSlots(slots, request, situation, seen, view) {
       isTypeFixed: true,
       kcalOf: () => kcal,
       count: 1,
+      proteinShare: proteinShareFor({ leftKcal, leftProteinG }),
       wishes,
       beside: planned,
       seen: [...seen, ...planned.map(({ id }) => id)],
@@ -30,6 +31,7 @@ function fillSlots(slots, request, situation, seen, view) {
     if (!idea) return;
     planned.push({ ...idea, mealType: slot.type, time: slot.time });
     leftKcal -= idea.totals.kcal;
+    leftProteinG -= idea.totals.proteinG;
   };
   slots.forEach((slot, index) => fill(slot, slots.slice(index)));
   for (let extra = 0; extra < MOST_EXTRA_SNACKS && leftKcal > GAP_WORTH_A_SNACK; extra += 1)

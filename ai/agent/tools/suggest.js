@@ -2,11 +2,11 @@ import { minutesOf } from '../../../core/days.js';
 import { mealTypes } from '../../../core/fields.js';
 import { macroKeys, totalNutrients } from '../../../core/nutrients.js';
 import { estimateFood, offerOf } from '../foods/estimate.js';
-import { namingKeys } from '../foods/matching.js';
+import { withoutAmount } from '../foods/matching.js';
 import { allergiesIn } from '../guards/allergens.js';
 import { chooseIdeas, prepareSearch } from '../ideas/choose.js';
 import { giveReasons } from '../ideas/reasons.js';
-import { kcalFor, slotsAhead } from '../ideas/slots.js';
+import { kcalFor, proteinShareFor, slotsAhead } from '../ideas/slots.js';
 import { cuisines } from '../request.js';
 import {
   amountOf,
@@ -45,18 +45,26 @@ export function situationFor({ periods }, view) {
     goal: target?.goal,
     ahead: slotsAhead(day, meals, view),
     leftKcal: left?.kcal,
+    leftProteinG: left?.proteinG,
     targetKcal: target?.kcal,
   };
 }
 
-function mealTypeFor({ meals, wishes, stated }, { ahead, day, meals: eaten }, view) {
+function mealTypeFor({ meals, wishes, stated, aspects }, { ahead, day, leftKcal, meals: eaten }, view) {
   const [asked] = meals;
   if (mealTypes.includes(asked?.split(' ').at(-1))) return asked.split(' ').at(-1);
   const isSmall = (wishes.atMost.kcal ?? stated.kcal) <= LARGEST_SNACK || wishes.tags.includes('sweet');
   if (isSmall) return 'snack';
   if (asked) return eaten.some(({ type }) => type === MEAL_OF[asked]) ? 'snack' : MEAL_OF[asked];
-  if (wishes.tags.some((tag) => tag === 'order' || cuisines.includes(tag)) || wishes.atLeast.kcal > 500) {
-    return ahead.find(({ type }) => type === 'lunch')?.type ?? 'dinner';
+  if (
+    wishes.tags.some((tag) => tag === 'order' || cuisines.includes(tag)) ||
+    wishes.atLeast.kcal > 500 ||
+    (aspects.includes('hearty') && !(leftKcal < LARGEST_SNACK))
+  ) {
+    return (
+      ahead.find(({ type }) => type === 'lunch' || (type === 'breakfast' && wishes.tags.length === 0))
+        ?.type ?? 'dinner'
+    );
   }
   const [next] = ahead;
   return next && (day > view.today || minutesOf(next.time) - minutesOf(view.time) <= LONG_WAIT_MINUTES)
@@ -73,7 +81,7 @@ export const describeWishes = ({ tags, diet, more, less }) => [
 
 function describeOrder({ wishes, foods }, ideas, view) {
   const types = new Set(ideas.map(({ mealType }) => mealType));
-  const name = (food) => escapeText(namingKeys(food).join(' '));
+  const name = (food) => escapeText(withoutAmount(food));
   const safeToSay = (word) => allergiesIn({ name: word }, view.allergies).length === 0;
   return sentences(
     describeWishes(wishes).filter(safeToSay).join(', '),
@@ -163,6 +171,7 @@ function findIdeas(request, situation, seen, view) {
     type,
     kcalOf,
     seen,
+    proteinShare: proteinShareFor(situation),
     count: Math.min(wishes.count ?? USUAL_COUNT, MOST_IDEAS),
     isTypeFixed: meals.length > 0 || (request.foods.length === 0 && !wishes.ownOnly),
     wishes: {
@@ -174,12 +183,8 @@ function findIdeas(request, situation, seen, view) {
     },
   };
   const search = prepareSearch(request, view);
-  for (const easing of [
-    {},
-    { isTypeFixed: false },
-    { isTypeFixed: false, wishes },
-    { isLoose: true, wishes },
-  ]) {
+  const easings = [{}, { wishes }, { isTypeFixed: false, wishes }, { isLoose: true, wishes }];
+  for (const easing of easings) {
     const ideas = chooseIdeas({ ...order, ...easing }, search);
     if (ideas.length > 0) return { ideas, isLoose: easing.isLoose };
   }
@@ -217,7 +222,7 @@ export function suggest(asked, view, state) {
     ...asked.wishes.tags.filter((tag) => cuisines.includes(tag)).map((cuisine) => `${cuisine} food`),
   ];
   const warning = allergyWarning(
-    wanted.map((food) => ({ name: food.replace(/^(an?|some|the) /, '') })),
+    wanted.map((food) => ({ name: withoutAmount(food) })),
     view,
   );
   const { ideas, isLoose } = findIdeas(request, situation, state?.seen ?? [], view);

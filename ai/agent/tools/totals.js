@@ -8,6 +8,7 @@ import {
   nutrientKeys,
   totalNutrients,
 } from '../../../core/nutrients.js';
+import { estimateFood } from '../foods/estimate.js';
 import { matcherFor } from '../foods/matching.js';
 import { isOneDay, oneDay } from '../period.js';
 import {
@@ -182,7 +183,12 @@ export function without(request, view) {
     };
   }
   const keys = keysAsked(request);
-  const rest = totalNutrients(meals.flatMap((meal) => meal.items).filter((item) => !dropped.has(item)));
+  const isNew = (food) => request.aspects.includes('swap') && itemsMatching([food], chosen).length === 0;
+  const added = request.foods.filter(isNew).flatMap((food) => estimateFood(food, view));
+  const rest = totalNutrients([
+    ...meals.flatMap((meal) => meal.items).filter((item) => !dropped.has(item)),
+    ...added,
+  ]);
   const target = isOneDay(period) && view.targetOn(period.from);
   const names = nameItems(
     [...new Map([...dropped].map((item) => [item.name, item])).values()].slice(0, 6),
@@ -191,12 +197,12 @@ export function without(request, view) {
   return {
     blocks: [
       sentences(
-        `Without ${names}, ${view.name(period)} would come to ${amountsOf(rest, keys, bold)} instead of ${amountsOf(totalMeals(meals), keys)}.`,
+        `${added.length > 0 ? `With ${nameItems(added, view)} in place of` : 'Without'} ${names}, ${view.name(period)} would come to ${amountsOf(rest, keys, bold)} instead of ${amountsOf(totalMeals(meals), keys)}.`,
         target &&
           rest[keys[0]] !== null &&
           `That would be ${gapOf(keys[0], rest[keys[0]], target[keys[0]])} your target.`,
       ),
-      `The difference is ${amountsOf(totalNutrients([...dropped]), keys)}. Your diary stays as it is.`,
+      `What comes out is ${amountsOf(totalNutrients([...dropped]), keys)}. Your diary stays as it is.`,
     ],
     focus: { periods: [period] },
   };

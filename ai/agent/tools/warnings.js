@@ -1,3 +1,4 @@
+import { keysOf } from '../foods/keys.js';
 import { allergiesIn, nameAllergy, WARNING_SIGN } from '../guards/allergens.js';
 import { bold, capitalise, escapeText, listed, sentences } from '../wording.js';
 
@@ -9,12 +10,17 @@ export function allergyWarning(foods, view) {
   if (hits.length === 0) return null;
   const isCertain = hits.some(({ found }) => found.some(({ certain }) => certain));
   const told = hits.slice(0, 3).map(({ food, found }) => {
-    const verb = found.every(({ certain }) => certain) ? 'contains' : 'often contains';
-    return `${capitalise(escapeText(food.name))} ${verb} ${listed(found.map(({ allergy }) => nameAllergy(allergy)))}`;
+    const [name, allergies] = [
+      escapeText(food.name),
+      listed(found.map(({ allergy }) => nameAllergy(allergy))),
+    ];
+    if (keysOf(name).join() === keysOf(allergies).join()) return `You've listed ${allergies} as an allergy.`;
+    const verb = found.every(({ certain }) => certain) ? "there's" : "there's often";
+    return capitalise(`${verb} ${allergies} in ${name}, and that's on your allergy list.`);
   });
   const advice = isCertain
     ? "Please don't risk it, even a little: a mild reaction one time can be severe the next."
     : 'Check the label or tell the kitchen, and skip it unless they can rule that out.';
-  const finding = `${WARNING_SIGN} ${bold('Allergy warning.')} ${told.join('. ')}, which is on your allergy list.`;
+  const finding = `${WARNING_SIGN} ${bold('Allergy warning.')} ${told.join(' ')}`;
   return { isCertain, finding, text: sentences(finding, advice) };
 }

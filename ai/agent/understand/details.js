@@ -16,8 +16,10 @@ const ASPECTS = cues({
   sum: 'total|sum|altogether|combined|together|add(?:ed)? up|cumulative',
   single: 'single|one (?:thing|item)',
   mean: 'average|mean|typical|how (?:far|much)',
+  same: 'same|again|repeat|copy',
+  hearty: 'starving|famished|ravenous|big|huge|massive|proper|substantial|meal(?! ideas)',
   first: 'first',
-  count: 'how (?:many|much|often|frequently)|times|count|number of|days|dates',
+  count: 'how (?:many|much|often|frequently)|times|count|number of|days(?! since| ago)|dates|every day',
   over: 'over(?! (?:the|my whole|last|time|this))|above|exceed\\w*|overeat|overate|blow|blew|bust',
   under: 'under|below|short|miss(?:ed)? (?:my|protein|the)|within|deficit',
   hit: 'hit|hitting|meet|met|reach|reached|nail|nailed|on target|enough',
@@ -27,7 +29,7 @@ const ASPECTS = cues({
   weight: 'lose|losing|gain|gaining|put on|deficit|surplus|maintenance|tdee|bmr|burn',
   portion:
     'how (?:much|many|big)(?! (?:kcal|protein|carbs|fat|is|would|will|do|have|over|left|more|am)\\b)(?= \\w)|what portion',
-  swap: 'swap|instead of|alternatives?|substitute|replace(?:ment)?',
+  swap: 'swap\\w*|instead of|alternatives?|substitute|replace(?:ment)?',
   targets:
     'targets?|goal|limit|budget|aim\\w*|cut(?:ting)?|bulk(?:ing)?|supposed|meant to (?:eat|have)|kcal|protein|carbs|fat|macros',
   allergies: 'allerg\\w+|intoleran\\w+|restrictions?|avoid|not allowed|can not (?:eat|have)',
@@ -79,7 +81,9 @@ export const readDetails = (plain, shownCount) => ({
   direction: matching(DIRECTIONS, plain)[0],
   choice: readChoice(plain, shownCount),
   count: readCount(plain),
-  versus: /\b(vs|or|than|compare\w*|difference|which)\b/.test(plain) || undefined,
+  versus:
+    /\b(vs|or(?! (no|not|nay|what)\b)|than|compare\w*|difference|which|instead of|swap\w*)\b/.test(plain) ||
+    undefined,
   table: /\b(table|tabular|tabulate|chart|grid|spreadsheet|side by side|columns)\b/.test(plain) || undefined,
   reserves: /\b(keep|save|saving|reserve|leave|leaving|aside|hold|bank|back)\b/.test(plain),
   size: plain.match(

@@ -13,7 +13,7 @@ const CEILING =
   'under|below|less than|fewer than|(?:no|not|nothing) (?:more than|over|above)|at most|up to|within|max(?:imum)?(?: of)?|sub|cap(?: of| it at)?';
 const FLOOR = 'over|above|more than|at least|min(?:imum)?(?: of)?|north of';
 const CEILING_AFTER =
-  'max(?:imum)?|or (?:less|under|fewer|below)|tops|at most|limit|cap|(?:left|to spare|to play with|to spend)';
+  'max(?:imum)?|or (?:less|under|fewer|below)|tops|at most|limit|cap|(?:left|spare|remaining|to spare|to play with|to spend)';
 const FLOOR_AFTER = 'min(?:imum)?|or (?:more|over|above)|plus|at least';
 const VALUE = '\\d{1,5}(?:\\.\\d+)?';
 // A large bare number is calories, unless a unit or "of" shows it to be an amount.
@@ -35,7 +35,8 @@ export function readFigures(text) {
   const rest = text.replace(FIGURE, (whole, ...groups) => {
     const [below, above, low, amount, word, kj, belowAfter, aboveAfter] = groups;
     const [bareBelow, bareAbove, bare, bareBelowAfter, bareAboveAfter] = groups.slice(8);
-    if (bare && bare < SMALLEST_BARE_KCAL) return whole;
+    // "Top 3 calorie sources" holds a count, not a figure.
+    if (bare < SMALLEST_BARE_KCAL || (amount <= 10 && !/\bg\b/.test(whole))) return whole;
     const key = nutrientByWord.get(word) ?? 'kcal';
     const value = Number(amount ?? bare) / (kj ? KJ_PER_KCAL : 1);
     const isCeiling = below || belowAfter || bareBelow || bareBelowAfter || low;

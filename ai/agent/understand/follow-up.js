@@ -96,8 +96,11 @@ export function refine(request, state, reading) {
   if (refined.operation === 'totals' && before.operation !== 'totals' && request.periods.length === 0) {
     Object.assign(refined, given(state.focus), given({ meals: request.meals }));
   }
-  if (request.foods.length > 0) refined.stated = request.stated;
-  else if (isGiven(request.stated) && before.operation === 'fit') refined.foods = [];
+  if (request.foods.length > 0) {
+    const [weight] = before.foods[0]?.match(/^[\d.]+ (g|ml|oz) /) ?? [''];
+    refined.foods = request.foods.map((food) => (/\d|^an? /.test(food) ? food : weight + food));
+    refined.stated = request.stated;
+  } else if (isGiven(request.stated) && before.operation === 'fit') refined.foods = [];
   else if (reading.newAmount)
     refined.foods = before.foods.map((food) => `${reading.newAmount} ${reading.nameOf(food)}`);
   return refined;

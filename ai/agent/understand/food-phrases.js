@@ -45,7 +45,8 @@ function findRuns(words, roles) {
 /** Replaces each food, with its amount, by @food. `avoid` has those that the user turned down. */
 export function readFoods(text, ownWords) {
   const words = text.split(' ');
-  const roles = words.map((word) => roleOf(word, ownWords));
+  const isVerb = (word, index) => word === 'can' && /^(i|you|we|not|be)$/.test(words[index + 1]);
+  const roles = words.map((word, index) => (isVerb(word, index) ? 'frame' : roleOf(word, ownWords)));
   const [foods, avoid, rest] = [[], [], []];
   let from = 0;
   let wasRefused = false;

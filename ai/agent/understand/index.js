@@ -1,8 +1,8 @@
-import { namingKeys } from '../foods/matching.js';
-import { findPassage, passages } from '../passages/library.js';
+import { withoutAmount } from '../foods/matching.js';
+import { findPassage } from '../passages/library.js';
 import { isOneDay } from '../period.js';
 import { requestSchema } from '../request.js';
-import { trainClassifier } from './classifier.js';
+import { classify } from './classifier.js';
 import { readDetails } from './details.js';
 import { fillGaps, refine } from './follow-up.js';
 import { readMessage } from './reading.js';
@@ -11,17 +11,6 @@ const SURE_ENOUGH = 0.25;
 const CLOSE_PASSAGE = 0.75;
 const MOST_LISTED = 12;
 const NEW_AMOUNT = /\b(half|double|two|three|four|\d+(?:\.\d+)?|a (?:small|medium|large))\b/;
-
-let classify;
-
-/** The passages' own questions are examples too, so a new passage needs no new template. */
-export function loadClassifier() {
-  const asExample = (question) => ({
-    label: 'explain',
-    words: readMessage(question, { today: '2026-01-01' }).frame.split(' '),
-  });
-  return (classify ??= trainClassifier(passages.flatMap(({ questions }) => questions.map(asExample))));
-}
 
 /** An operation is passed over when the message and the conversation lack what it works on. */
 function isPossible(operation, { foods, avoid, strangeWords, stated, periods, meals, choice }, state) {
@@ -36,6 +25,7 @@ function isPossible(operation, { foods, avoid, strangeWords, stated, periods, me
       recallsFood ||
       strangeWords.length > 0 ||
       Object.keys(stated).length > 0 ||
+      (meals.length > 0 && periods.length > 0) ||
       state?.request.operation === 'fit',
     without: hasFood || meals.length > 0,
     recipe: hasFood || state?.shown.length > 0 || choice,
@@ -55,26 +45,25 @@ function guessFragment({ foods, nutrients, periods, wishes, atMost, meals }) {
 }
 
 function chooseOperation(reading, state, message) {
-  const ranked = loadClassifier()(reading.frame.split(' '));
+  const ranked = classify(reading.frame.split(' '));
   const possible = ranked.filter(({ label }) => isPossible(label, reading, state));
   if (ranked[0].label === 'refine' && possible[0].label !== 'refine') {
     const operation = possible[0].chance > SURE_ENOUGH / 2 ? possible[0].label : guessFragment(reading);
     return { operation: operation ?? 'chat', isSure: Boolean(operation) };
   }
   const [{ label, chance }, runnerUp] = possible;
-  const isGeneral = reading.periods.length === 0 && !/\b(my|i)\b/.test(reading.plain);
-  const mayBeExplained =
-    ['offtopic', 'medical', 'chat'].includes(label) ||
-    (chance < 0.6 && reading.periods.length === 0) ||
-    (isGeneral && chance < 0.8 && runnerUp.label === 'explain');
+  const isDoubtful = reading.periods.length === 0 && chance < 0.6 && runnerUp.label === 'explain';
+  const mayBeExplained = ['offtopic', 'medical'].includes(label) || isDoubtful || chance < SURE_ENOUGH;
   if (mayBeExplained && findPassage(message)?.closeness >= CLOSE_PASSAGE)
     return { operation: 'explain', isSure: true };
   const total = possible.reduce((sum, each) => sum + each.chance, 0);
   return { operation: label, isSure: chance / total >= SURE_ENOUGH, runnerUp: runnerUp.label };
 }
 
-function foodsFor(operation, { foods, avoid, strangeWords, amount, refersBack }) {
-  if (['without', 'edit', 'history'].includes(operation) && avoid.length > 0) return [...foods, ...avoid];
+function foodsFor(operation, { foods, avoid, strangeWords, amount, refersBack, versus }) {
+  const countsRefused =
+    ['without', 'edit', 'history'].includes(operation) || (versus && ['facts', 'fit'].includes(operation));
+  if (countsRefused && avoid.length > 0) return [...foods, ...avoid];
   const needsFood = ['history', 'facts', 'fit', 'log'].includes(operation);
   if (foods.length === 0 && needsFood && strangeWords.length > 0 && !refersBack)
     return [strangeWords.slice(0, 4).join(' ')];
@@ -84,9 +73,18 @@ function foodsFor(operation, { foods, avoid, strangeWords, amount, refersBack })
 function composeRequest(operation, reading) {
   const { wishes, atMost, atLeast, avoid, count, stated, reserves } = reading;
   const keepsBack = operation === 'remaining' && (reserves || stated.kcal > 0);
+  // "Today was bad, how is the week?" is about the week.
+  const spans =
+    ['progress', 'average'].includes(operation) && reading.periods.every(isOneDay)
+      ? reading.vaguePeriods
+      : [];
   const request = {
     ...reading,
     operation,
+    periods: [...spans, ...reading.periods].slice(
+      0,
+      operation === 'average' && spans.length > 0 ? 1 : undefined,
+    ),
     foods: foodsFor(operation, reading).map((food) => food.slice(0, 120)),
     wishes: {
       ...wishes,
@@ -118,7 +116,7 @@ export function understand(message, state, { today, monthFirst, ownNames }) {
     const newAmount =
       slots.amount ??
       (slots.periods.length === 0 && slots.plain.match(NEW_AMOUNT)?.[0].replace('double', '2'));
-    request = refine(request, state, { ...reading, newAmount, nameOf: (food) => namingKeys(food).join(' ') });
+    request = refine(request, state, { ...reading, newAmount, nameOf: (food) => withoutAmount(food) });
   } else if (state) request = fillGaps(request, state, reading);
   return { request, isSure, runnerUp, hasBadDate: slots.hasBadDate };
 }

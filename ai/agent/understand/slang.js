@@ -4,6 +4,7 @@ kcal: cal cals calorie calories kcals kilocalories calorific caloric calroies ca
 protein: proteins prot protien protine
 carbs: carb carbohydrate carbohydrates
 fat: fats
+most fat: fattiest
 macros: macro macronutrients macronutrient pcf
 breakfast: breakfasts brekkie brekky brekie bfast brek brunch
 lunch: lunches lunchtime
@@ -32,8 +33,11 @@ weekend: wknd wkend
 month: mth
 average: avg averages averaged averaging ave
 vs: versus v
-what: wat wot wht whut wut
+what: wha wat wot wht whut wut
 what is: whats wats
+what have: whatve
+when did: whend
+have: hav
 how is: hows
 how did: howd
 what did: whatd
