@@ -29,6 +29,10 @@ export const fields = {
     .string('Enter a password')
     .min(8, 'Use at least 8 characters')
     .max(200, 'Use at most 200 characters'),
+  resetCode: z
+    .string('Enter the code')
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .min(1, 'Enter the code'),
   text: atMost,
   name: words(limits.name, 'Enter a name'),
   mealText: words(limits.mealText, 'Describe what you ate'),

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import pLimit from 'p-limit';
 import { refreshTokenKey } from '../src/services/connection';
 import { createSender, RequestError } from '../src/services/http';
+import { createLocks } from '../src/services/locks';
 import { openAccount } from '../src/store/account';
+
+export { generateDiary } from '../../backend/testing/sample-diary.js';
 
 /** A device store in memory. `keep(entries)`, if set, makes a write fail after storing only what it returns. */
 export function memoryStore() {
-  const locks = {};
   const store = {
     values: new Map(),
     keep: null,
@@ -18,7 +19,7 @@ export function memoryStore() {
       if (kept) throw new Error('The disk is full');
     },
     remove: async (keys) => keys.forEach((key) => store.values.delete(key)),
-    exclusively: (name, work) => (locks[name] ??= pLimit(1))(work),
+    exclusively: createLocks(),
     announce: () => {},
     onAnnounced: () => () => {},
   };

@@ -17,7 +17,10 @@ async function submitLogin(page, { email, password }, action) {
   await button(page, action).click();
 }
 
-export const createAccount = (page, login) => submitLogin(page, login, 'Create account');
+export async function createAccount(page, login) {
+  await page.getByRole('radio', { name: 'New here' }).click();
+  await submitLogin(page, login, 'Create account');
+}
 
 export async function signIn(page, login) {
   await page.getByRole('radio', { name: 'I have an account' }).click();

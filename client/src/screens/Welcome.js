@@ -1,5 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { EmailForm } from '../components/account/EmailForm';
+import { ProviderButtons } from '../components/account/ProviderButtons';
 import { AppText, Heading } from '../components/common/AppText';
 import { FrostedCard } from '../components/common/Card';
 import { Notice } from '../components/common/Notice';
@@ -14,7 +15,7 @@ export function Welcome() {
     <Screen contentStyle={styles.content}>
       <View style={layout.centre}>
         <Image source={require('../../assets/mark.png')} alt="" style={styles.mark} />
-        <Heading level={1} variant="figure" tone="link" centred>
+        <Heading level={1} variant="title" tone="link" centred>
           Nutrition Diary
         </Heading>
         <AppText tone="muted" centred>
@@ -22,8 +23,10 @@ export function Welcome() {
         </AppText>
       </View>
       {notice && <Notice text={notice} />}
-      <FrostedCard>
-        <EmailForm />
+      <FrostedCard style={styles.card}>
+        <EmailForm>
+          <ProviderButtons />
+        </EmailForm>
       </FrostedCard>
       <AppText variant="caption" tone="muted" centred>
         {DISCLAIMER_SUMMARY}
@@ -34,5 +37,6 @@ export function Welcome() {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  mark: { width: 112, height: 112, marginVertical: -space.md },
+  card: { gap: 12 },
+  mark: { width: 96, height: 96, marginVertical: -space.md },
 });

@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import pLimit from 'p-limit';
-
-const locks = {};
+import { createLocks } from './locks';
 
 /** The phone's key-value store. The web twin adds what several tabs need. */
 export const deviceStore = {
@@ -12,7 +10,7 @@ export const deviceStore = {
   },
   write: (entries) => AsyncStorage.multiSet(entries.map(([key, value]) => [key, JSON.stringify(value)])),
   remove: (keys) => AsyncStorage.multiRemove(keys),
-  exclusively: (name, work) => (locks[name] ??= pLimit(1))(work),
+  exclusively: createLocks(),
   announce: () => {},
   onAnnounced: () => () => {},
 };

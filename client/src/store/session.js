@@ -5,6 +5,7 @@ import { secretStore } from '../services/secret-store';
 import { send } from '../services/server';
 import { openAccount } from './account';
 import { clearFeedback } from './feedback';
+import { eraseLabelPhotos } from './label-photos';
 
 const USER_KEY = 'signed-in-user';
 const RETURNING_KEY = 'has-signed-in';
@@ -39,8 +40,9 @@ async function leave({ user }, notice) {
   deviceStore.announce('session');
 }
 
-// The sign-in goes last, so that an erasure that is cut short is finished at the next start.
+// In this order, an erasure that is cut short is finished at the next start.
 async function forget(account, notice) {
+  await eraseLabelPhotos(account);
   await account.storage.erase();
   await deviceStore.remove([RETURNING_KEY]);
   await leave(account, notice);

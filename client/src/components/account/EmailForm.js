@@ -1,67 +1,111 @@
-import { Formik } from 'formik';
+import { FormikProvider, useFormik } from 'formik';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { fields } from '../../../../core/fields.js';
+import { layout, space } from '../../constants/theme';
 import { send } from '../../services/server';
-import { beginSession } from '../../store/session';
+import { beginSession, useSession } from '../../store/session';
 import { errorsOf } from '../../utils/forms';
-import { Button, IconButton } from '../common/Button';
+import { Heading } from '../common/AppText';
+import { Button } from '../common/Button';
 import { FormField } from '../common/FormField';
 import { Notice } from '../common/Notice';
 import { Segments } from '../common/Segments';
+import { PasswordField } from './PasswordField';
 
-const schema = z.object({ email: fields.email, password: fields.password });
-const modes = {
-  signup: { label: 'New here', action: 'Create account' },
-  login: { label: 'I have an account', action: 'Sign in' },
+const { email, password, resetCode: code } = fields;
+const choices = { signup: { label: 'New here' }, login: { label: 'I have an account' } };
+
+/** By route under /auth/. */
+const steps = {
+  signup: { action: 'Create account', schema: z.object({ email, password }) },
+  login: { action: 'Sign in', schema: z.object({ email, password }) },
+  reset: { action: 'Send a code', schema: z.object({ email }) },
+  'reset/confirm': { action: 'Set password and sign in', schema: z.object({ email, code, password }) },
 };
 
-export function EmailForm() {
-  const [mode, setMode] = useState('signup');
-  const [revealed, setRevealed] = useState(false);
-  const submit = (values, { setStatus }) =>
-    send({ method: 'POST', url: `/auth/${mode}`, data: schema.parse(values) })
-      .then(beginSession)
-      .catch((error) => setStatus(error.message));
+/** Sign-up, sign-in and password reset. `children` are the other ways to sign in. */
+export function EmailForm({ children }) {
+  const isReturning = useSession((state) => state.isReturning);
+  const [step, setStep] = useState(isReturning ? 'login' : 'signup');
+  const [whereCodeIs, setWhereCodeIs] = useState(null);
+  const { action, schema } = steps[step];
+  const isResetting = !(step in choices);
+  const isConfirming = step === 'reset/confirm';
+
+  async function submit(values, { setStatus, setFieldError }) {
+    setStatus(undefined);
+    try {
+      const reply = await send({ method: 'POST', url: `/auth/${step}`, data: schema.parse(values) });
+      if (step !== 'reset') return await beginSession(reply);
+      setWhereCodeIs(reply.message);
+      goTo('reset/confirm', { code: '', password: '' });
+    } catch (error) {
+      if (error.body?.field in schema.shape) setFieldError(error.body.field, error.message);
+      else setStatus(error.message);
+    }
+  }
+
+  const form = useFormik({
+    initialValues: { email: '', password: '', code: '' },
+    validate: (values) => errorsOf(schema, values),
+    onSubmit: submit,
+  });
+
+  function goTo(next, changes) {
+    setStep(next);
+    form.resetForm({ values: { ...form.values, ...changes } });
+  }
 
   return (
-    <Formik
-      initialValues={{ email: '', password: '' }}
-      validate={(values) => errorsOf(schema, values)}
-      onSubmit={submit}
-    >
-      {({ submitForm, isSubmitting, status }) => (
-        <>
-          <Segments label="Account" options={modes} value={mode} onChange={setMode} />
-          <FormField
-            name="email"
-            label="Email"
-            icon="mail-outline"
-            inputMode="email"
-            autoComplete="email"
-            autoCapitalize="none"
-          />
-          <FormField
-            name="password"
-            label="Password"
-            icon="lock-closed-outline"
-            secureTextEntry={!revealed}
-            autoCapitalize="none"
-            autoComplete={mode === 'signup' ? 'new-password' : 'current-password'}
-            onSubmitEditing={submitForm}
-            trailing={
-              <IconButton
-                icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-                tone="soft"
-                label={revealed ? 'Hide' : 'Show'}
-                onPress={() => setRevealed(!revealed)}
-              />
-            }
-          />
-          {status && <Notice tone="red" icon="alert-circle" text={status} />}
-          <Button label={modes[mode].action} busy={isSubmitting} onPress={submitForm} />
-        </>
+    <FormikProvider value={form}>
+      {isResetting ? (
+        <Heading>Reset your password</Heading>
+      ) : (
+        <Segments label="Account" options={choices} value={step} onChange={(next) => goTo(next)} />
       )}
-    </Formik>
+      <FormField
+        name="email"
+        label="Email"
+        icon="mail-outline"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={step === 'reset' ? form.submitForm : undefined}
+      />
+      {isConfirming && (
+        <FormField
+          name="code"
+          label="Code"
+          icon="key-outline"
+          hint={whereCodeIs}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+        />
+      )}
+      {step !== 'reset' && (
+        <PasswordField label={isConfirming ? 'New password' : 'Password'} isNew={step !== 'login'} />
+      )}
+      {step === 'login' && (
+        <Button kind="link" label="Forgot password?" style={styles.forgot} onPress={() => goTo('reset')} />
+      )}
+      {form.status && <Notice tone="red" icon="alert-circle" text={form.status} />}
+      <Button label={action} busy={form.isSubmitting} onPress={form.submitForm} />
+      {isResetting ? (
+        <View style={[layout.wrap, layout.centre]}>
+          <Button kind="link" label="Back to sign in" onPress={() => goTo('login')} />
+          {isConfirming && <Button kind="link" label="Get a new code" onPress={() => goTo('reset')} />}
+        </View>
+      ) : (
+        children
+      )}
+    </FormikProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  forgot: { alignSelf: 'flex-end', marginVertical: -12, marginRight: -space.sm },
+});

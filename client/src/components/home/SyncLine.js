@@ -3,11 +3,12 @@ import { layout } from '../../constants/theme';
 import { useRecords } from '../../hooks/account';
 import { useOnline } from '../../store/connectivity';
 import { useSyncStatus } from '../../store/sync-schedule';
+import { RefusedChanges } from '../account/RefusedChanges';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
 /** A quiet line, shown only while changes cannot reach the server. */
-export function SyncLine() {
+function WaitingLine() {
   const waiting = useRecords(({ outbox }) => Object.values(outbox).filter(({ problem }) => !problem).length);
   const isFailing = useSyncStatus(({ failure }) => failure !== null);
   const online = useOnline();
@@ -22,3 +23,10 @@ export function SyncLine() {
     </View>
   );
 }
+
+export const SyncLine = () => (
+  <>
+    <WaitingLine />
+    <RefusedChanges />
+  </>
+);

@@ -1,7 +1,6 @@
-import { generateDiary } from '../../../../backend/testing/sample-diary.js';
 import { totalMeals } from '../../../../core/counting.js';
 import { monthOf } from '../../../../core/days.js';
-import { aMeal, memoryStore } from '../../../testing/devices';
+import { aMeal, generateDiary, memoryStore } from '../../../testing/devices';
 import { openAccountStorage } from '../../services/account-storage';
 import { openReplica } from './replica';
 import { isMonth } from './shards';
