@@ -1,10 +1,10 @@
 import { wordsOf } from '../text/tokens.js';
-import { runFinder } from '../text/word-lists.js';
 import { addTo, perObject } from './memo.js';
 
 const [FULL, SHORTENED] = [0, 1];
 const PACK_SIZE = /\b\d+(?:[.,]\d+)? ?(?:k?g|[mc]?l|oz|fl oz|lb|kcal)\b/gi;
-const isMark = (word) => /^[,.;:()[\]!?\-–—]$/.test(word);
+const MARKS = new Set(',.;:()[]!?-–—');
+const isMark = (word) => MARKS.has(word);
 const plainWords = (text) => wordsOf(text).filter((word) => !isMark(word));
 
 /** Spaces don't count, so "oatmilk" is "Oat milk". Order does: "chocolate milk" is not "Milk chocolate". */
@@ -19,12 +19,13 @@ function shorterNames(name, brand) {
   return [...new Set(names)].filter((each) => each !== name);
 }
 
-/** Every run of words that means this food or dish: `[{words, key, rank}]`. */
-const sayingsOf = perObject(({ name, brand }) => {
+/** Every run of words that means this food or dish: `[{words, key, rank, record}]`. */
+export const sayingsOf = perObject((record) => {
+  const { name, brand } = record;
   const brandWords = brand ? plainWords(brand) : [];
   const say = (words, rank) =>
     (brandWords.length > 0 ? [words, [...brandWords, ...words], [...words, ...brandWords]] : [words]).map(
-      (said) => ({ words: said, key: keyOf(said), rank }),
+      (said) => ({ words: said, key: keyOf(said), rank, record }),
     );
   const asWritten = wordsOf(name);
   return [
@@ -34,19 +35,30 @@ const sayingsOf = perObject(({ name, brand }) => {
   ].filter(({ key }) => key !== '');
 });
 
-/** What finds the records of a Map by name: `byKey`, `findName`, and their words by first letter. */
+/** What finds the records of a Map by name: their sayings `byKey`, `findName`, and their words by first letter. */
 export const indexNames = perObject((records) => {
   const [byKey, words, wordsByInitial] = [new Map(), new Set(), new Map()];
-  const runs = [];
+  let longest = 0;
   for (const record of records.values()) {
     for (const saying of sayingsOf(record)) {
-      addTo(byKey, saying.key, { record, rank: saying.rank });
-      if (saying.words.length > 1) runs.push([saying.words, saying.key]);
+      addTo(byKey, saying.key, saying);
+      longest = Math.max(longest, saying.words.length);
       for (const word of saying.words) words.add(word);
     }
   }
   for (const word of words) addTo(wordsByInitial, word[0], word);
-  return { byKey, words, wordsByInitial, findName: runFinder(runs) };
+
+  function findName(tokens, at) {
+    let found;
+    for (let end = at, key = ''; end < Math.min(tokens.length, at + longest); end += 1) {
+      key += keyOf([tokens[end].word]);
+      const isSaid = ({ words: said }) =>
+        said.length === end - at + 1 && said.every((word, index) => word === tokens[at + index].word);
+      if (end > at && byKey.get(key)?.some(isSaid)) found = { length: end - at + 1 };
+    }
+    return found;
+  }
+  return { byKey, words, wordsByInitial, findName };
 });
 
 /** "My chili" can only mean the user's own "Beef chili". */

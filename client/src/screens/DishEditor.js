@@ -19,10 +19,15 @@ import { deleteDish } from '../store/catalog';
 
 function Editor({ dish, onCancel }) {
   const account = useAccount();
-  const form = useDishForm(dish, () => leave());
+  const form = useDishForm(dish, close);
   const leave = useLeaveGuard(form.dirty);
   const namesakeHint = useNamesakeHint('dishes', form.dish);
   const remove = async () => (await deleteDish(account, dish.id)) && leave();
+
+  function close() {
+    leave();
+  }
+
   const hasTotals = form.dish.components.length > 0 && form.dish.servings > 0;
   return (
     <Screen
@@ -37,12 +42,7 @@ function Editor({ dish, onCancel }) {
     >
       <FormikProvider value={form}>
         <Card>
-          <FormField
-            name="name"
-            label="Name"
-            placeholder="What you'd call it when logging"
-            hint={namesakeHint}
-          />
+          <FormField name="name" label="Name" placeholder="As you'd say it in a meal" hint={namesakeHint} />
         </Card>
         <DishComponents form={form} />
         <Card title="It makes">

@@ -12,9 +12,14 @@ import { deleteFood } from '../store/catalog';
 
 function Editor({ food, onCancel }) {
   const account = useAccount();
-  const form = useFoodForm(food, () => leave());
+  const form = useFoodForm(food, close);
   const leave = useLeaveGuard(form.dirty);
   const remove = async () => (await deleteFood(account, food.id)) && leave();
+
+  function close() {
+    leave();
+  }
+
   return (
     <Screen
       title={food.id ? 'Edit food' : 'New food'}

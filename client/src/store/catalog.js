@@ -1,9 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { changesCounting, dishesUsing, keepingCopyOf, recounted } from '../../../core/dishes.js';
+import { indexNames, sayingsOf } from '../../../core/own-foods/names.js';
 import { confirm, notify, notifyFailure } from './feedback';
 import { replacePhoto } from './label-photos';
 
 const NAMED_DISHES = 3;
+const INDEX_DELAY_MS = 800;
+const NAMES_PER_TURN = 100;
 
 function nameDishes(dishes) {
   const names = dishes.slice(0, NAMED_DISHES).map(({ name }) => `“${name}”`);
@@ -75,3 +78,23 @@ export async function deleteFood(account, id) {
 }
 
 export const deleteDish = (account, id) => deleteWithUndo(account, 'dishes', id);
+
+/** Reads the foods' names ahead of the next meal, a few at a time so that taps get in between. */
+export function keepNamesIndexed({ replica: { store } }) {
+  let timer;
+  function readNames(foods, unread = [...foods.values()]) {
+    unread.splice(-NAMES_PER_TURN).forEach(sayingsOf);
+    timer = setTimeout(() => (unread.length > 0 ? readNames(foods, unread) : indexNames(foods)));
+  }
+  function schedule({ foods }, before) {
+    if (foods === before?.foods) return;
+    clearTimeout(timer);
+    timer = setTimeout(() => readNames(foods), INDEX_DELAY_MS);
+  }
+  schedule(store.getState());
+  const unsubscribe = store.subscribe(schedule);
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}

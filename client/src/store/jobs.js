@@ -1,3 +1,4 @@
+import { keepNamesIndexed } from './catalog';
 import { followClock } from './clock';
 import { followConnectivity } from './connectivity';
 import { keepEstimatingDrafts } from './estimates';
@@ -23,6 +24,7 @@ const jobs = [
   keepSynced,
   keepEstimatingDrafts,
   keepUploadingPhotos,
+  keepNamesIndexed,
   keepExportingMeals,
   keepReminding,
 ];

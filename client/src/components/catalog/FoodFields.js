@@ -101,15 +101,10 @@ export function FoodFields({ form, foodId, Group }) {
     <FormikProvider value={form}>
       <ScanBox scan={scan} />
       <Group>
-        <FormField
-          name="name"
-          label="Name"
-          placeholder="What you'd call it when logging"
-          hint={namesakeHint}
-        />
+        <FormField name="name" label="Name" placeholder="As you'd say it in a meal" hint={namesakeHint} />
         <FormField name="brand" label="Brand" placeholder="Optional" autoCapitalize="words" />
       </Group>
-      <Group title="Per serving">
+      <Group title="Serving and values">
         {scan.column && <LabelColumns scan={scan} />}
         <View style={[layout.wrap, styles.serving]}>
           <NumberField

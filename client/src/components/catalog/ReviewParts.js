@@ -65,7 +65,7 @@ function MealAsDishSheet({ items, onClose }) {
           autoFocus
           name="name"
           label="Dish name"
-          placeholder="What you'd call it when logging"
+          placeholder="As you'd say it in a meal"
           hint={namesakeHint}
           onBlur={undefined}
           onSubmitEditing={form.submitForm}

@@ -48,9 +48,9 @@ export function useLabelScan({ values, setValues }, foodId) {
   const running = useRef();
   useEffect(() => () => running.current?.abort(), []);
 
-  function showColumn(column) {
+  function showColumn(column, photo = values.photo) {
     change({ column });
-    fill({ ...textsOf(column), source: 'label' });
+    fill({ ...textsOf(column), source: 'label', photo });
   }
 
   async function read(preparePhoto) {
@@ -65,8 +65,7 @@ export function useLabelScan({ values, setValues }, foodId) {
       if (columns.length === 0) throw new Error(NO_LABEL);
       const { name: _name, brand: _brand, ...typed } = values;
       change({ stage: null, columns, beforeScan: state.beforeScan ?? typed });
-      fill({ photo });
-      showColumn(columns[0]);
+      showColumn(columns[0], photo);
     } catch (error) {
       if (signal.aborted) return;
       // When only the server is at fault, the photo is still good for typing the values from.

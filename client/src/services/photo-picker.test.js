@@ -1,0 +1,45 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as picker from 'expo-image-picker';
+import { pickImage, toPhoto } from './photo-picker';
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: { manipulate: jest.fn() },
+}));
+
+const taken = { uri: 'file:///taken.heic', width: 6144, height: 8160 };
+const chosen = { uri: 'file:///chosen.png', width: 800, height: 600, fileSize: 90_000 };
+const onNoCamera = jest.fn();
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  picker.launchCameraAsync.mockResolvedValue({ assets: [taken] });
+  picker.launchImageLibraryAsync.mockResolvedValue({ assets: [chosen] });
+});
+
+test('a denied camera falls back to the gallery, and says so', async () => {
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  expect(await pickImage('camera', onNoCamera)).toBe(chosen);
+  expect(onNoCamera).toHaveBeenCalled();
+  expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test('closing the camera opens nothing else', async () => {
+  picker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await pickImage('camera', onNoCamera)).toBeNull();
+  expect(picker.launchImageLibraryAsync).not.toHaveBeenCalled();
+});
+
+test("the camera's own picture is scaled down to a JPEG, however large", async () => {
+  const saveAsync = async ({ format }) => ({ uri: `file:///label.${format}` });
+  const context = { resize: jest.fn(), release() {}, renderAsync: async () => ({ saveAsync, release() {} }) };
+  ImageManipulator.manipulate.mockReturnValue(context);
+  expect(await toPhoto(await pickImage('camera', onNoCamera))).toBe('file:///label.jpeg');
+  expect(context.resize).toHaveBeenCalledWith({ height: 2600 });
+});

@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { dishesUsing, dishShare, keepingCopyOf, recounted, totalDish } from './dishes.js';
+import { catalogOf, dish, food } from './own-foods/testing/catalog.js';
+
+const [beef, egg] = [food('Beef', 100, 'g', 250, { fatG: 20 }), food('Egg', 100, 'g', 150)];
+const pie = dish(
+  'Pie',
+  [
+    [beef, 600],
+    [egg, 200],
+  ],
+  { servings: 4 },
+);
+const { foods, dishes } = catalogOf([beef, egg], [pie, dish('Steak', [[beef, 200]])]);
+
+test('R14: a serving is its share of the pot, and a nutrient that one food lacks is unknown', () => {
+  assert.deepEqual(dishShare(pie, foods), { kcal: 450, proteinG: null, carbG: null, fatG: null });
+});
+
+test('R12: a dish keeps the values of a deleted food', () => {
+  const left = catalogOf([beef]).foods;
+  assert.deepEqual(dishesUsing(egg.id, dishes), [pie]);
+  assert.equal(dishShare(keepingCopyOf(pie, egg), left).kcal, 450);
+  assert.equal(dishShare(pie, left).kcal, null);
+});
+
+test('a food that turns from grams to pieces keeps its energy in a dish', () => {
+  const byPiece = { ...egg, servingQty: 1, servingUnit: 'piece', kcal: 75 };
+  const changed = recounted(pie, egg, byPiece);
+  assert.equal(changed.components[1].qty, 4);
+  assert.equal(totalDish(changed, catalogOf([beef, byPiece]).foods).kcal, 1800);
+});

@@ -1,0 +1,180 @@
+import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
+import { renderLabel } from '../ai/label/testing/render.js';
+import { createSheet } from '../ai/label/testing/sheet.js';
+import { limits } from '../core/limits.js';
+import { button, describeMeal, field, shown } from './support/actions.js';
+import {
+  backToHome,
+  expectFields,
+  fillIn,
+  openCatalog,
+  syncedRecords,
+  watchRequests,
+} from './support/catalog.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+
+const sampleLabel = readFileSync(new URL('../ai/label/testing/sample-label.jpg', import.meta.url));
+// The first scan of each server loads the OCR models.
+const READING = { timeout: 90_000 };
+test.slow();
+
+function photoOfTable(rows) {
+  const sheet = createSheet(720, 1.5);
+  sheet.row([['Nutrition Information', 14]], { size: 26, bold: true });
+  for (const [name, ...cells] of rows) {
+    sheet.row([[name, 14], ...cells.map((cell, index) => [cell, 450 + 250 * index, 'end'])]);
+  }
+  return renderLabel({ sheet });
+}
+
+const blankPhoto = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: '#b98' } })
+    .jpeg()
+    .toBuffer();
+
+async function choosePhoto(page, buffer, { mimeType = 'image/jpeg', source = 'Choose from gallery' } = {}) {
+  await button(page, /^Scan label/).click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, source).click();
+  await (await chooser).setFiles({ name: 'label.jpg', mimeType, buffer });
+}
+
+async function scan(page, buffer, options) {
+  await choosePhoto(page, buffer, options);
+  await expect(shown(page, /^Read from the label/)).toBeVisible(READING);
+}
+
+async function openFoodEditor(page, openApp) {
+  const account = await openApp();
+  await openCatalog(page, 'Foods');
+  await button(page, 'Add food').click();
+  return account;
+}
+
+const photoUris = async (account) =>
+  (await syncedRecords(account, 'foods')).map((food) => food.labelPhotoUri);
+const storedPhoto = [expect.stringMatching(/^\/media\/labels\//)];
+
+test('acceptance 4: a scan fills editable fields, and nothing is saved until it is confirmed', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openFoodEditor(page, openApp);
+  const uploads = watchRequests(page, '/media/labels');
+  await field(page, 'Name').fill('Cereal');
+  await scan(page, sampleLabel, { source: 'Take a photo' });
+  await expectFields(page, {
+    Name: 'Cereal',
+    'Serving size': '55',
+    Calories: '230',
+    Protein: '3',
+    Carbs: '37',
+    Fat: '8',
+  });
+  await expect(button(page, 'Enlarge label photo')).toBeVisible();
+  await expectAccessible(page);
+  await field(page, 'Protein').fill('3,5');
+  expect(uploads).toEqual([]);
+  expect(await syncedRecords(account, 'foods')).toEqual([]);
+
+  await button(page, 'Save food').click();
+  await expect.poll(() => photoUris(account)).toEqual(storedPhoto);
+  expect(await syncedRecords(account, 'foods')).toMatchObject([
+    { source: 'label', kcal: 230, proteinG: 3.5 },
+  ]);
+  expect(uploads).toHaveLength(1);
+
+  await page.reload();
+  await button(page, /^Cereal/).click();
+  await button(page, 'Remove photo').click();
+  await button(page, 'Save food').click();
+  await expect.poll(() => photoUris(account)).toEqual([null]);
+});
+
+test('R7: every value comes from the named column, which can be switched', async ({ page, openApp }) => {
+  await openFoodEditor(page, openApp);
+  const table = [
+    ['Typical values', 'Per 100 g', 'Per 30 g serving'],
+    ['Energy', '1674 kJ', '502 kJ'],
+    ['', '400 kcal', '120 kcal'],
+    ['Fat', '10.0 g', '3.0 g'],
+    ['Carbohydrate', '67.0 g', '20.1 g'],
+    ['Protein', '10.0 g', '3.0 g'],
+  ];
+  await scan(page, await photoOfTable(table));
+  await page.getByRole('radio', { name: /30 g/ }).click();
+  await expectFields(page, { 'Serving size': '30', Calories: '120', Protein: '3', Carbs: '20.1', Fat: '3' });
+  await page.getByRole('radio', { name: 'Per 100 g' }).click();
+  await expect(shown(page, 'Read from the label: Per 100 g')).toBeVisible();
+  await expectFields(page, { 'Serving size': '100', Calories: '400', Protein: '10', Carbs: '67', Fat: '10' });
+  await expectAccessible(page);
+  await field(page, 'Name').fill('Muesli');
+  await button(page, 'Save food').click();
+  await expect(button(page, /^Muesli/)).toBeVisible();
+  await backToHome(page);
+  await describeMeal(page, '45 g muesli');
+  await expect(page.getByTestId('review-total')).toContainText('180 kcal');
+});
+
+test('R6: kilojoules are marked as converted, an unread value stays blank, and Undo restores', async ({
+  page,
+  openApp,
+}) => {
+  await openFoodEditor(page, openApp);
+  await fillIn(page, { Calories: '99', Fat: '7' });
+  const table = [
+    ['', 'Per 100 g'],
+    ['Energy', '1046 kJ'],
+    ['Protein', '9.0 g'],
+    ['Carbohydrate', '46.0 g'],
+    ['Sodium', '400 mg'],
+  ];
+  await scan(page, await photoOfTable(table));
+  await expectFields(page, { Calories: '250', Fat: '' });
+  await expect(shown(page, /converted from 1,046 kJ/)).toBeVisible();
+  await expect(shown(page, 'Not read')).toBeVisible();
+  await button(page, 'Undo scan').click();
+  await expectFields(page, { Calories: '99', Fat: '7', Protein: '' });
+  await expect(button(page, 'Enlarge label photo')).toBeHidden();
+});
+
+test('a bad photo gets a message, and the form keeps what was typed', async ({ page, openApp }) => {
+  await openFoodEditor(page, openApp);
+  const typed = { Name: 'Crackers', Calories: '120' };
+  await fillIn(page, typed);
+  const cases = [
+    [Buffer.from('plain text'), /isn't a photo/, { mimeType: 'text/plain' }],
+    [Buffer.concat([sampleLabel, Buffer.alloc(limits.imageBytes)]), /too large/],
+    [Buffer.from('not really a JPEG'), /isn't a photo/],
+    [await blankPhoto(7100, 7100), /too large/],
+    [await blankPhoto(3000, 600), /No nutrition label found/],
+  ];
+  for (const [buffer, message, options] of cases) {
+    await choosePhoto(page, buffer, options);
+    await expect(shown(page, message)).toBeVisible(READING);
+    await expectFields(page, typed);
+  }
+});
+
+test('a photo confirmed offline shows at once, and uploads when the connection returns', async ({
+  page,
+  context,
+  openApp,
+}) => {
+  const account = await openFoodEditor(page, openApp);
+  await context.setOffline(true);
+  await choosePhoto(page, sampleLabel);
+  await expect(shown(page, /Can't reach the server/)).toBeVisible();
+  await fillIn(page, { Name: 'Cereal', Calories: '230' });
+  await button(page, 'Save food').click();
+  await button(page, /^Cereal/).click();
+  await expect(button(page, 'Enlarge label photo')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect.poll(() => photoUris(account)).toEqual(storedPhoto);
+  await field(page, 'Protein').fill('3');
+  await button(page, 'Save food').click();
+  await expect.poll(() => syncedRecords(account, 'foods')).toMatchObject([{ proteinG: 3 }]);
+  expect(await photoUris(account)).toEqual(storedPhoto);
+});

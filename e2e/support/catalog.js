@@ -1,0 +1,36 @@
+import { expect } from '@playwright/test';
+import { succeed } from '../../backend/testing/api-client.js';
+import { button, field } from './actions.js';
+
+/** From Home, opens "Foods" or "Dishes". */
+export async function openCatalog(page, list) {
+  await button(page, /My profile/)
+    .first()
+    .click();
+  await button(page, new RegExp(`^${list}`)).click();
+}
+
+export async function backToHome(page) {
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'My profile' })).toBeVisible();
+  await button(page, 'Back').click();
+}
+
+export async function fillIn(page, texts) {
+  for (const [label, text] of Object.entries(texts)) await field(page, label).fill(text);
+}
+
+export async function expectFields(page, texts) {
+  for (const [label, text] of Object.entries(texts)) await expect(field(page, label)).toHaveValue(text);
+}
+
+/** The account's live records of one kind, as the server has them. */
+export const syncedRecords = async (account, kind) =>
+  (await succeed(account.call('GET', '/sync')))[kind].filter(({ deleted }) => !deleted);
+
+/** The list of requests that the page makes to `path` from now on. */
+export function watchRequests(page, path) {
+  const requests = [];
+  page.on('request', (request) => new URL(request.url()).pathname === path && requests.push(request));
+  return requests;
+}
