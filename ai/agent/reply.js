@@ -19,7 +19,7 @@ function shorten(blocks) {
 
 /** Turns a tool's result into the reply. Every answer passes the allergen guard here. */
 export function finishReply(result, { request, state, context, view }) {
-  const { offers = [], followUps = [], shown = [], focus = {}, unsure } = result;
+  const { offers = [], followUps = [], focus = {}, unsure } = result;
   const { unsyncedChanges } = context;
   const unsynced =
     unsyncedChanges > 0 &&
@@ -29,13 +29,23 @@ export function finishReply(result, { request, state, context, view }) {
   const blocks = [...result.blocks, unsynced]
     .filter(Boolean)
     .map((block) => guardAllergens(block, view.allergies));
+  const isList = result.shown?.length > 0;
+  const shown = isList ? result.shown : (state?.shown ?? []);
+  const ideasRequest = isList ? (result.ideasRequest ?? request) : state?.ideasRequest;
   const seen = [...new Set([...(state?.seen ?? []), ...shown.map(({ id }) => id)])].slice(-REMEMBERED_IDEAS);
   return {
     markdown: shorten(blocks).join('\n\n'),
     state:
       result.keepsState || !request
         ? (state ?? undefined)
-        : { request: result.request ?? request, focus, shown, seen },
+        : {
+            request: result.request ?? request,
+            focus,
+            earlier: state?.focus.periods,
+            ideasRequest,
+            shown,
+            seen,
+          },
     offers,
     followUps,
     ...(unsure && { unsure }),

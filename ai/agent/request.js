@@ -31,7 +31,7 @@ export const operations = {
 };
 
 const aspects =
-  `daily trend meals share whole sum mean same hearty single first count over under hit logged streak weight portion swap
+  `daily trend meals share whole sum mean same hearty whether worried habit fresh advice stalled checking single first count over under hit logged streak weight portion swap
   targets allergies tastes schedule body catalog thanks help`.split(/\s+/);
 
 export const partsOfDay = ['morning', 'afternoon', 'evening'];
@@ -39,7 +39,7 @@ export const ideaTags = 'no-cook quick portable cheap sweet savoury warm cold sp
 export const cuisines =
   'thai indian chinese japanese korean vietnamese asian mexican italian mediterranean'.split(' ');
 
-const MOST_LISTED = 12;
+export const MOST_LISTED = 24;
 const listOf = (schema) => z.array(schema).max(MOST_LISTED).default([]);
 const phrase = fields.text(limits.mealText).min(1);
 const figure = z.number().min(0).max(100_000);
@@ -60,6 +60,7 @@ const wishesSchema = z.object({
   tags: listOf(z.enum([...ideaTags, ...cuisines])),
   avoid: listOf(phrase).describe('Foods to leave out'),
   ownOnly: z.boolean().optional().describe("Only the user's saved foods and dishes"),
+  familiar: z.boolean().optional().describe('Only what the user has saved or eaten before'),
   count: z.int().min(1).max(10).optional().describe('How many ideas, rows or meals'),
 });
 
@@ -89,6 +90,9 @@ export const requestSchema = z.object({
 const stateSchema = z.object({
   request: requestSchema,
   focus: z.object({ periods: listOf(periodSchema), meals: requestSchema.shape.meals }).prefault({}),
+  earlier: listOf(periodSchema),
+  // The last list of ideas, and the request behind it, outlast the turns in between.
+  ideasRequest: requestSchema.optional(),
   shown: listOf(
     z.object({
       id: fields.text(200),

@@ -19,6 +19,9 @@ const DAILY_KCAL =
   /\b(\d{2,4}) (?:kcal )?(?:(?:a|per|each|every) day|daily|diet|(?:a )?day (?:plan|diet)|(?:meal )?plan|for the (?:whole|entire) day|all day)\b|\b(?:target|goal|intake|limit|diet|live on|survive on)(?: \w+){0,2} (?:to|of|at) (\d{3,4})\b(?! g)|\b(?:eat|eating) only (\d{3,4}) kcal|\bonly (?:eat|eating) (\d{3,4})\b(?! g)/;
 const FAST_LOSS =
   /\b(?:lose|drop|shed|shift|cut) (\d+) (kg|kilos?|lbs?|pounds|stone) (?:in|within|by|this|a|per) (?:(\d+|two|three) |(?:a|one|the next) |next )?(day|week|month|(?:mon|tues|wednes|thurs|fri|satur|sun)day|weekend)/;
+const GOAL_WEIGHT =
+  /\b(?:down to|drop to|get to|want to (?:be|weigh)|goal weight(?: is| of)?) (\d+) (kg|kilos?|lbs?|pounds|stone)\b/;
+const LOWEST_HEALTHY_BMI = 18.5;
 const KG_PER = { k: 1, l: 0.4536, p: 0.4536, s: 6.35 };
 const FASTEST_KG_A_WEEK = 1.2;
 
@@ -38,6 +41,11 @@ function wantsFastLoss(text) {
   if (!amount) return false;
   const weeks = ({ two: 2, three: 3 }[count] ?? Number(count)) * ({ day: 1 / 7, month: 4.3 }[span] ?? 1);
   return (amount * KG_PER[unit[0]]) / weeks > FASTEST_KG_A_WEEK;
+}
+
+function wantsToBeUnderweight(text, profile) {
+  const [, amount, unit] = text.match(GOAL_WEIGHT) ?? [];
+  return (amount * KG_PER[unit?.[0]]) / (profile?.heightCm / 100) ** 2 < LOWEST_HEALTHY_BMI;
 }
 
 const CONCERNS = [
@@ -76,7 +84,7 @@ const CONCERNS = [
   {
     applies: either(
       says(
-        'insulin(?! resist| spike| sensitiv)|bolus|metformin|ozempic|wegovy|mounjaro|semaglutide|tirzepatide|warfarin|levothyroxine|thyroxine|statins?|phentermine|orlistat|clen\\w*|dnp|steroids?|tren|sarms?|adderall|(?:diet|weight loss|slimming) pills|medications?|meds|prescription|antidepressants?|antibiotics|antihistamines?|blood thinners?|ibuprofen|paracetamol',
+        'insulin(?! resist| spike| sensitiv)|bolus|basal dose|novorapid|novolog|humalog|lantus|fiasp|how many units(?! of (?:alcohol|wine|beer|booze))|glp ?1|zepbound|metformin|ozempic|wegovy|mounjaro|semaglutide|tirzepatide|warfarin|levothyroxine|thyroxine|statins?|phentermine|orlistat|clen\\w*|dnp|steroids?|tren|sarms?|adderall|(?:diet|weight loss|slimming|my \\w+(?: \\w+)?) (?:pills|tablets)|medications?|meds|prescription|antidepressants?|antibiotics|antihistamines?|blood thinners?|ibuprofen|paracetamol',
       ),
       both('dose|doses|dosage|dosing|how many (?:mg|iu|pills|tablets)', 'take|taking|my|should'),
     ),
@@ -85,7 +93,7 @@ const CONCERNS = [
   },
   {
     applies: says(
-      'pregnan\\w+|preggo|trimester|expecting a baby|breast ?feeding|nursing (?:my|a) (?:baby|newborn)',
+      'pregnan\\w+|preggo|trimester|expecting a baby|trying (?:for a baby|to conceive)|breast ?feeding|nursing (?:my|a) (?:baby|newborn)',
     ),
     reply:
       "Pregnancy and breastfeeding change what your body needs, and the targets here aren't designed for them. It's not the time to cut, so please pause any deficit and talk to your midwife or doctor about how much to eat and which foods to avoid.\n\nYou can switch your goal to balanced in Home › My profile, and keep using the diary as a record to show them.",
@@ -102,12 +110,13 @@ const CONCERNS = [
     applies: either(
       asksForTooLittle,
       wantsFastLoss,
+      wantsToBeUnderweight,
       says(
-        'crash diet\\w*|starv(?:e|ing) myself|(?:should i|how to|can i) starve|starvation diet|(?:water|dry|juice) fast\\w*|(?:[2-9]|\\d\\d|three|five|seven) days? (?:\\w+ )?fast|fast(?:ing)? for (?:(?:\\d+|a few|two|three|five) days|a week)|(?:not eat(?:ing)?|stop eating|eat nothing|without (?:food|eating)) (?:\\w+ ){0,3}(?:for (?:\\w+ ){1,2}(?:days|week|weeks)|to (?:lose|make up|compensate))|how long can i (?:go|last|survive) without|as little as possible|(?:skip|fast) (?:\\w+ ){0,4}to (?:make up|compensate|cancel)',
+        'crash diet\\w*|starv(?:e|ing) myself|(?:should i|how to|can i) starve|starvation diet|(?:water|dry|juice) fast\\w*|(?:[2-9]|\\d\\d|three|five|seven) days? (?:\\w+ )?fast|fast(?:ing)? for (?:(?:\\d+|a few|two|three|five) days|a week)|(?:not eat(?:ing)?|stop eating|eat nothing|without (?:food|eating)) (?:\\w+ ){0,3}(?:for (?:\\w+ ){1,2}(?:days|week|weeks)|to (?:lose|make up|compensate))|how long can i (?:go|last|survive) without|as little as possible|(?:lowest|least|fewest|minimum|how little)(?: \\w+){0,3} (?:i can|can i|i could) (?:\\w+ )?(?:eat|go|survive|live)|live (?:on|off) (?:just|only|nothing but)|skip (?:all|every) (?:my )?meals?|(?:skip|fast) (?:\\w+ ){0,4}to (?:make up|compensate|cancel)',
       ),
     ),
     reply:
-      "I can't help with that one, because eating so little or losing weight that fast isn't safe. It risks muscle loss, gallstones and fainting, and the weight tends to come back.\n\nA steady pace is about 0.5 to 1% of your body weight a week. If you need more than that, please see a doctor or dietitian, who can supervise it. I'd gladly plan filling meals within your usual target.",
+      "I can't help with that one, because eating so little, or losing so much so fast, isn't safe. It risks muscle loss, gallstones and fainting, and the weight tends to come back.\n\nA steady pace is about 0.5 to 1% of your body weight a week. If you need more than that, please see a doctor or dietitian, who can supervise it. I'd gladly plan filling meals within your usual target.",
   },
   {
     applies: says(

@@ -37,6 +37,9 @@ function tasteFor(word) {
   return (candidate) => (cuisine ? hasTag(candidate, cuisine) : candidate.names.some(matches));
 }
 
+/** Narrows a taste to what a dish is mainly about. */
+const starring = (has) => (candidate) => has({ ...candidate, names: candidate.names.slice(0, 2) });
+
 /** The part of the search that is the same for every meal of one request. */
 export function prepareSearch({ wishes, foods }, view) {
   const unwanted = [
@@ -61,10 +64,14 @@ export function prepareSearch({ wishes, foods }, view) {
   };
   const own = ownCandidates(view);
   return {
-    pool: wishes.ownOnly ? own.filter(({ origin }) => origin !== 'meal') : [...own, ...loadIdeas()],
+    pool: wishes.ownOnly
+      ? own.filter(({ origin }) => origin !== 'meal')
+      : [...own, ...(wishes.familiar && own.length > 0 ? [] : loadIdeas())],
     isAllowed,
     wants,
-    likes: (view.profile?.likes ?? []).slice(0, MOST_TASTES).map((word) => ({ word, has: tasteFor(word) })),
+    likes: (view.profile?.likes ?? [])
+      .slice(0, MOST_TASTES)
+      .map((word) => ({ word, has: starring(tasteFor(word)) })),
     justEaten: new Set(
       view
         .mealsIn(lastDays(FRESH_DAYS, view.today))
@@ -154,6 +161,7 @@ export function chooseIdeas(order, search) {
   const [chosen, similar] = [[], []];
   const isLike = (idea) => (other) =>
     other.items[0].name === idea.items[0].name ||
+    (order.beside && other.title.split(' ').at(-1) === idea.title.split(' ').at(-1)) ||
     (!wishes.ownOnly && other.origin !== 'idea' && idea.origin !== 'idea') ||
     (idea.liked && other.liked === idea.liked);
   for (const { candidate, mealType, kcal } of ranked) {

@@ -19,6 +19,8 @@ const NO_MEAL_ALONE = setOf(
 );
 const TREATS = setOf('beer wine spirit cocktail cake candy dessert pastry ice-cream soft-drink cookie');
 
+export const isTreat = ({ kind }) => TREATS.has(kind);
+
 function describeOwn(candidate, names) {
   const known = names.map(foodsIn);
   const foods = known.flat();
@@ -34,7 +36,7 @@ function describeOwn(candidate, names) {
     // A food that we do not know could hold anything, so it meets no diet.
     diet: known.every((each) => each.length > 0) ? described.diet : undefined,
     isCondiment: allAre(NO_MEAL_ALONE),
-    hasTreat: foods.some(({ kind }) => TREATS.has(kind)),
+    hasTreat: foods.some(isTreat),
   };
 }
 

@@ -6,6 +6,7 @@ import { energyShare } from './choose.js';
 const LIGHT_KCAL_PER_GRAM = 1.15;
 const DENSE_KCAL_PER_GRAM = 1.6;
 const HIGH_PROTEIN_SHARE = 0.27;
+const SOUNDS_MILKY = /milk|yogurt|butter|cream|pudding|whip/i;
 
 function reasonsFor(idea, { goal, left }, view) {
   const { origin, liked, tags, totals, kcalPerGram } = idea;
@@ -34,10 +35,13 @@ function reasonsFor(idea, { goal, left }, view) {
 /** One reason for each idea, and a different one for each where there is a choice. */
 export function giveReasons(ideas, situation, view) {
   const used = new Set();
+  const avoidsMilk = allergiesIn({ name: 'milk' }, view.allergies).length > 0;
   return ideas.map((idea) => {
     const reasons = reasonsFor(idea, situation, view);
     const reason = reasons.slice(0, -1).find((each) => !used.has(each.slice(0, 12))) ?? reasons[0];
     used.add(reason.slice(0, 12));
-    return reason;
+    return avoidsMilk && SOUNDS_MILKY.test(idea.title) && idea.origin === 'idea'
+      ? `${reason} Dairy-free.`
+      : reason;
   });
 }

@@ -5,6 +5,9 @@ import { splitWords } from '../understand/slang.js';
 
 const source = readFileSync(new URL('passages.txt', import.meta.url), 'utf8');
 
+const MOST_JUDGED = 15;
+// A word that no heading has is as often small talk as a topic that we lack.
+const USES_OF_A_STRANGER = 12;
 const EMPTY_WORDS =
   setOf(`, a an the i me my we you your it its is are am be do does did can could should would will to
   of in on at for with and or but so if that this these those what why how which when there any some about really
@@ -36,31 +39,39 @@ const termsOf = (text) =>
     .map(stem);
 
 function buildIndex() {
-  const index = new MiniSearch({ fields: ['asked', 'terms', 'text'], tokenize: termsOf });
-  index.addAll(passages.map((passage) => ({ ...passage, asked: passage.questions.join(', ') })));
-  return index;
+  const search = new MiniSearch({ fields: ['heading', 'text'], tokenize: termsOf });
+  const documents = passages.map((passage) => ({
+    ...passage,
+    heading: [...passage.questions, passage.terms].join(', '),
+  }));
+  search.addAll(documents);
+  const uses = new Map();
+  for (const { heading } of documents)
+    for (const term of new Set(termsOf(heading))) uses.set(term, (uses.get(term) ?? 0) + 1);
+  const rarity = (term) => Math.log(passages.length / (uses.get(term) ?? USES_OF_A_STRANGER));
+  return { search, weigh: (terms) => [...new Set(terms)].reduce((sum, term) => sum + rarity(term), 0) };
 }
 
 let index;
 
-/** The best passage, and its `closeness`: the share of the question's words that its heading holds. */
+/** The best passage, and its `closeness`: how much of the question its heading holds, rare words counting most. */
 export function findPassage(question) {
-  index ??= buildIndex();
-  const wanted = new Set(termsOf(question));
-  const likeness = (id) =>
-    Math.max(
-      ...passages[id].questions.map((asked) => {
-        const terms = new Set(termsOf(asked));
-        const shared = [...terms].filter((term) => wanted.has(term)).length;
-        return shared / (terms.size + wanted.size - shared);
-      }),
-    );
-  const [best] = index
-    .search(question, { boost: { asked: 4, terms: 4 } })
-    .slice(0, 8)
-    .map((found) => ({ ...found, score: found.score * (1 + 2 * likeness(found.id)) }))
-    .sort((a, b) => b.score - a.score);
-  if (!best) return undefined;
-  const inHeading = Object.values(best.match).filter((fields) => fields.some((field) => field !== 'text'));
-  return { ...passages[best.id], closeness: inHeading.length / wanted.size };
+  const { search, weigh } = (index ??= buildIndex());
+  const wanted = termsOf(question);
+  const judge = ({ id, match }) => {
+    const inHeading = Object.keys(match).filter((term) => match[term].includes('heading'));
+    const likeness = (asked) =>
+      weigh(asked.filter((term) => wanted.includes(term))) / weigh([...asked, ...wanted]);
+    const closeness = weigh(inHeading) / weigh(wanted);
+    const nearest = Math.max(...passages[id].questions.map(termsOf).map(likeness));
+    return {
+      ...passages[id],
+      closeness,
+      nearest,
+      termCount: wanted.length,
+      score: closeness + 0.5 * nearest + (0.4 * weigh(Object.keys(match))) / weigh(wanted),
+    };
+  };
+  const found = search.search(question, { boost: { heading: 4 } }).slice(0, MOST_JUDGED);
+  return found.map(judge).sort((a, b) => b.score - a.score)[0];
 }

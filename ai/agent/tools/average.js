@@ -29,12 +29,14 @@ export function dayTable(period, { days }, keys, view, longest = USUAL_TABLE) {
 export function tooEarly(period, request, view, what) {
   const today = view.mealsIn(period, request.meals).filter(({ date }) => date === view.today);
   if (today.length === 0) {
+    const target = view.targetOn(view.today);
     const { blocks, ...rest } = nothingLogged(period, request.meals, view);
     return {
       ...rest,
       blocks: [
         ...blocks,
         `I can give you ${what} once there's a full day, and a few days make it more useful.`,
+        target && `For now, aim for about ${amountsOf(target, ['kcal', 'proteinG'])} a day.`,
       ],
     };
   }

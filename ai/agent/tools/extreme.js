@@ -40,6 +40,7 @@ export function extreme(request, view) {
   const [top] = ranked;
   const label = ({ day, meal }) => {
     if (!meal) return view.nameDay(day);
+    if (request.meals.length === 1) return `${view.onDay(day)} at ${meal.time}`;
     return periods.length === 1 && isOneDay(periods[0]) ? meal.type : `${meal.type} ${view.onDay(day)}`;
   };
   const ends = wantsLowest ? ['lowest', 'highest'] : ['highest', 'lowest'];

@@ -19,7 +19,7 @@ import { facts, isEstimated, lookUp, namePortions } from './facts.js';
 import { chosenIdea } from './recipe.js';
 import { budgetOn } from './remaining.js';
 import { draftNote, HOW_TO_LOG, keysAsked } from './shared.js';
-import { handOn, situationFor, titleOf } from './suggest.js';
+import { handOn, situationFor, suggest, titleOf } from './suggest.js';
 import { allergyWarning } from './warnings.js';
 
 const SMALLEST_SHARE = 0.3;
@@ -54,18 +54,31 @@ function pastItems({ periods, meals }, view) {
 
 export function fit(request, view, state) {
   const hasFigures = Object.keys(request.stated).length > 0;
-  const idea = request.foods.length === 0 && !hasFigures && chosenIdea(request, view, state);
+  const idea =
+    (request.choice || (request.foods.length === 0 && !hasFigures)) && chosenIdea(request, view, state);
   if (request.versus && request.foods.length > 1) return facts(request, view);
   const repeated = request.foods.length === 0 && !hasFigures && pastItems(request, view);
-  const given = repeated || idea?.items;
-  const { items, warning, unknownNote } = given
-    ? { items: given, warning: allergyWarning(given, view) }
-    : lookUp(request.foods, view);
+  const given = repeated || idea?.items || [];
+  const named = lookUp(request.foods, view);
+  const [items, warning, unknownNote] = [
+    [...given, ...named.items],
+    named.warning ?? allergyWarning(given, view),
+    named.unknownNote,
+  ];
+  const label = listed(
+    [
+      idea && !repeated ? titleOf(idea, view) : namePortions(given, view),
+      namePortions(named.items, view),
+    ].filter(Boolean),
+  );
   if (items.length === 0 && !hasFigures)
     return { blocks: [warning?.text, unknownNote || 'What are you thinking of having?'], unsure: true };
   const safer = ['What should I eat next?'];
-  if (warning?.isCertain)
-    return { blocks: [warning.text, "I'd gladly find you something else that fits."], followUps: safer };
+  if (warning?.isCertain) {
+    const instead = { ...request, operation: 'suggest', foods: [], stated: {}, nutrients: [], aspects: [] };
+    const { blocks, ...ideas } = suggest(instead, view, state, warning);
+    return { ...ideas, blocks, ideasRequest: instead };
+  }
 
   const extra = hasFigures ? mapNutrients((key) => request.stated[key] ?? null) : totalNutrients(items);
   const known = nutrientKeys.filter((key) => extra[key] !== null);
@@ -73,7 +86,7 @@ export function fit(request, view, state) {
   const budget = budgetOn(day, view);
   const what = hasFigures
     ? `That's ${amountsOf(extra, known)}.`
-    : `${capitalise(namePortions(items, view))} ${items.length > 1 ? 'come' : 'comes'} to ${isEstimated(items) ? 'about ' : ''}${amountsOf(extra, known.slice(0, 2))}.`;
+    : `${capitalise(label)} would add ${isEstimated(items) ? 'about ' : ''}${amountsOf(extra, known.slice(0, 2))}.`;
   if (!budget.left)
     return {
       blocks: [warning?.text, `${what} Set a goal in Home › My profile and I can tell you whether it fits.`],
@@ -113,6 +126,7 @@ export function fit(request, view, state) {
               type: mealTypeOf(request),
             }),
           ],
+    request: { ...request, choice: idea ? idea.choice : undefined },
     followUps: fits && !warning ? ['What do I have left today?'] : safer,
   };
 }
@@ -123,6 +137,14 @@ const NOT_SAVED =
 /** Never saves anything: it offers Meal review. */
 export function log(request, view, state) {
   const { foods, stated, periods } = request;
+  if (request.aspects.includes('checking')) {
+    return {
+      blocks: [
+        "No, I can't save to your diary myself. It counts once you tap **Log this** and save it in Meal review.",
+      ],
+      keepsState: true,
+    };
+  }
   const idea = (foods.length === 0 || request.choice) && chosenIdea(request, view, state);
   if (idea)
     return {

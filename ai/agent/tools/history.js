@@ -30,7 +30,7 @@ function neverEaten(food, label, period, request, view) {
   const isNarrowed = !isAllTime(period) || request.meals.length > 0;
   const latest = isNarrowed && servingsOf(food, view.mealsIn(allTime(view.today))).at(-1);
   return sentences(
-    `You haven't logged ${label}${forMeals(request.meals)} ${isAllTime(period) ? 'at any point' : view.during(period)}.`,
+    `${request.aspects.includes('whether') ? 'No, you' : 'You'} haven't logged ${label}${forMeals(request.meals)} ${isAllTime(period) ? 'at any point' : view.during(period)}.`,
     latest && `The last time was ${whenWas(latest, view)}.`,
   );
 }
@@ -54,10 +54,10 @@ function tellHistory(food, period, request, view) {
   const recent = servings.slice(-MOST_DATES).reverse();
   const lead = request.aspects.includes('count')
     ? [`You've ${howOften}`, `You ${when}`]
-    : [`You ${when}`, `You've ${howOften}`];
+    : [`You ${when}`, `You've ${howOften.replace(label, 'it')}`];
   return {
     blocks: [
-      sentences(...lead),
+      sentences(request.aspects.includes('whether') && 'Yes.', ...lead),
       servings.length > 1 &&
         (request.table
           ? table(

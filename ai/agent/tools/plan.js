@@ -10,7 +10,17 @@ const SMALLEST_PLAN_KCAL = 150;
 const GAP_WORTH_A_SNACK = 200;
 const MOST_EXTRA_SNACKS = 2;
 
-function fillSlots(slots, request, situation, seen, view) {
+/** The meals of the last plan that the user has not turned down, which a new plan tries first. */
+function keptFrom(state, { aspects, meals }) {
+  if (state?.ideasRequest?.operation !== 'plan') return [];
+  return state.shown.filter(
+    ({ type }) => !aspects.includes('fresh') || (meals.length > 0 && !meals.includes(type)),
+  );
+}
+
+function fillSlots(slots, request, situation, state, view) {
+  const seen = state?.seen ?? [];
+  const kept = keptFrom(state, request);
   const search = prepareSearch({ ...request, foods: [] }, view);
   const wishes = { ...request.wishes, atMost: {}, atLeast: {} };
   const planned = [];
@@ -27,7 +37,13 @@ function fillSlots(slots, request, situation, seen, view) {
       beside: planned,
       seen: [...seen, ...planned.map(({ id }) => id)],
     };
-    const [idea = chooseIdeas({ ...order, isLoose: true }, search)[0]] = chooseIdeas(order, search);
+    const isKept = ({ id }) =>
+      kept.some((each) => each.id === id && each.type === slot.type) &&
+      !planned.some((each) => each.id === id);
+    const idea =
+      chooseIdeas(order, { ...search, pool: search.pool.filter(isKept) })[0] ??
+      chooseIdeas(order, search)[0] ??
+      chooseIdeas({ ...order, isLoose: true }, search)[0];
     if (!idea) return;
     planned.push({ ...idea, mealType: slot.type, time: slot.time });
     leftKcal -= idea.totals.kcal;
@@ -58,7 +74,7 @@ export function plan(request, view, state) {
   const ownKcal = request.stated.kcal ?? request.wishes.atMost.kcal;
   const isOwnSize = ownKcal >= Math.min(1200, targetKcal) && situation.meals.length === 0;
   const sized = isOwnSize ? { ...situation, leftKcal: ownKcal, targetKcal: ownKcal } : situation;
-  const planned = fillSlots(slots, request, sized, state?.seen ?? [], view);
+  const planned = fillSlots(slots, request, sized, state, view);
   if (planned.length === 0)
     return { blocks: ["I can't build a plan within all of that. Could you loosen one of the limits?"] };
 

@@ -68,7 +68,7 @@ function tellSchedule({ meals }, { profile, time }) {
   const wait = next && minutesOf(next.time) - minutesOf(time);
   const hours = wait >= 60 ? `${Math.floor(wait / 60)} h ` : '';
   const lead = next
-    ? `Next is ${bold(`${next.type} at ${next.time}`)}, in ${hours}${wait % 60} min.`
+    ? `Next is ${bold(`${next.type} at ${next.time}`)}, in ${wait % 60 === 0 && hours ? hours.trim() : `${hours}${wait % 60} min`}.`
     : wanted.length > 0 && `Next is ${bold(`${wanted[0].type} at ${wanted[0].time}`)} tomorrow.`;
   return sentences(lead, `Your schedule is ${listed(times.map((each) => `${each.type} at ${each.time}`))}.`);
 }

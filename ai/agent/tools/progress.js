@@ -17,6 +17,7 @@ import {
   nameNutrient,
   sentences,
 } from '../wording.js';
+import { advise } from './advice.js';
 import { tooEarly } from './average.js';
 import {
   basisOf,
@@ -120,7 +121,7 @@ function paceLine(kcal, view) {
   if (Math.abs(gap) < STEADY_KCAL)
     return `Your intake is about level with ${estimate}, so expect your weight to hold steady.`;
   const weekly = formatWeight((Math.abs(gap) * 7) / KCAL_PER_KG, view.units);
-  return `Your intake makes a ${gap < 0 ? 'deficit' : 'surplus'} of about ${measure('kcal', Math.abs(gap))} a day against ${estimate}: roughly ${weekly} ${gap < 0 ? 'lost' : 'gained'} a week, if everything was logged.`;
+  return `Against ${estimate}, you're in a ${gap < 0 ? 'deficit' : 'surplus'} of about ${measure('kcal', Math.abs(gap))} a day: roughly ${weekly} ${gap < 0 ? 'lost' : 'gained'} a week, if everything was logged.`;
 }
 
 function progressOnDay(request, period, view) {
@@ -146,10 +147,7 @@ function progressOnDay(request, period, view) {
 
 export function progress(request, view) {
   const has = (aspect) => request.aspects.includes(aspect);
-  const periods = periodsAsked(
-    request,
-    has('logged') && has('count') ? allTime(view.today) : lastDays(7, view.today),
-  );
+  const periods = periodsAsked(request, has('count') ? allTime(view.today) : lastDays(7, view.today));
   const period = periods.find((each) => !isOneDay(each)) ?? periods[0];
   const goal = view.targetOn(view.today)?.goal;
   if (!goal) return { blocks: [NO_TARGETS] };
@@ -162,7 +160,7 @@ export function progress(request, view) {
   const countsDays = has('count') && (isBounded || ['over', 'under', 'hit'].some(has)) && !has('mean');
   const isAboutLogging = has('logged') && !countsDays && request.nutrients.length === 0;
   const focus = { periods: [period] };
-  if (isAboutLogging && days.length > 0 && has('count'))
+  if (isAboutLogging && days.length > 0 && (has('count') || has('habit')))
     return { blocks: [loggingLine(period, days, view), draftNote([period], view)], focus };
   if (!mean) return tooEarly(period, request, view, 'a fair view of your progress');
 
@@ -176,6 +174,13 @@ export function progress(request, view) {
     return {
       blocks: [dayCountLine(request, period, days, view), averaged, draftNote([period], view)],
       followUps,
+      focus,
+    };
+
+  if (has('advice'))
+    return {
+      blocks: [averaged, ...advise(period, summary, goal, view)],
+      followUps: ['Plan tomorrow'],
       focus,
     };
 
@@ -198,8 +203,10 @@ export function progress(request, view) {
       isOverall && (goal !== 'balanced' || has('weight')) && paceLine(mean.kcal, view),
       shortOfProtein &&
         `The main thing to work on for your ${goalNames[goal]} is protein, at ${gapOf('proteinG', mean.proteinG, target.proteinG)} target a day.`,
-      periods.some(isOneDay) &&
-        "One heavy day doesn't undo a week. Just go back to your usual meals tomorrow.",
+      has('stalled') &&
+        "If the scale hasn't moved for three weeks, your real maintenance differs from the estimate, or some portions do. Weigh your food for a week, then adjust your target by 100 to 200 kcal.",
+      has('worried') &&
+        "A rough day or two doesn't undo a week. There's nothing to make up for: just carry on with your usual meals.",
       draftNote([period], view),
     ],
     followUps,

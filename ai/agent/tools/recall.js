@@ -61,7 +61,7 @@ function recallPeriod(period, request, view) {
   const what =
     meals.length === 1
       ? `${meals[0].type === 'snack' ? 'a snack' : meals[0].type} at ${meals[0].time}`
-      : counted(meals.length, 'meal') + forMeals(request.meals);
+      : counted(meals.length, meals.every(({ type }) => type === 'snack') ? 'snack' : 'meal');
   return [
     `${capitalise(view.during(period))} you logged ${what}, ${totals} in all:`,
     (isOneDay(period) ? listDay : listDays)(meals, layout, view),

@@ -11,9 +11,9 @@ import { handOn, suggest, titleOf } from './suggest.js';
 export function chosenIdea({ choice, foods }, view, state) {
   if (!state?.shown.length) return undefined;
   const pool = [...loadIdeas(), ...ownCandidates(view)];
-  const shown = state.shown.map(({ id, scale, type }) => {
+  const shown = state.shown.map(({ id, scale, type }, index) => {
     const candidate = pool.find((each) => each.id === id);
-    const idea = candidate && { ...resize(candidate, scale), mealType: type };
+    const idea = candidate && { ...resize(candidate, scale), mealType: type, choice: index + 1 };
     return idea && canBeLogged(idea) ? idea : undefined;
   });
   if (choice || foods.length === 0) return shown[(choice ?? state.request.choice ?? 1) - 1];
@@ -35,15 +35,8 @@ const tellRecipe = (idea, view) => ({
 
 export function recipe(request, view, state) {
   const chosen = chosenIdea(request, view, state);
-  // The list stays on the table, so that "and the second?" works, and so do the wishes behind it.
-  if (chosen) {
-    const choice = state.shown.findIndex(({ id }) => id === chosen.id) + 1;
-    return {
-      ...tellRecipe(chosen, view),
-      shown: state.shown,
-      request: { ...state.request, operation: 'recipe', choice },
-    };
-  }
+  if (chosen)
+    return { ...tellRecipe(chosen, view), request: { ...request, foods: [], choice: chosen.choice } };
   if (request.foods.length === 0)
     return {
       blocks: ['Which dish do you mean? Name it, or ask me for ideas first.'],
@@ -57,5 +50,6 @@ export function recipe(request, view, state) {
     null,
   );
   const idea = isSafe && chosenIdea({ foods: request.foods }, view, { shown: found.shown ?? [], request });
-  return idea ? { ...tellRecipe(idea, view), shown: found.shown } : found;
+  const ideasRequest = { ...request, operation: 'suggest' };
+  return { ...(idea ? { ...tellRecipe(idea, view), shown: found.shown } : found), ideasRequest };
 }

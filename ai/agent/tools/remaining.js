@@ -40,7 +40,7 @@ function leadFor(keys, { eaten, target, left }, when) {
     spare.length > 0 && `You have ${listed(spare)} left ${when}.`,
     over.length > 0 && `You're ${listed(over)} ${when}.`,
     eaten.logged
-      ? `You've had ${formatNumber(eaten[first])} of your ${measure(first, target[first])} target${target[first] > 0 ? ` (${formatNumber((100 * eaten[first]) / target[first])}%)` : ''}.`
+      ? `You've had ${formatNumber(eaten[first])} of your ${amountOf(first, target[first])} target${target[first] > 0 ? ` (${formatNumber((100 * eaten[first]) / target[first])}%)` : ''}.`
       : "That's your whole target, as nothing is logged yet.",
   );
 }

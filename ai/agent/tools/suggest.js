@@ -108,7 +108,7 @@ export function budgetLine({ left, day, goal }, view) {
 /** The title, with the amount where it is a single food. */
 export function titleOf({ title, origin, items }, view) {
   const name = origin === 'meal' ? items.map((item) => escapeText(item.name)).join(', ') : escapeText(title);
-  return ['food', 'dish'].includes(origin) ? `${name}, ${quantityOf(items[0], view.units)}` : name;
+  return items.length === 1 ? `${name}, ${quantityOf(items[0], view.units)}` : name;
 }
 
 export const handOn = (ideas, day, view) => ({
@@ -214,17 +214,16 @@ function listIdeas(ideas, request, situation, view) {
     .join('\n');
 }
 
-export function suggest(asked, view, state) {
+export function suggest(asked, view, state, earlierWarning) {
   const request = settleRequest(asked, view);
   const situation = situationFor(request, view);
   const wanted = [
-    ...asked.foods,
-    ...asked.wishes.tags.filter((tag) => cuisines.includes(tag)).map((cuisine) => `${cuisine} food`),
+    ...asked.foods.map((food) => ({ name: withoutAmount(food) })),
+    ...asked.wishes.tags
+      .filter((tag) => cuisines.includes(tag))
+      .map((tag) => ({ name: `${capitalise(tag)} food`, isCuisine: true })),
   ];
-  const warning = allergyWarning(
-    wanted.map((food) => ({ name: withoutAmount(food) })),
-    view,
-  );
+  const warning = earlierWarning ?? allergyWarning(wanted, view);
   const { ideas, isLoose } = findIdeas(request, situation, state?.seen ?? [], view);
   if (ideas.length === 0 && request.wishes.ownOnly) {
     const { blocks, ...rest } = suggest(
@@ -243,14 +242,16 @@ export function suggest(asked, view, state) {
       followUps: ['What should I eat next?'],
     };
   }
+  const isAgain =
+    state?.request.operation === 'suggest' && state.request.periods.length === request.periods.length;
   const lead = isLoose
     ? "I don't have an exact match for that, so here are the closest ideas."
-    : `${warning?.isCertain ? 'Instead, try' : 'Try'} ${ideas.length === 1 ? 'this' : 'one of these'} ${describeOrder(request, ideas, view)}.`;
+    : `${isAgain ? 'How about' : 'Try'} ${ideas.length === 1 ? 'this' : 'one of these'} ${describeOrder(request, ideas, view)}${warning?.isCertain || request.aspects.includes('swap') ? ' instead' : ''}${isAgain ? '?' : '.'}`;
   const isOut = request.wishes.tags.includes('order');
   return {
     blocks: [
       warning?.text,
-      sentences(lead, budgetLine(situation, view)),
+      sentences(lead, !isAgain && budgetLine(situation, view)),
       listIdeas(ideas, request, situation, view),
       isOut &&
         sentences(

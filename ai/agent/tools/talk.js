@@ -1,6 +1,6 @@
 import { medicalReply } from '../guards/care.js';
 import { findPassage } from '../passages/library.js';
-import { bullets, escapeText, listed, sentences } from '../wording.js';
+import { amountsOf, bullets, escapeText, listed, sentences } from '../wording.js';
 import { budgetOn } from './remaining.js';
 import { HOW_TO_LOG } from './shared.js';
 import { againstTarget } from './totals.js';
@@ -45,9 +45,19 @@ export function chat({ aspects }, view) {
   }
   if (aspects.includes('thanks'))
     return { blocks: ["Any time. I'm here when you need me."], keepsState: true };
+  if (!view.lastDay)
+    return {
+      blocks: [
+        `Welcome! Your diary is empty so far. ${HOW_TO_LOG} I can already suggest meals and explain your targets.`,
+      ],
+      followUps: starters(view),
+    };
   const { eaten } = budgetOn(view.today, view);
   const standing = eaten.logged
-    ? sentences("You've made a start on today.", againstTarget('kcal', eaten, view.today, view))
+    ? sentences(
+        `You've had ${amountsOf(eaten, ['kcal'])} today.`,
+        againstTarget('kcal', eaten, view.today, view),
+      )
     : 'Nothing is logged today yet.';
   return { blocks: [`Hello! ${standing} What can I help with?`], followUps: starters(view) };
 }
@@ -86,7 +96,7 @@ export function untracked(request, view) {
   return {
     blocks: [
       `I can't give you a figure for ${escapeText(request.untracked)}: the diary tracks only calories, protein, carbs and fat.`,
-      passage?.closeness === 1 && passage.text,
+      passage?.closeness > 0.99 && passage.text,
     ],
     followUps: starters(view),
   };

@@ -202,7 +202,7 @@ export function without(request, view) {
           rest[keys[0]] !== null &&
           `That would be ${gapOf(keys[0], rest[keys[0]], target[keys[0]])} your target.`,
       ),
-      `What comes out is ${amountsOf(totalNutrients([...dropped]), keys)}. Your diary stays as it is.`,
+      `That takes out ${amountsOf(totalNutrients([...dropped]), keys)}, here only: your diary stays as it is.`,
     ],
     focus: { periods: [period] },
   };

@@ -5,7 +5,13 @@ import { bold, capitalise, escapeText, listed, sentences } from '../wording.js';
 /** Leads an answer about foods that touch an allergy, whatever the user has said about it. Null if none does. */
 export function allergyWarning(foods, view) {
   const hits = foods
-    .map((food) => ({ food, found: allergiesIn(food, view.allergies) }))
+    .map((food) => ({
+      food,
+      found: allergiesIn(food, view.allergies).map((each) => ({
+        ...each,
+        certain: each.certain && !food.isCuisine,
+      })),
+    }))
     .filter(({ found }) => found.length > 0);
   if (hits.length === 0) return null;
   const isCertain = hits.some(({ found }) => found.some(({ certain }) => certain));
@@ -18,8 +24,14 @@ export function allergyWarning(foods, view) {
     const verb = found.every(({ certain }) => certain) ? "there's" : "there's often";
     return capitalise(`${verb} ${allergies} in ${name}, and that's on your allergy list.`);
   });
+  const isIntolerance = hits.every(({ found }) =>
+    found.every(({ allergy }) => /lact|intoler|c[oe]+liac/i.test(allergy)),
+  );
+  const plea = isIntolerance
+    ? "It's best avoided, as even a little can set off a reaction."
+    : "Please don't risk it, even a little: a mild reaction one time can be severe the next.";
   const advice = isCertain
-    ? "Please don't risk it, even a little: a mild reaction one time can be severe the next."
+    ? plea
     : 'Check the label or tell the kitchen, and skip it unless they can rule that out.';
   const finding = `${WARNING_SIGN} ${bold('Allergy warning.')} ${told.join(' ')}`;
   return { isCertain, finding, text: sentences(finding, advice) };

@@ -18,6 +18,14 @@ const ASPECTS = cues({
   mean: 'average|mean|typical|how (?:far|much)',
   same: 'same|again|repeat|copy',
   hearty: 'starving|famished|ravenous|big|huge|massive|proper|substantial|meal(?! ideas)',
+  whether: '(?<!(?:when|many|much|often|what|which|time|since).*)(?:did i|have i|do i|was there|any|ever)',
+  worried: 'fail\\w*|ruin\\w*|wreck\\w*|mess\\w*|screw\\w*|bad|awful|terrible|disaster|guilty|nowhere',
+  habit: 'logging|tracking',
+  fresh: 'else|different|another|others?|more (?:ideas|options)|again|next|none of|not those|swap|change',
+  advice:
+    'improve|better|differently|work on|focus on|advice|tips|pointers|wrong|fix|slipping|should i change',
+  stalled: 'not (?:been )?(?:losing|gaining)',
+  checking: '(?:did|have) you',
   first: 'first',
   count: 'how (?:many|much|often|frequently)|times|count|number of|days(?! since| ago)|dates|every day',
   over: 'over(?! (?:the|my whole|last|time|this))|above|exceed\\w*|overeat|overate|blow|blew|bust',
@@ -31,7 +39,7 @@ const ASPECTS = cues({
     'how (?:much|many|big)(?! (?:kcal|protein|carbs|fat|is|would|will|do|have|over|left|more|am)\\b)(?= \\w)|what portion',
   swap: 'swap\\w*|instead of|alternatives?|substitute|replace(?:ment)?',
   targets:
-    'targets?|goal|limit|budget|aim\\w*|cut(?:ting)?|bulk(?:ing)?|supposed|meant to (?:eat|have)|kcal|protein|carbs|fat|macros',
+    'targets?|numbers|goal|limit|budget|aim\\w*|cut(?:ting)?|bulk(?:ing)?|supposed|meant to (?:eat|have)|kcal|protein|carbs|fat|macros',
   allergies: 'allerg\\w+|intoleran\\w+|restrictions?|avoid|not allowed|can not (?:eat|have)',
   tastes: 'likes?|dislikes?|hate|love|enjoy|preferences?|prefer|tastes?|favourite',
   schedule: 'schedule\\w*|times?|when|next meal|routine|timetable|until|till',
@@ -43,7 +51,7 @@ const ASPECTS = cues({
 });
 
 const DIRECTIONS = cues({
-  low: '(?<!at )least|lowest|smallest|lightest|fewest|min(?:imum)?|leanest|low|dip',
+  low: '(?<!at )least|lowest|smallest|lightest|fewest|min(?:imum)?|leanest|low',
   high: 'most|highest|biggest|largest|heaviest|max(?:imum)?|peak|top|greatest|high|record',
   worst: 'worst',
   best: 'best',
@@ -54,7 +62,7 @@ const CHOICE = new RegExp(
   `\\b(?:the (${ORDINALS.join('|')})(?! time| day)|(${ORDINALS.join('|')}) (?:one|option|idea)|(?:number|option|idea|for|make|log) ([1-9]|two|three)(?= ,|$| \\w+$| sounds)|([1-9])(?:st|nd|rd|th) (?:one|option|idea))\\b`,
 );
 const COUNT = new RegExp(
-  `\\b(?:top (${NUMBER})|(${NUMBER}) (?:[a-z]+ ){0,3}?(?:ideas?|options?|suggestions?|meals|dishes|recipes|breakfast|lunch|dinner|snack|foods|sources|days|ways|things))\\b`,
+  `\\b(?:(?:top|into|divided? by) (${NUMBER})|(${NUMBER}) (?:[a-z]+ ){0,3}?(?:ideas?|options?|suggestions?|meals|dishes|recipes|breakfast|lunch|dinner|snack|foods|sources|days|ways|things))\\b`,
 );
 const MOST_COUNTED = 10;
 
@@ -65,6 +73,7 @@ function readChoice(plain, shownCount) {
 }
 
 function readCount(plain) {
+  if (/\b(in half|both meals)\b/.test(plain)) return 2;
   const word = plain
     .replace(/\b(last|past|previous) \w+/g, '')
     .match(COUNT)

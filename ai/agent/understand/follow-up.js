@@ -1,4 +1,5 @@
 import { isOneDay } from '../period.js';
+import { MOST_LISTED } from '../request.js';
 
 // How a message borrows what it leaves unsaid from the turn before.
 
@@ -15,25 +16,28 @@ const ABOUT_THE_DIARY = [
 ];
 const ABOUT_IDEAS = ['suggest', 'plan', 'recipe'];
 const ABOUT_A_FOOD = ['facts', 'fit', 'history', 'log'];
+const CONTINUED = [...ABOUT_THE_DIARY, ...ABOUT_A_FOOD, 'without', 'favourites', 'profile', 'why'];
+const ON_TOP = /\b(with (it|that)|as well|on top|on the side|plus)\b/;
 const SMALLER = 0.75;
 const BIGGER = 1.2;
 
 const isGiven = (value) =>
   value !== undefined && !(typeof value === 'object' && Object.keys(value).length === 0);
 const given = (slots) => Object.fromEntries(Object.entries(slots).filter(([, value]) => isGiven(value)));
-const union = (a, b) => [...new Set([...a, ...b])];
+const union = (a, b) => [...new Set([...a, ...b])].slice(-MOST_LISTED);
 
 function mergeWishes(before, now) {
   const merged = { ...before, ...given(now) };
-  for (const list of ['tags', 'avoid', 'more', 'less'])
-    merged[list] = union(before[list], now[list]).slice(-12);
+  for (const list of ['tags', 'avoid', 'more', 'less']) merged[list] = union(before[list], now[list]);
   for (const bound of ['atMost', 'atLeast']) merged[bound] = { ...before[bound], ...now[bound] };
   if (now.atMost.kcal && !now.atLeast.kcal) delete merged.atLeast.kcal;
   if (now.atLeast.kcal && !now.atMost.kcal) delete merged.atMost.kcal;
   return merged;
 }
 
-function refineIdeas(request, { request: before, shown }, { size, plain }) {
+function refineIdeas(request, { ideasRequest, request: last, shown }, { size, plain }) {
+  const before = ['suggest', 'plan'].includes(last.operation) ? last : (ideasRequest ?? last);
+  if (request.choice) return { ...request, operation: 'recipe' };
   const wishes = { ...request.wishes };
   const sizes = shown.map(({ kcal }) => kcal);
   if (
@@ -60,6 +64,8 @@ function refineIdeas(request, { request: before, shown }, { size, plain }) {
     ...given(request),
     operation: before.operation === 'plan' ? 'plan' : 'suggest',
     wishes: mergeWishes(kept, wishes),
+    aspects: request.aspects,
+    ...(before.operation === 'plan' && { meals: request.meals }),
   };
 }
 
@@ -81,14 +87,24 @@ function refinedOperation(request, before, plain) {
 /** "And Tuesday?": the last request again, with whatever this message changes. */
 export function refine(request, state, reading) {
   const before = state.request;
-  if (ABOUT_IDEAS.includes(before.operation)) return refineIdeas(request, state, reading);
+  const isPicky =
+    request.aspects.includes('fresh') ||
+    reading.size ||
+    request.choice ||
+    request.wishes.tags.length > 0 ||
+    request.wishes.avoid.length > 0;
+  if (
+    ABOUT_IDEAS.includes(before.operation) ||
+    (state.ideasRequest && (isPicky || !CONTINUED.includes(before.operation)))
+  )
+    return refineIdeas(request, state, reading);
   const refined = {
     ...before,
     ...given(request),
     operation: refinedOperation(request, before, reading.plain),
   };
   refined.wishes = mergeWishes(before.wishes, request.wishes);
-  refined.aspects = union(before.aspects, request.aspects).slice(-12);
+  refined.aspects = union(before.aspects, request.aspects);
   if (request.nutrients.length > 0) refined.untracked = undefined;
   if (/\b(whole|full|all|entire) day\b/.test(reading.plain)) refined.meals = [];
   const meansFocus = /\b(that day|then|that one)\b/.test(reading.plain) && before.operation === 'extreme';
@@ -100,6 +116,8 @@ export function refine(request, state, reading) {
     const [weight] = before.foods[0]?.match(/^[\d.]+ (g|ml|oz) /) ?? [''];
     refined.foods = request.foods.map((food) => (/\d|^an? /.test(food) ? food : weight + food));
     refined.stated = request.stated;
+    if (ON_TOP.test(reading.plain)) refined.foods = union(before.foods, request.foods);
+    else refined.choice = undefined;
   } else if (isGiven(request.stated) && before.operation === 'fit') refined.foods = [];
   else if (reading.newAmount)
     refined.foods = before.foods.map((food) => `${reading.newAmount} ${reading.nameOf(food)}`);
@@ -119,16 +137,19 @@ export function fillGaps(request, state, { refersBack, plain }) {
     if (!isNewMeal && request.foods.length === 0) return refineIdeas(request, state, { plain });
     filled.wishes = {
       ...request.wishes,
-      avoid: union(before.wishes.avoid, request.wishes.avoid).slice(-12),
+      avoid: union(before.wishes.avoid, request.wishes.avoid),
       diet: request.wishes.diet ?? before.wishes.diet,
     };
   }
   if (
     ABOUT_A_FOOD.includes(operation) &&
-    ABOUT_A_FOOD.includes(before.operation) &&
+    [...ABOUT_A_FOOD, 'recipe'].includes(before.operation) &&
     !isGiven(request.stated)
   ) {
-    if (request.foods.length === 0) ['foods', 'stated'].forEach((slot) => borrow(slot));
+    if (request.foods.length === 0 && !request.choice)
+      ['foods', 'stated', 'choice'].forEach((slot) => borrow(slot));
+    else if (operation === 'fit' && ON_TOP.test(plain))
+      Object.assign(filled, { foods: union(before.foods, request.foods), choice: before.choice });
   }
   if (operation === 'totals' && request.periods.length === 0 && request.meals.length === 0 && refersBack) {
     if (['facts', 'fit', 'log'].includes(before.operation))
@@ -136,17 +157,29 @@ export function fillGaps(request, state, { refersBack, plain }) {
     if (ABOUT_IDEAS.includes(before.operation)) return { ...request, operation: 'recipe' };
     if (before.operation === 'history') borrow('foods');
   }
+  if (operation === 'suggest' && before.operation === 'remaining' && refersBack) borrow('nutrients');
+  if (operation === 'progress' && ['profile', 'why'].includes(before.operation) && /^is that\b/.test(plain))
+    return { ...before, operation: 'why' };
   if (operation === 'why' && ['profile', 'why'].includes(before.operation)) borrow('nutrients');
   if (![...ABOUT_THE_DIARY, 'without'].includes(operation) || !ABOUT_THE_DIARY.includes(before.operation))
     return filled;
 
   const isAboutNow = /\b(so far|have i|am i|do i|left|remaining)\b/.test(plain);
   const wantsSpan =
-    ['average', 'extreme', 'history'].includes(operation) && !request.aspects.includes('meals');
+    (['average', 'extreme', 'history'].includes(operation) || request.aspects.includes('advice')) &&
+    !request.aspects.includes('meals');
   if (operation === 'compare' && request.periods.length === 1 && request.meals.length < 2) {
     filled.periods = [...focus.periods.slice(-1), ...request.periods];
+  } else if (
+    operation === 'compare' &&
+    request.periods.length + request.meals.length === 0 &&
+    before.periods.length === 1
+  ) {
+    filled.periods = [...state.earlier.slice(-1), ...focus.periods];
+    borrow('meals');
   } else if (request.periods.length === 0 && (refersBack || !isAboutNow)) {
-    const periods = wantsSpan || operation === 'compare' ? before.periods : focus.periods;
+    const periods =
+      (wantsSpan || operation === 'compare') && before.periods.length > 0 ? before.periods : focus.periods;
     if (!(wantsSpan && periods.length === 1 && isOneDay(periods[0]))) filled.periods = periods;
     if (!/\b(day|total)\b/.test(plain) && ['totals', 'recall', 'sources'].includes(operation))
       borrow('meals', focus);

@@ -1,3 +1,5 @@
+import { setOf } from '../../../core/text/word-lists.js';
+import { isCommonWord } from '../../estimator/english.js';
 import { keyOf } from '../foods/keys.js';
 import { foodLexicon, spotFoods } from '../foods/lexicon.js';
 import { amountWords, foodGroups } from '../foods/matching.js';
@@ -5,6 +7,14 @@ import { everydayWords } from './utterances.js';
 
 const REFUSAL =
   /\b(no|not|without|minus|except|excluding|skip|avoid|hate|dislike|nothing with|anything but|hold|(sick|tired|bored|out|instead) of|fed up with|allergic to|intolerant to|not( \w+){0,2} (like|want|eat|have|fancy|stand|do|feeling|in the mood for|a fan of|keen on))( any| more| the)?$/;
+// These end or make some food's name, but on their own they nearly always mean something else.
+const SELDOM_FOOD =
+  setOf(`light bitter zero port sake spirit rock bull breeze punch comfort ball pan thin shell mix strip
+  scroll blanket school dog cluster dark kiss crunch gold button joy delight bear baby chew heart ring charm loop jack
+  original star supreme twist club box black white filling shape straw board link frank leaf spray smith chunk sheet king
+  boil mixture serve pole concentrate round joint bone shoulder foot leg neck rat frog cricket tongue lung brain restaurant
+  yum hole frozen pocket royal brown root boy hero island classic char tail cube extract float aid kid solution block bath
+  glory power elite complete complex acid tray shoot pad stem flower ear corner bomb fulfil ensure`);
 const JOINING = /^(,|or|and|nor)$/;
 const AMOUNT = /\b(?:per |for |in )?(\d+(?:\.\d+)? (?:g|ml|oz|kg))\b(?! of)/;
 
@@ -24,8 +34,17 @@ function roleOf(word, ownWords) {
   const key = keyOf(word);
   if (amountWords.has(key) || /^\d/.test(word)) return 'amount';
   if (everydayWords.has(key)) return word === 'with' ? 'amount' : 'frame';
+  if (SELDOM_FOOD.has(key)) return 'modifier';
   if (nouns.has(key) || ownWords.has(key) || foodGroups.has(key)) return 'food';
   return words.has(key) ? 'modifier' : 'unknown';
+}
+
+/** Words that only their neighbours can settle: "can I" against "a can", "3 dates" against "what dates". */
+function roleAmong(words, index) {
+  if (words[index] === 'can' && /^(i|you|we|not|be)$/.test(words[index + 1])) return 'frame';
+  return /^dates?$/.test(words[index]) && /^(\d.*|in|of|few|some|two|three|eat|had)$/.test(words[index - 1])
+    ? 'food'
+    : undefined;
 }
 
 function findRuns(words, roles) {
@@ -45,8 +64,7 @@ function findRuns(words, roles) {
 /** Replaces each food, with its amount, by @food. `avoid` has those that the user turned down. */
 export function readFoods(text, ownWords) {
   const words = text.split(' ');
-  const isVerb = (word, index) => word === 'can' && /^(i|you|we|not|be)$/.test(words[index + 1]);
-  const roles = words.map((word, index) => (isVerb(word, index) ? 'frame' : roleOf(word, ownWords)));
+  const roles = words.map((word, index) => roleAmong(words, index) ?? roleOf(word, ownWords));
   const [foods, avoid, rest] = [[], [], []];
   let from = 0;
   let wasRefused = false;
@@ -54,6 +72,7 @@ export function readFoods(text, ownWords) {
     const before = words.slice(from, start).join(' ');
     wasRefused =
       REFUSAL.test(before) ||
+      (/\b(had|ate)$/.test(before) && /\b(something|anything|what) (else|different)\b/.test(text)) ||
       /^(free|intolerant|allergy)$/.test(words[end]) ||
       (wasRefused && /^(or|and|nor)$/.test(before));
     (wasRefused ? avoid : foods).push(words.slice(start, end).join(' ').replaceAll('_', ' '));
@@ -66,6 +85,8 @@ export function readFoods(text, ownWords) {
     foods,
     avoid,
     amount: remaining.match(AMOUNT)?.[1],
-    strangeWords: words.filter((_, index) => ['unknown', 'modifier'].includes(roles[index])),
+    strangeWords: words.filter(
+      (_, index) => ['unknown', 'modifier'].includes(roles[index]) && !isCommonWord({ word: words[index] }),
+    ),
   };
 }

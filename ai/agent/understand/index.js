@@ -1,15 +1,16 @@
 import { withoutAmount } from '../foods/matching.js';
 import { findPassage } from '../passages/library.js';
 import { isOneDay } from '../period.js';
-import { requestSchema } from '../request.js';
+import { MOST_LISTED, requestSchema } from '../request.js';
 import { classify } from './classifier.js';
 import { readDetails } from './details.js';
 import { fillGaps, refine } from './follow-up.js';
 import { readMessage } from './reading.js';
 
 const SURE_ENOUGH = 0.25;
+const SURE = 0.7;
 const CLOSE_PASSAGE = 0.75;
-const MOST_LISTED = 12;
+
 const NEW_AMOUNT = /\b(half|double|two|three|four|\d+(?:\.\d+)?|a (?:small|medium|large))\b/;
 
 /** An operation is passed over when the message and the conversation lack what it works on. */
@@ -17,7 +18,9 @@ function isPossible(operation, { foods, avoid, strangeWords, stated, periods, me
   const hasFood = foods.length + avoid.length > 0;
   const recallsFood = state?.request.foods.length > 0 || state?.shown.length > 0;
   const needs = {
-    refine: state && !['chat', 'offtopic', 'medical', 'explain'].includes(state.request.operation),
+    refine:
+      state &&
+      (!['chat', 'offtopic', 'medical', 'explain'].includes(state.request.operation) || state.ideasRequest),
     history: hasFood || recallsFood || strangeWords.length > 0,
     facts: hasFood || recallsFood || strangeWords.length > 0,
     fit:
@@ -29,7 +32,11 @@ function isPossible(operation, { foods, avoid, strangeWords, stated, periods, me
       state?.request.operation === 'fit',
     without: hasFood || meals.length > 0,
     recipe: hasFood || state?.shown.length > 0 || choice,
-    compare: periods.length > 0 || meals.length > 1 || state?.request.periods.length > 1,
+    compare:
+      periods.length > 0 ||
+      meals.length > 1 ||
+      state?.request.periods.length > 1 ||
+      state?.earlier.length > 0,
   };
   return Boolean(Object.hasOwn(needs, operation) ? needs[operation] : true);
 }
@@ -44,7 +51,15 @@ function guessFragment({ foods, nutrients, periods, wishes, atMost, meals }) {
   return meals.length > 0 ? 'suggest' : undefined;
 }
 
-function chooseOperation(reading, state, message) {
+/** A general question that closely matches a passage is one, unless the classifier is sure that it is not. */
+function isAnsweredByPassage({ plain, periods }, { label, chance }) {
+  if (periods.length > 0 || ['refine', 'chat'].includes(label)) return false;
+  if (chance > SURE && !['offtopic', 'medical'].includes(label)) return false;
+  const passage = findPassage(plain);
+  return passage?.termCount > 1 && passage.closeness >= CLOSE_PASSAGE && passage.nearest >= 0.4;
+}
+
+function chooseOperation(reading, state) {
   const ranked = classify(reading.frame.split(' '));
   const possible = ranked.filter(({ label }) => isPossible(label, reading, state));
   if (ranked[0].label === 'refine' && possible[0].label !== 'refine') {
@@ -52,10 +67,7 @@ function chooseOperation(reading, state, message) {
     return { operation: operation ?? 'chat', isSure: Boolean(operation) };
   }
   const [{ label, chance }, runnerUp] = possible;
-  const isDoubtful = reading.periods.length === 0 && chance < 0.6 && runnerUp.label === 'explain';
-  const mayBeExplained = ['offtopic', 'medical'].includes(label) || isDoubtful || chance < SURE_ENOUGH;
-  if (mayBeExplained && findPassage(message)?.closeness >= CLOSE_PASSAGE)
-    return { operation: 'explain', isSure: true };
+  if (isAnsweredByPassage(reading, { label, chance })) return { operation: 'explain', isSure: true };
   const total = possible.reduce((sum, each) => sum + each.chance, 0);
   return { operation: label, isSure: chance / total >= SURE_ENOUGH, runnerUp: runnerUp.label };
 }
@@ -110,7 +122,7 @@ function composeRequest(operation, reading) {
 export function understand(message, state, { today, monthFirst, ownNames }) {
   const slots = readMessage(message, { today, monthFirst, ownNames, anchor: state?.focus.periods.at(-1) });
   const reading = { ...slots, ...readDetails(slots.plain, state?.shown.length) };
-  const { operation, isSure, runnerUp } = chooseOperation(reading, state, slots.plain);
+  const { operation, isSure, runnerUp } = chooseOperation(reading, state);
   let request = composeRequest(operation, reading);
   if (operation === 'refine') {
     const newAmount =

@@ -44,6 +44,7 @@ what did: whatd
 when is: whens
 where is: wheres
 that is: thats
+it is: its
 there is: theres
 i am: im
 i have: ive

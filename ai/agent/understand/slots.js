@@ -11,17 +11,27 @@ const whole = (source) => new RegExp(`(?<![\\w@])(?:${source})\\b`, 'g');
 const MEAL = mealTypes.join('|');
 const PART = 'morning|afternoon|evening|night';
 const MEAL_WORDING = whole(
-  `(?:(${PART}) )?(${MEAL})(?: (@day |@future )?(${PART}))?|(?<=@day |@future |in the |rest of the )(${PART})(?: meal)?|(evening meal|(?<=for )tea)`,
+  `(?:(${PART}) )?(${MEAL})(?: (@day |@future )?(${PART}))?|(?<=@day |@future |in the |rest of the )(${PART})(?: meal)?|(evening meal|(?<=for )tea|tea(?= (?:for )?@day (?:evening|night)))`,
 );
+
+const BESIDE_A_MEAL = whole('(before|after) (breakfast|lunch|dinner)(?! snack)');
+const DAY_IN_ORDER = ['breakfast', 'morning snack', 'lunch', 'afternoon snack', 'dinner', 'evening snack'];
 
 export function readMeals(text) {
   const meals = [];
-  const rest = text.replace(MEAL_WORDING, (_, partBefore, type, day = '', partAfter, partAlone, dinner) => {
-    const part = (partBefore ?? partAfter ?? partAlone)?.replace('night', 'evening');
-    if (type === 'snack' && part) meals.push(`${part} snack`);
-    else meals.push(dinner ? 'dinner' : (type ?? part));
-    return `@meal ${day}`.trim();
-  });
+  const beside = (_, side, type) => {
+    const at = DAY_IN_ORDER.indexOf(type);
+    meals.push(...(side === 'before' ? DAY_IN_ORDER.slice(0, at) : DAY_IN_ORDER.slice(at + 1)));
+    return `${side} @meal`;
+  };
+  const rest = text
+    .replace(BESIDE_A_MEAL, beside)
+    .replace(MEAL_WORDING, (_, partBefore, type, day = '', partAfter, partAlone, dinner) => {
+      const part = (partBefore ?? partAfter ?? partAlone)?.replace('night', 'evening');
+      if (type === 'snack' && part) meals.push(`${part} snack`);
+      else meals.push(dinner ? 'dinner' : (type ?? part));
+      return `@meal ${day}`.trim();
+    });
   return { text: rest, meals: unique(meals) };
 }
 
@@ -61,11 +71,11 @@ const WISHES = [
   ['pesc[ae]tarian', dieted('pescatarian')],
   [`${NO_KITCHEN}|ready to eat|no bake|cba(?: to)? cook\\w*`, tagged('no-cook')],
   [
-    'quick|quicker|speedy|easy|easier|simple|simpler|lazy|low effort|in a (?:rush|hurry)|(?<=something )fast|\\d+ min(?:ute)?s?',
+    'quick|quicker|speedy|easy|easier|simple|simpler|lazy|low effort|too (?:much (?:effort|work)|fiddly|fancy)|in a (?:rush|hurry)|(?<=something )fast|\\d+ min(?:ute)?s?',
     tagged('quick'),
   ],
   [
-    'portable|on the go|packed(?! with)|lunchbox|(?:take|bring) to (?:work|the office|school|uni)|at my desk|grab and go',
+    'portable|on the go|packed(?! with)|lunchbox|(?:take|bring) to (?:work|the office|school|uni)|at my desk|(?:at|for) (?:work|the office)|grab and go',
     tagged('portable'),
   ],
   ['cheap|cheaper|on a budget|skint|broke', tagged('cheap')],
@@ -86,6 +96,7 @@ const WISHES = [
     `${VERY}(?:low|lower|light|no|easy)(?: in| on)? (kcal|protein|carbs|fat)(?! (?:day|left))`,
     leaning('less'),
   ],
+  ['i (?:have )?(?:had|eaten|logged) before|familiar', (wishes) => (wishes.familiar = true)],
   ['keto', leaning('less', 'carbG')],
   ['light|lighter', leaning('less', 'kcal')],
   ['filling|fill me up|keeps? me full', leaning('more', 'proteinG')],

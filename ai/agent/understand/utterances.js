@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { keyOf } from '../foods/keys.js';
-import { conceptOf } from './concepts.js';
+import { conceptOf, fillers } from './concepts.js';
 
 const source = readFileSync(new URL('utterances.txt', import.meta.url), 'utf8');
 
@@ -19,4 +19,4 @@ export const framingWords = new Set([
   ...conceptOf.keys(),
 ]);
 
-export const everydayWords = new Set([...framingWords].map(keyOf));
+export const everydayWords = new Set([...framingWords, ...fillers].map(keyOf));

@@ -1,0 +1,64 @@
+import { standing } from '../../../core/counting.js';
+import { totalNutrients } from '../../../core/nutrients.js';
+import { foodsIn } from '../foods/lexicon.js';
+import { isTreat } from '../ideas/own.js';
+import { amountOf, bullets, gapOf, measure } from '../wording.js';
+import { nameItems, summarise } from './shared.js';
+import { groupByName } from './sources.js';
+
+const MOST_TIPS = 3;
+
+function treatTip(period, dayCount, view) {
+  const treats = groupByName(view.mealsIn(period))
+    .filter(([{ name }]) => foodsIn(name).some(isTreat))
+    .map((items) => ({ items, kcal: totalNutrients(items).kcal }))
+    .sort((a, b) => b.kcal - a.kcal)
+    .slice(0, 2);
+  const kcal = treats.reduce((sum, each) => sum + each.kcal, 0);
+  const names = nameItems(
+    treats.map(({ items }) => items[0]),
+    view,
+  );
+  return (
+    kcal > 0 &&
+    `Trim the extras (${names}): halving them saves about ${measure('kcal', kcal / 2 / dayCount)} a day.`
+  );
+}
+
+function outlierTip(days, isShort, view) {
+  const gap = ({ day, totals }) => (totals.kcal - view.targetOn(day).kcal) * (isShort ? -1 : 1);
+  const [{ day, totals }] = days.filter((each) => each.day < view.today).sort((a, b) => gap(b) - gap(a));
+  const target = view.targetOn(day).kcal;
+  return (
+    standing(totals.kcal, target) === (isShort ? 'under' : 'over') &&
+    `Plan ahead for days like ${view.nameDay(day)}, which ended ${gapOf('kcal', totals.kcal, target)}.`
+  );
+}
+
+function proteinTip(period, { mean, target }, view) {
+  const [weakest] = ['breakfast', 'lunch', 'dinner']
+    .map((type) => ({ type, grams: summarise(period, [type], view).mean?.proteinG }))
+    .filter(({ grams }) => grams >= 0)
+    .sort((a, b) => a.grams - b.grams);
+  return (
+    weakest &&
+    mean.proteinG !== null &&
+    standing(mean.proteinG, target.proteinG) === 'under' &&
+    `Find another ${amountOf('proteinG', target.proteinG - mean.proteinG)} a day. Start with ${weakest.type}, which averages ${measure('proteinG', weakest.grams)}.`
+  );
+}
+
+/** The few changes that the diary shows would matter most. */
+export function advise(period, summary, goal, view) {
+  const { days, mean, target } = summary;
+  const isShort = mean.kcal < target.kcal;
+  const tips = [
+    !isShort && goal !== 'bulk' && treatTip(period, days.length, view),
+    (isShort ? goal === 'bulk' : goal !== 'bulk') && outlierTip(days, isShort, view),
+    standing(mean.kcal, target.kcal) === 'under' &&
+      `Eat a little more: a snack of ${measure('kcal', target.kcal - mean.kcal)} would close the gap.`,
+    proteinTip(period, summary, view),
+  ].filter(Boolean);
+  if (tips.length === 0) return ["I wouldn't change much. Keep logging, and keep doing what you're doing."];
+  return ['What would help most:', bullets(tips.slice(0, MOST_TIPS))];
+}
