@@ -19,11 +19,10 @@ export function estimateFood(phrase, view) {
 }
 
 /** A "Log this" button that opens Meal review with these items. */
-export const offerOf = (title, items, { type, date } = {}) => ({
+export const offerOf = (title, items, { type } = {}) => ({
   title: title.slice(0, limits.name),
   text: title.slice(0, limits.mealText),
   type,
-  date,
   items: items.map((item) => ({
     name: item.name,
     qty: item.qty,

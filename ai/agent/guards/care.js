@@ -75,7 +75,7 @@ const CONCERNS = [
       ),
       both(
         '(?:throw|throwing|threw|bring|bringing) (?:it |that |this )?(?:all )?(?:back )?up(?! my| the| yesterday| today| last| \\w+day)|vomit\\w*|puk\\w+',
-        'kcal|binge\\w*|undo|rid|want|should|absorb\\w*|weight|after|how',
+        'kcal|binge\\w*|undo|rid|want|should|absorb\\w*|weight|after|how|way|can i|help|ok|going to|make',
       ),
     ),
     reply:

@@ -65,6 +65,10 @@ export function extreme(request, view) {
         : other &&
           other !== top &&
           `The ${ends[1]} was ${label(other)}, with ${amountsOf(other.totals, [key])}.`,
+      !byMeal &&
+        top.day === view.today &&
+        ranked.length > 2 &&
+        `Before today, it was ${label(ranked[1])}, with ${amountsOf(ranked[1].totals, [key])}.`,
       draftNote(periods, view),
     ],
     followUps: byMeal ? ['Where did most of that come from?'] : ['What did I eat that day?'],

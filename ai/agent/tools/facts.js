@@ -1,7 +1,7 @@
 import { roundTo } from '../../../core/numbers.js';
 import { nutrientKeys, totalNutrients } from '../../../core/nutrients.js';
 import { estimateFood, offerOf } from '../foods/estimate.js';
-import { withoutAmount } from '../foods/matching.js';
+import { matcherFor, withoutAmount } from '../foods/matching.js';
 import { nameFood } from '../guards/allergens.js';
 import {
   amountOf,
@@ -16,17 +16,35 @@ import {
   quantityOf,
   sentences,
 } from '../wording.js';
+import { lastDays } from '../period.js';
 import { keysAsked } from './shared.js';
 import { allergyWarning } from './warnings.js';
 
 const MOST_FOODS = 6;
+const RECENT_DAYS = 30;
 const isKnown = (item) => nutrientKeys.some((key) => item[key] !== null);
 
+/** "The cheesecake" or "my usual latte" is the one in the diary, unless it has an amount or is a saved food. */
+function lastLogged(phrase, view, isPast) {
+  const matches = matcherFor(phrase);
+  const hasAmount = !/^((the|my|usual|another) )*$/.test(phrase.slice(0, -withoutAmount(phrase).length));
+  if (hasAmount || (!isPast && [...view.foods, ...view.dishes].some(({ name }) => matches(name))))
+    return undefined;
+  const item = view
+    .mealsIn(lastDays(RECENT_DAYS, view.today))
+    .flatMap((meal) => meal.items)
+    .findLast(({ name }) => matches(name));
+  return item && [{ ...item, isLogged: true }];
+}
+
 /** Each food's items. The user's own words are checked for allergens too, in case the estimate dropped some. */
-export function lookUp(foods, view) {
+export function lookUp(foods, view, isPast) {
+  const itemsOf = (phrase) =>
+    ((isPast || /\b(my|usual|another)\b/.test(phrase)) && lastLogged(phrase, view, isPast)) ||
+    estimateFood(phrase, view);
   const groups = foods
     .slice(0, MOST_FOODS)
-    .map((phrase) => ({ phrase, items: estimateFood(phrase, view).filter(isKnown) }));
+    .map((phrase) => ({ phrase, items: itemsOf(phrase).filter(isKnown) }));
   const items = groups.flatMap((group) => group.items);
   const typed = foods.map((name) => ({ name: withoutAmount(name) }));
   const [byItem, byWords] = [items, typed].map((each) => allergyWarning(each, view));
@@ -88,7 +106,11 @@ function amountFor(stated, [item], view) {
 export function facts(request, view) {
   if (request.foods.length === 0) return { blocks: ['Which food do you mean?'], unsure: true };
   const isComparison = request.versus && request.foods.length > 1;
-  const { groups, items, warning, unknownNote } = lookUp(request.foods, view);
+  const { groups, items, warning, unknownNote } = lookUp(
+    request.foods,
+    view,
+    request.aspects.includes('past'),
+  );
   if (items.length === 0) return { blocks: [warning?.text, unknownNote], unsure: true };
   if (isComparison && groups.length > 1)
     return { blocks: [warning?.text, ...compareFoods(groups, request, view), unknownNote] };
@@ -104,7 +126,9 @@ export function facts(request, view) {
       sentences(
         `${capitalise(namePortions(items, view))} ${items.length > 1 ? 'come to' : 'has'} ${isEstimated(items) ? 'about ' : ''}${amountsOf(totals, keys, bold)}.`,
         others.length > 0 && `That comes with ${amountsOf(totals, others)}.`,
-        !isEstimated(items) && "That's from your own saved values.",
+        items.every(({ isLogged }) => isLogged)
+          ? "That's as you last logged it."
+          : !isEstimated(items) && "That's from your own saved values.",
       ),
       (items.length > 1 || request.table) &&
         nutrientTable(

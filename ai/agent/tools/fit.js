@@ -149,7 +149,7 @@ export function log(request, view, state) {
   if (idea)
     return {
       blocks: [`${bold(titleOf(idea, view))} is ${amountsOf(idea.totals, ['kcal', 'proteinG'])}.`, NOT_SAVED],
-      offers: handOn([idea], view.today, view).offers,
+      offers: handOn([idea]).offers,
       keepsState: true,
     };
   const repeated = foods.length === 0 && request.aspects.includes('same') && pastItems(request, view);

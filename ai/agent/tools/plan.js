@@ -94,6 +94,6 @@ export function plan(request, view, state) {
       `You'd finish ${gapOf('kcal', totals.kcal, left.kcal)} your target, ${proteinGap > 5 ? `with ${amountOf('proteinG', proteinGap)} to go` : 'with your protein covered'}.`,
     ],
     followUps: ['How do I make the first one?', 'Something else'],
-    ...handOn(planned, day, view),
+    ...handOn(planned),
   };
 }

@@ -168,7 +168,7 @@ export function progress(request, view) {
   const [key] = keys;
   const averaged =
     mean[key] !== null &&
-    `${capitalise(view.during(period))} you averaged ${amountsOf(mean, [key], bold)} a day, ${gapOf(key, mean[key], target[key])} your ${measure(key, target[key])} target (${basisOf(summary)}).`;
+    `${capitalise(view.during(period))} you averaged ${amountsOf(mean, [key], bold)} a day, ${gapOf(key, mean[key], target[key])} your ${measure(key, target[key])} target (${basisOf(summary)}).${has('sum') ? ` In total that's ${gapOf(key, mean[key] * mean.dayCount, target[key] * mean.dayCount)}.` : ''}`;
   const followUps = ['Which day was highest?', 'Where do my calories come from?'];
   if (countsDays)
     return {

@@ -12,7 +12,7 @@ import {
   quantityOf,
   table,
 } from '../wording.js';
-import { draftNote, forMeals, gapNote, keysAsked, nameItems, nothingLogged, periodsAsked } from './shared.js';
+import { draftNote, gapNote, keysAsked, nameItems, nothingLogged, periodsAsked } from './shared.js';
 
 const MOST_ITEMISED = 8;
 const MOST_DAYS = 14;

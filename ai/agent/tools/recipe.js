@@ -30,7 +30,7 @@ const tellRecipe = (idea, view) => ({
     idea.method && !idea.tags.includes('no-cook') && 'Weights are after cooking, except for dry ingredients.',
   ],
   followUps: ['Something else', 'What do I have left today?'],
-  offers: handOn([idea], view.today, view).offers,
+  offers: handOn([idea]).offers,
 });
 
 export function recipe(request, view, state) {

@@ -57,7 +57,7 @@ function shareOut(request, key, left) {
 
 export function remaining(request, view) {
   const [period] = periodsAsked(request, oneDay(view.today));
-  if (!isOneDay(period) || period.from < view.today) return progress(request, view);
+  if (!isOneDay(period) || period.from < view.today) return progress({ ...request, aspects: ['sum'] }, view);
   const budget = budgetOn(period.from, view);
   const { meals, eaten, target, left } = budget;
   if (!target) return { blocks: [NO_TARGETS] };

@@ -1,4 +1,4 @@
-import { minutesOf } from '../../../core/days.js';
+import { minutesOf, shiftDay } from '../../../core/days.js';
 import { mealTypes } from '../../../core/fields.js';
 import { macroKeys, totalNutrients } from '../../../core/nutrients.js';
 import { estimateFood, offerOf } from '../foods/estimate.js';
@@ -7,6 +7,7 @@ import { allergiesIn } from '../guards/allergens.js';
 import { chooseIdeas, prepareSearch } from '../ideas/choose.js';
 import { giveReasons } from '../ideas/reasons.js';
 import { kcalFor, proteinShareFor, slotsAhead } from '../ideas/slots.js';
+import { oneDay } from '../period.js';
 import { cuisines } from '../request.js';
 import {
   amountOf,
@@ -35,8 +36,15 @@ const MEAL_OF = { morning: 'breakfast', afternoon: 'snack', evening: 'dinner' };
 const TAG_WORDS = { 'no-cook': 'no-cook', order: 'eating-out' };
 
 /** The day that ideas are for, with what it still allows and the meals ahead. */
-export function situationFor({ periods }, view) {
-  const day = periods.find(({ from }) => from > view.today)?.from ?? view.today;
+export function situationFor({ operation, periods, meals: asked }, view) {
+  // Ideas for a meal that is already in today's diary are for tomorrow.
+  const isEaten =
+    operation === 'suggest' &&
+    periods.length === 0 &&
+    asked.length === 1 &&
+    ['breakfast', 'lunch', 'dinner'].includes(asked[0]) &&
+    view.mealsIn(oneDay(view.today), asked).length > 0;
+  const day = periods.find(({ from }) => from > view.today)?.from ?? shiftDay(view.today, Number(isEaten));
   const { meals, target, left } = budgetOn(day, view);
   return {
     day,
@@ -111,10 +119,8 @@ export function titleOf({ title, origin, items }, view) {
   return items.length === 1 ? `${name}, ${quantityOf(items[0], view.units)}` : name;
 }
 
-export const handOn = (ideas, day, view) => ({
-  offers: ideas.map((idea) =>
-    offerOf(idea.title, idea.items, { type: idea.mealType, date: day > view.today ? day : undefined }),
-  ),
+export const handOn = (ideas) => ({
+  offers: ideas.map((idea) => offerOf(idea.title, idea.items, { type: idea.mealType })),
   shown: ideas.map(({ id, scale, totals, mealType }) => ({ id, scale, kcal: totals.kcal, type: mealType })),
 });
 
@@ -214,7 +220,19 @@ function listIdeas(ideas, request, situation, view) {
     .join('\n');
 }
 
-export function suggest(asked, view, state, earlierWarning) {
+/** "Dessert" asks for something sweet, not for one food. */
+function withSweetTooth(request) {
+  const foods = request.foods.filter(
+    (food) => !/^(dessert|pudding|treat|sweet)s?$/.test(withoutAmount(food)),
+  );
+  const tags = [...new Set([...request.wishes.tags, 'sweet'])];
+  return foods.length < request.foods.length
+    ? { ...request, foods, wishes: { ...request.wishes, tags } }
+    : request;
+}
+
+export function suggest(typed, view, state, earlierWarning) {
+  const asked = withSweetTooth(typed);
   const request = settleRequest(asked, view);
   const situation = situationFor(request, view);
   const wanted = [
@@ -262,6 +280,6 @@ export function suggest(asked, view, state, earlierWarning) {
         ),
     ],
     followUps: [...(isOut ? [] : ['How do I make the first one?']), 'Something else', 'Something smaller'],
-    ...handOn(ideas, situation.day, view),
+    ...handOn(ideas),
   };
 }

@@ -10,8 +10,8 @@ TOTAL: total totals sum tally altogether combined damage count intake
 LEFT: left remaining remain remains spare leftover available headroom wiggle allowance budget quota unspent
 AVERAGE: average mean typical typically usually usual normally normal generally median tend
 MOST: most highest biggest largest heaviest max maximum peak top greatest richest fattiest main major primary chief
-LEAST: least lowest smallest lightest fewest minimum leanest
-BEST: best worst
+LEAST: least lowest smallest lightest fewest minimum leanest weakest skimpiest tiniest
+BEST: best worst strongest poorest
 MORE: more less fewer higher lower bigger smaller larger heavier
 COMPARE: compare compared comparison vs against difference differ stack
 TREND: trend trending trends increasing decreasing improving rising falling creeping dropping changed changing
@@ -51,6 +51,14 @@ export const conceptOf = new Map(
       const [concept, words] = line.split(': ');
       return words.split(' ').map((word) => [word, concept]);
     }),
+);
+
+/** Words that show a message to be about eating, even if it names no food or nutrient. */
+export const dietWords = new Set(
+  `eat ate eaten eating food foods meal meals diet diary log logged logging target goal cut cutting bulk bulking hungry
+  starving peckish weight allergy allergic cook recipe intake deficit surplus progress track budget drink menu`.split(
+    /\s+/,
+  ),
 );
 
 /** Words that add tone and no meaning. */

@@ -20,19 +20,21 @@ const ASPECTS = cues({
   hearty: 'starving|famished|ravenous|big|huge|massive|proper|substantial|meal(?! ideas)',
   whether: '(?<!(?:when|many|much|often|what|which|time|since).*)(?:did i|have i|do i|was there|any|ever)',
   worried: 'fail\\w*|ruin\\w*|wreck\\w*|mess\\w*|screw\\w*|bad|awful|terrible|disaster|guilty|nowhere',
-  habit: 'logging|tracking',
+  habit: 'logging|(?:at|with|my|of) tracking|(?:log|logged|tracked) (?:every|each|all)',
+  past: 'did|was|were|i (?:had|ate|logged)|earlier',
   fresh: 'else|different|another|others?|more (?:ideas|options)|again|next|none of|not those|swap|change',
   advice:
     'improve|better|differently|work on|focus on|advice|tips|pointers|wrong|fix|slipping|should i change',
   stalled: 'not (?:been )?(?:losing|gaining)',
   checking: '(?:did|have) you',
   first: 'first',
-  count: 'how (?:many|much|often|frequently)|times|count|number of|days(?! since| ago)|dates|every day',
-  over: 'over(?! (?:the|my whole|last|time|this))|above|exceed\\w*|overeat|overate|blow|blew|bust',
+  count:
+    'how (?:many|much|often|frequently)|times|count|number of|days(?! since| ago)|dates|(?:every|any) day|regularly',
+  over: 'over(?! (?:the|my whole|last|time|this))|above|exceed\\w*|overeat|overate|blow|blown|blew|bust(?:ed)?|oversho+t|too (?:much|many)',
   under: 'under|below|short|miss(?:ed)? (?:my|protein|the)|within|deficit',
   hit: 'hit|hitting|meet|met|reach|reached|nail|nailed|on target|enough',
   logged:
-    'log|logged|logging|track(?:ed|ing)|record(?:ed)?|missing|empty|forget|forgot|(?:miss|missed|skip|skipped)(?! (?:my|protein|the))',
+    'log|logged|logging|tracked|(?:did|have) i track|(?:at|with|my|of) tracking|blank|unlogged|record(?:ed)?|missing|empty|forget|forgot|(?:miss|missed|skip|skipped)(?! (?:my|protein|the))',
   streak: 'streak|in a row',
   weight: 'lose|losing|gain|gaining|put on|deficit|surplus|maintenance|tdee|bmr|burn',
   portion:

@@ -22,7 +22,7 @@ const BARE_KCAL =
 
 const FIGURE = new RegExp(
   `(?<![\\w@./:-])(?:(${CEILING}) |(${FLOOR}) )?(?:(?:about|around|like) )?(?:(${VALUE})(?:-| to ))?(${VALUE})` +
-    `(?: ish| and)?? (?:(?:g )?(?:of )?(kcal|protein|carbs|fat)|(kj))\\b(?: (?:(${CEILING_AFTER})|(${FLOOR_AFTER}))\\b)?|` +
+    `(?: ish| and| g and)?? (?:(?:g )?(?:of )?(kcal|protein|carbs|fat)|(kj))\\b(?: (?:(${CEILING_AFTER})|(${FLOOR_AFTER}))\\b)?|` +
     `(?<![\\w@./:-])(?:(${CEILING}) |(${FLOOR}) )?(\\d{2,5})(?![\\w.:/%-])${BARE_KCAL}(?: (?:(${CEILING_AFTER})|(${FLOOR_AFTER}))\\b)?`,
   'g',
 );

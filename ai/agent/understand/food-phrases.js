@@ -1,6 +1,6 @@
 import { setOf } from '../../../core/text/word-lists.js';
 import { isCommonWord } from '../../estimator/english.js';
-import { keyOf } from '../foods/keys.js';
+import { keyOf, keysOf } from '../foods/keys.js';
 import { foodLexicon, spotFoods } from '../foods/lexicon.js';
 import { amountWords, foodGroups } from '../foods/matching.js';
 import { everydayWords } from './utterances.js';
@@ -75,7 +75,12 @@ export function readFoods(text, ownWords) {
       (/\b(had|ate)$/.test(before) && /\b(something|anything|what) (else|different)\b/.test(text)) ||
       /^(free|intolerant|allergy)$/.test(words[end]) ||
       (wasRefused && /^(or|and|nor)$/.test(before));
-    (wasRefused ? avoid : foods).push(words.slice(start, end).join(' ').replaceAll('_', ' '));
+    const phrase = words.slice(start, end).join(' ').replaceAll('_', ' ');
+    // In "chicken thigh or breast", the breast is chicken too.
+    const shared = /^(or|vs)$/.test(before) && `${foods.at(-1)?.split(' ').at(-2)} ${phrase}`;
+    (wasRefused ? avoid : foods).push(
+      shared && foodLexicon().byKey.has(keysOf(shared).join(' ')) ? shared : phrase,
+    );
     if (!(JOINING.test(before) && before !== 'or' && from > 0)) rest.push(before, '@food');
     from = end;
   }

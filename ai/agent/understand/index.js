@@ -14,7 +14,8 @@ const CLOSE_PASSAGE = 0.75;
 const NEW_AMOUNT = /\b(half|double|two|three|four|\d+(?:\.\d+)?|a (?:small|medium|large))\b/;
 
 /** An operation is passed over when the message and the conversation lack what it works on. */
-function isPossible(operation, { foods, avoid, strangeWords, stated, periods, meals, choice }, state) {
+function isPossible(operation, reading, state) {
+  const { foods, avoid, strangeWords, stated, periods, meals, nutrients, choice } = reading;
   const hasFood = foods.length + avoid.length > 0;
   const recallsFood = state?.request.foods.length > 0 || state?.shown.length > 0;
   const needs = {
@@ -30,6 +31,7 @@ function isPossible(operation, { foods, avoid, strangeWords, stated, periods, me
       Object.keys(stated).length > 0 ||
       (meals.length > 0 && periods.length > 0) ||
       state?.request.operation === 'fit',
+    offtopic: nutrients.length === 0,
     without: hasFood || meals.length > 0,
     recipe: hasFood || state?.shown.length > 0 || choice,
     compare:
@@ -68,6 +70,9 @@ function chooseOperation(reading, state) {
   }
   const [{ label, chance }, runnerUp] = possible;
   if (isAnsweredByPassage(reading, { label, chance })) return { operation: 'explain', isSure: true };
+  // "3 fish dinners" counts ideas, not fish.
+  if (label === 'fit' && reading.count && /^@food @meal/.test(reading.frame))
+    return { operation: 'suggest', isSure: true };
   const total = possible.reduce((sum, each) => sum + each.chance, 0);
   return { operation: label, isSure: chance / total >= SURE_ENOUGH, runnerUp: runnerUp.label };
 }
@@ -108,7 +113,7 @@ function composeRequest(operation, reading) {
     nutrients:
       reading.nutrients.length > 0 || ['suggest', 'plan', 'refine'].includes(operation)
         ? reading.nutrients
-        : [...new Set([...wishes.more, ...wishes.less])],
+        : [...new Set([...wishes.more, ...wishes.less, ...(operation === 'why' ? Object.keys(stated) : [])])],
     reserveKcal: keepsBack ? stated.kcal : undefined,
     question: operation === 'explain' || reading.untracked ? reading.plain.slice(0, 1000) : undefined,
   };

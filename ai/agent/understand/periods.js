@@ -99,8 +99,8 @@ const WORDINGS = [
     ([, count, unit], { today }) => lastDays(numberOf(count) * UNIT_DAYS[unit], today),
   ],
   [
-    `(${NUMBER}) day(?= (?:kcal |protein |rolling )?(?:average|trend|total|summary))`,
-    ([, count], { today }) => lastDays(numberOf(count), today),
+    `(${NUMBER}) (day|week)(?= (?:kcal |protein |rolling )?(?:average|trend|total|summary))`,
+    ([, count, unit], { today }) => lastDays(numberOf(count) * UNIT_DAYS[unit], today),
   ],
   [
     '(?:(?:the |this )?past|(?<=(?:in|over|for|during) )the last|(?:the |this )?(?:last )?(?=fortnight)) ?(week|fortnight|month|year)',

@@ -11,7 +11,7 @@ const whole = (source) => new RegExp(`(?<![\\w@])(?:${source})\\b`, 'g');
 const MEAL = mealTypes.join('|');
 const PART = 'morning|afternoon|evening|night';
 const MEAL_WORDING = whole(
-  `(?:(${PART}) )?(${MEAL})(?: (@day |@future )?(${PART}))?|(?<=@day |@future |in the |rest of the )(${PART})(?: meal)?|(evening meal|(?<=for )tea|tea(?= (?:for )?@day (?:evening|night)))`,
+  `(?:(${PART}) )?(${MEAL})(?: (@day |@future )?(${PART}))?|(?<=@day |@future |in the |for the |rest of the )(${PART})(?: meal)?|(evening meal|(?<=for )tea|tea(?= (?:for )?@day (?:evening|night)))`,
 );
 
 const BESIDE_A_MEAL = whole('(before|after) (breakfast|lunch|dinner)(?! snack)');
@@ -71,7 +71,7 @@ const WISHES = [
   ['pesc[ae]tarian', dieted('pescatarian')],
   [`${NO_KITCHEN}|ready to eat|no bake|cba(?: to)? cook\\w*`, tagged('no-cook')],
   [
-    'quick|quicker|speedy|easy|easier|simple|simpler|lazy|low effort|too (?:much (?:effort|work)|fiddly|fancy)|in a (?:rush|hurry)|(?<=something )fast|\\d+ min(?:ute)?s?',
+    'quick|quicker|speedy|easy|easier|simple|simpler|lazy|low effort|(?:only|just) (?:have |got )?(?:a )?microwave|too (?:much (?:effort|work)|fiddly|fancy)|in a (?:rush|hurry)|(?<=something )fast|\\d+ min(?:ute)?s?',
     tagged('quick'),
   ],
   [
