@@ -139,6 +139,15 @@ test('a message refused for want of a plan waits through the purchase', async ({
   await expect(answers(page)).toContainText('2,000');
 });
 
+test('Settings shows the subscription without starting the trial', async ({ page, openApp }) => {
+  const account = await openApp();
+  await page.goto('/app/profile');
+  await button(page, 'Settings').click();
+  await button(page, /^Free plan/).click();
+  await expect(button(page, 'Manage subscription')).toBeVisible();
+  expect((await entitlementOf(account)).state).toBe('none');
+});
+
 test('a plan bought on another device is restored', async ({ page, openApp }) => {
   const account = await openAgent({ page, openApp });
   await button(page, /See plans$/).click();

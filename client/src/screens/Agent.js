@@ -17,7 +17,7 @@ import { useChat, useChatState } from '../hooks/chat';
 import { useSubscription } from '../hooks/subscription';
 import { onWake, useOnline } from '../store/connectivity';
 
-const OFFLINE = { title: "You're offline", text: 'The agent needs a connection. You can still log meals.' };
+const OFFLINE = { title: "You're offline", text: 'Chat needs a connection. Logging meals works.' };
 
 const OfflineNotice = () => !useOnline() && <Notice tone="grey" icon="cloud-offline" {...OFFLINE} />;
 

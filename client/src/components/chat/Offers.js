@@ -1,22 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../../../core/numbers.js';
-import { itemFromAi } from '../../../../core/items.js';
-import { totalNutrients } from '../../../../core/nutrients.js';
 import { corner, layout, palette, space } from '../../constants/theme';
 import { useOpenReview } from '../../hooks/open-review';
 import { adoptEstimate } from '../../store/estimates';
 import { notifyFailure } from '../../store/feedback';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
-
-function summarise(items) {
-  const { kcal, proteinG, unknown } = totalNutrients(items.map(itemFromAi));
-  const parts = [
-    !unknown.includes('kcal') && `${formatNumber(kcal)} kcal`,
-    !unknown.includes('proteinG') && `${formatNumber(proteinG)} g protein`,
-  ];
-  return parts.filter(Boolean).join(' · ') || undefined;
-}
 
 /** Each opens Meal review, and nothing counts until it is saved there. */
 export function Offers({ offers }) {
@@ -35,7 +23,6 @@ export function Offers({ offers }) {
           key={index}
           aria-label={`Log this: ${offer.title}`}
           title={offer.title}
-          detail={offer.items?.length ? summarise(offer.items) : undefined}
           trailing={<Pill label="Log this" icon="add" tone="green" />}
           onPress={() => open(offer)}
           style={styles.offer}
@@ -48,7 +35,7 @@ export function Offers({ offers }) {
 const styles = StyleSheet.create({
   offer: {
     paddingHorizontal: 12,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     borderRadius: corner.control,
     borderWidth: 1,
     borderColor: palette.hairline,

@@ -91,7 +91,8 @@ const rules = {
         {children}
       </Words>
     ),
-  text: (node) => node.content,
+  // A figure stays on a line with its unit, and a warning sign with its words.
+  text: (node) => node.content.replace(/(\d(?= (?:kcal|g|ml|kg)\b)|⚠\ufe0f) /g, '$1\u00a0'),
   softbreak: () => ' ',
   hardbreak: () => null,
   strong: span(styles.strong),
