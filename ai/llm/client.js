@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 const MOST_TOKENS = 900;
+const CODE_FENCE = /^\s*```(?:json)?|```\s*$/g;
 
 /** The model's reply can't be used. The message is for the operator's log, so it never quotes a user or the model. */
 export class ModelFailure extends Error {}
@@ -26,7 +27,7 @@ function readContent(body, schema) {
   if (choice.finish_reason === 'length') throw new ModelFailure('the reply was cut off');
   if (choice.message.refusal || choice.finish_reason === 'content_filter')
     throw new ModelFailure('it refused');
-  const content = (choice.message.content ?? '').replace(/^[^]*<\/think>/, '');
+  const content = (choice.message.content ?? '').replace(/^[^]*<\/think>/, '').replace(CODE_FENCE, '');
   try {
     return schema.parse(JSON.parse(content));
   } catch {

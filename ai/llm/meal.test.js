@@ -94,8 +94,8 @@ test("the system message has the allergies and the schema, and the user's text i
   assert.equal(JSON.parse(messages[1].content).text, text);
 });
 
-test('thinking before the answer is dropped', async (t) => {
-  const content = `<think>{"items": []}</think>\n${JSON.stringify({ items: [item('qorvax', 'qorvax')] })}`;
+test('thinking and a code fence around the answer are dropped', async (t) => {
+  const content = `<think>{"items": []}</think>\n\`\`\`json ${JSON.stringify({ items: [item('qorvax', 'qorvax')] })}\`\`\``;
   assert.equal((await estimateWith(t, completion(content), 'qorvax')).items[0].kcal, 330);
 });
 
