@@ -157,6 +157,21 @@ test('R12: changing or deleting a food never shrinks a dish or rewrites a meal',
   await expect(ring(page)).toHaveAccessibleName(/\b450\b/);
 });
 
+test('a long list scrolls, narrows and survives a deletion', async ({ page, openApp }) => {
+  await openApp({ foods: Array.from({ length: 300 }, (_, index) => aFood({ name: `Bar ${100 + index}` })) });
+  await openCatalog(page, 'Foods');
+  await button(page, /^Bar 100/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    await expect(button(page, /^Bar 399/)).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await button(page, /^Bar 399/).click();
+  await button(page, 'Delete food').click();
+  await expect(button(page, /^Bar 398/)).toBeVisible();
+  await field(page, 'Search foods').pressSequentially('bar 25');
+  await expect(button(page, /^Bar 250/)).toBeInViewport();
+});
+
 test('a deleted dish comes back with Undo', async ({ page, openApp }) => {
   await openApp(chiliCatalog());
   await openCatalog(page, 'Dishes');

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
-import { createAccountStorage } from '../services/account-storage';
+import { openAccountStorage } from '../services/account-storage';
 import { deviceStore } from '../services/device-store';
 import { RequestError } from '../services/http';
 import { eraseLabelPhotos, keepUploadingPhotos, loadPhoto, replacePhoto } from './label-photos';
@@ -13,7 +13,7 @@ const PIXELS = 'the pixels of a label';
 
 async function confirmPhotoOffline() {
   const user = { id: randomUUID() };
-  const storage = createAccountStorage(deviceStore, user.id);
+  const storage = await openAccountStorage(deviceStore, user.id);
   const request = jest.fn().mockRejectedValue(new RequestError('unreachable', 'Offline'));
   const account = { user, storage, request, replica: await openReplica(storage) };
   const foodId = randomUUID();

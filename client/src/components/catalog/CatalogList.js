@@ -17,19 +17,23 @@ const LongList = lazy(() =>
   ),
 );
 
+// As a list shrinks, FlashList still asks about rows that are gone.
+const keyOf = (record, index) => record?.id ?? String(index);
+
 /** The screen of all foods or all dishes. `empty` is what an EmptyState says before the first one. */
 export function CatalogList({ kind, title, addLabel, empty, onOpen, onAdd }) {
-  const { query, setQuery, found, isEmpty } = useCatalogSearch([kind]);
+  const { query, setQuery, searched, found, isEmpty } = useCatalogSearch([kind]);
   const typed = query.trim();
-  const renderItem = ({ item, index }) => (
-    <View style={[styles.cell, index === 0 && styles.first, index === found.length - 1 && styles.last]}>
-      <CatalogRow
-        record={item}
-        onPress={() => onOpen(item.id)}
-        style={[styles.row, index > 0 && styles.ruled]}
-      />
-    </View>
-  );
+  const renderItem = ({ item, index }) =>
+    item && (
+      <View style={[styles.cell, index === 0 && styles.first, index === found.length - 1 && styles.last]}>
+        <CatalogRow
+          record={item}
+          onPress={() => onOpen(item.id)}
+          style={[styles.row, index > 0 && styles.ruled]}
+        />
+      </View>
+    );
   const add = () => {
     onAdd(found.length === 0 && typed ? typed : undefined);
     setQuery('');
@@ -57,9 +61,9 @@ export function CatalogList({ kind, title, addLabel, empty, onOpen, onAdd }) {
         <Suspense fallback={<EmptyState busy title="Loading" />}>
           <LongList
             // A new search starts from the top.
-            key={typed}
+            key={searched}
             data={found}
-            keyExtractor={({ id }) => id}
+            keyExtractor={keyOf}
             renderItem={renderItem}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}

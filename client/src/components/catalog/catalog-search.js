@@ -8,7 +8,7 @@ export function useCatalogSearch(kinds) {
   const maps = useRecords(useShallow((state) => kinds.map((kind) => state[kind])));
   const all = useMemo(() => sortByName(maps.flatMap((map) => [...map.values()])), [maps]);
   const [query, setQuery] = useState('');
-  const settledQuery = useDeferredValue(query);
-  const found = useMemo(() => searchByName(all, settledQuery), [all, settledQuery]);
-  return { query, setQuery, found, isEmpty: all.length === 0 };
+  const searched = useDeferredValue(query);
+  const found = useMemo(() => searchByName(all, searched), [all, searched]);
+  return { query, setQuery, searched, found, isEmpty: all.length === 0 };
 }
