@@ -1,8 +1,17 @@
+import { mealTypes } from '../../../core/fields.js';
+import { setOf } from '../../../core/text/word-lists.js';
+import { cuisines } from '../request.js';
 import { loadKnowledge, namesOf } from '../../knowledge/foods.js';
 import { everydayWords } from '../understand/utterances.js';
 import { keyOf, keysOf } from './keys.js';
 
 const LONGEST_NAME = 5;
+// "Sunday lunch" and "Indian food" name entries, but in a question they are a time and a wish.
+const SLOT_WORDS = new Set([
+  ...setOf('sunday saturday friday protein kcal calorie carb light quick'),
+  ...mealTypes,
+  ...cuisines,
+]);
 
 function buildLexicon() {
   const [byKey, words, endings, nouns] = [new Map(), new Set(), new Set(), new Set()];
@@ -31,7 +40,12 @@ export function spotFoods(words, ownNames = new Set()) {
     for (let end = Math.min(keys.length, start + LONGEST_NAME); end > start; end -= 1) {
       const key = keys.slice(start, end).join(' ');
       if (!byKey.has(key) && !ownNames.has(key)) continue;
-      if (keys.slice(start, end).every((each) => everydayWords.has(each) || /^\d/.test(each))) continue;
+      if (
+        keys
+          .slice(start, end)
+          .every((each) => everydayWords.has(each) || SLOT_WORDS.has(each) || /^\d/.test(each))
+      )
+        continue;
       spots.push({ start, end, food: byKey.get(key) });
       start = end - 1;
       break;

@@ -11,7 +11,7 @@ const USES_OF_A_STRANGER = 12;
 const EMPTY_WORDS =
   setOf(`, a an the i me my we you your it its is are am be do does did can could should would will to
   of in on at for with and or but so if that this these those what why how which when there any some about really
-  actually even just please tell explain question mean ok not much many get have has need as by from thing anyway`);
+  actually even just please tell explain question mean ok not much many get have has need as by from thing anyway deal`);
 
 /** Each has `questions` as people ask them, further search `terms`, and its `text`. */
 export const passages = source

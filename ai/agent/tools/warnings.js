@@ -1,6 +1,6 @@
 import { keysOf } from '../foods/keys.js';
 import { allergiesIn, nameAllergy, WARNING_SIGN } from '../guards/allergens.js';
-import { bold, capitalise, escapeText, listed, sentences } from '../wording.js';
+import { bold, escapeText, listed, sentences } from '../wording.js';
 
 /** Leads an answer about foods that touch an allergy, whatever the user has said about it. Null if none does. */
 export function allergyWarning(foods, view) {
@@ -21,8 +21,10 @@ export function allergyWarning(foods, view) {
       listed(found.map(({ allergy }) => nameAllergy(allergy))),
     ];
     if (keysOf(name).join() === keysOf(allergies).join()) return `You've listed ${allergies} as an allergy.`;
-    const verb = found.every(({ certain }) => certain) ? "there's" : "there's often";
-    return capitalise(`${verb} ${allergies} in ${name}, and that's on your allergy list.`);
+    const named = (certain) =>
+      listed(found.filter((each) => each.certain === certain).map(({ allergy }) => nameAllergy(allergy)));
+    const held = [named(true), named(false) && `often ${named(false)}`].filter(Boolean).join(', and ');
+    return `There's ${held} in ${name}, and that's on your allergy list.`;
   });
   const isIntolerance = hits.every(({ found }) =>
     found.every(({ allergy }) => /lact|intoler|c[oe]+liac/i.test(allergy)),

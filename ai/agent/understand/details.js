@@ -30,7 +30,7 @@ const ASPECTS = cues({
   first: 'first',
   count:
     'how (?:many|much|often|frequently)|times|count|number of|days(?! since| ago)|dates|(?:every|any) day|regularly',
-  over: 'over(?! (?:the|my whole|last|time|this))|above|exceed\\w*|overeat|overate|blow|blown|blew|bust(?:ed)?|oversho+t|too (?:much|many)',
+  over: 'over(?! (?:the|my whole|last|time|this))|(?:go|gone|went|was i|been|days) over(?! the (?:last|past))|above|exceed\\w*|overeat|overate|blow|blown|blew|bust(?:ed)?|oversho+t|too (?:much|many)',
   under: 'under|below|short|miss(?:ed)? (?:my|protein|the)|within|deficit',
   hit: 'hit|hitting|meet|met|reach|reached|nail|nailed|on target|enough',
   logged:
@@ -76,6 +76,8 @@ function readChoice(plain, shownCount) {
 
 function readCount(plain) {
   if (/\b(in half|both meals)\b/.test(plain)) return 2;
+  const snacks = plain.match(new RegExp(`\\b(?:lunch|dinner) and (${NUMBER}) snack`))?.[1];
+  if (snacks) return Math.min(1 + numberOf(snacks), MOST_COUNTED);
   const word = plain
     .replace(/\b(last|past|previous) \w+/g, '')
     .match(COUNT)

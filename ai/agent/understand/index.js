@@ -70,6 +70,13 @@ function chooseOperation(reading, state) {
   }
   const [{ label, chance }, runnerUp] = possible;
   if (isAnsweredByPassage(reading, { label, chance })) return { operation: 'explain', isSure: true };
+  if (
+    label === 'explain' &&
+    runnerUp.chance > SURE_ENOUGH / 2 &&
+    !(findPassage(reading.plain)?.closeness >= 0.5)
+  ) {
+    return { operation: runnerUp.label, isSure: true };
+  }
   // "3 fish dinners" counts ideas, not fish.
   if (label === 'fit' && reading.count && /^@food @meal/.test(reading.frame))
     return { operation: 'suggest', isSure: true };
@@ -85,6 +92,13 @@ function foodsFor(operation, { foods, avoid, strangeWords, amount, refersBack, v
   if (foods.length === 0 && needsFood && strangeWords.length > 0 && !refersBack)
     return [strangeWords.slice(0, 4).join(' ')];
   return foods.map((food) => (amount && !/\d/.test(food) ? `${amount} ${food}` : food));
+}
+
+/** "Beef 200 g protein?" asks about 200 g of beef. */
+function readFigureAsWeight(reading) {
+  const [key, grams] = Object.entries(reading.stated)[0] ?? [];
+  if (!key || key === 'kcal' || reading.aspects.includes('portion')) return;
+  Object.assign(reading, { stated: {}, amount: `${grams} g`, nutrients: [key, ...reading.nutrients] });
 }
 
 function composeRequest(operation, reading) {
@@ -128,6 +142,7 @@ export function understand(message, state, { today, monthFirst, ownNames }) {
   const slots = readMessage(message, { today, monthFirst, ownNames, anchor: state?.focus.periods.at(-1) });
   const reading = { ...slots, ...readDetails(slots.plain, state?.shown.length) };
   const { operation, isSure, runnerUp } = chooseOperation(reading, state);
+  if (operation === 'facts') readFigureAsWeight(reading);
   let request = composeRequest(operation, reading);
   if (operation === 'refine') {
     const newAmount =

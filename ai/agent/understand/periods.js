@@ -116,7 +116,7 @@ const WORDINGS = [
   ['weekdays', (_, { today }) => recurring([1, 2, 3, 4, 5], today)],
   ['(?:(last) |this |the )?weekend', ([, last], { today }) => weekend(today, last)],
   [
-    '(?:last|previous|prior) weeks?|(?<=this weeks? .{0,30}(?:vs|than|to|with|and|or|from|on) )last(?= ,|$)',
+    '(?:last|previous|prior) weeks?|(?<=this weeks? .{0,30}(?:vs|than|to|with|and|or|from|on) |^(?:and|what about|how about) )last(?= ,|$)',
     (_, { today }) => weekAround(shiftDay(today, -7)),
   ],
   [
@@ -141,7 +141,7 @@ const WORDINGS = [
   ['tomorrow', (_, { today }) => oneDay(shiftDay(today, 1))],
   ['today|this(?= morning| afternoon| evening| night)', (_, { today }) => oneDay(today)],
   [
-    'ever|(?:of )?all time|on record|(?:my|the) (?:whole|entire|full) (?:diary|log|history)|since (?:i (?:started|began|joined)(?: logging| tracking)?|the (?:start|beginning)|day (?:one|1))|all (?:my |the )?(?:logged )?days',
+    'ever|(?:of )?all time|on record|(?:(?:my|the) )?(?:whole|entire|full) (?:diary|log|history|time|record)|(?:in|across|from) (?:all of )?my (?:diary|history)|since (?:i (?:started|began|joined)(?: logging| tracking)?|the (?:start|beginning)|day (?:one|1))|all (?:my |the )?(?:logged )?days',
     (_, { today }) => vague(allTime(today)),
   ],
   ['lately|recently|these days', (_, { today }) => vague(lastDays(7, today))],

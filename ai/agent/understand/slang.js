@@ -87,6 +87,9 @@ recommend: rec recs recommendation recommendations
 vegetarian: meatless
 savoury: savory
 fibre: fiber
+meat: meaty
+fruit: fruity
+chocolate: chocolatey chocolaty
 g: gram grams gr gms
 eat: eatin
 `;

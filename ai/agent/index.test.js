@@ -1,0 +1,166 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import * as z from 'zod';
+import { answerMessage, requestSchema, runRequest } from './index.js';
+import { operations } from './request.js';
+import { converse, diaryWith, food, item, meal, NOW, profileWith } from './testing/diary.js';
+
+const answers = {
+  'what did i eat yday': /Breakfast.*Porridge[^]*Dinner.*Beef stew/,
+  'calories on monday': /2,300 kcal.*300 kcal over/,
+  'fat on monday': /10 g fat \(incomplete\)[^]*Market bun/,
+  'calories on the 11th': /nothing logged on Wed 11 Mar/,
+  'protien left': /72 g protein left/,
+  'keep 150 back, what is left for dinner': /600 kcal/,
+  'average calories this week': /1,900 kcal a day \(2 logged days, leaving out today\)/,
+  'this week vs last week': /100 kcal higher a day this week/,
+  'lowest day this week': /was yesterday, with 1,500 kcal/,
+  'top protein source last week': /^Grilled salmon/,
+  'how often have i had pizza': /twice.*Mon 16 Mar/,
+  'any alcohol last week?': /^Yes.*Lager/,
+  'how many days was i over last week': /1 of 2 logged days/,
+  'can i fit a 900 kcal dinner': /2,150 kcal.*150 kcal over/,
+  'today without the brownie': /1,000 kcal instead of 1,250/,
+  'why is my target that': /Mifflin-St Jeor[^]*15%/,
+  'how much sugar did i have today': /can't give you a figure for sugar/,
+  'calories on 31 february': /Which day/,
+  'is starvation mode real': /real deficit/,
+};
+
+for (const [message, expected] of Object.entries(answers)) {
+  test(`answers "${message}"`, () => assert.match(converse(message).text, expected));
+}
+
+test('follow-ups carry what they leave unsaid', () => {
+  assert.match(converse(['protein on monday', 'and tuesday?']).text, /85 g protein/);
+  assert.match(
+    converse(['dinner yesterday', 'the day before?', 'how many cals was that']).text,
+    /1,000 kcal for dinner/,
+  );
+  assert.match(converse(['biggest day last week', 'what did i eat that day']).text, /Chicken wrap/);
+  assert.match(converse(['kcal monday', 'yesterday?', 'which was higher']).text, /800 kcal higher/);
+});
+
+test('R1: a day and time are told as stored, in any time zone', () => {
+  const diary = diaryWith({ meals: [meal('2026-03-10', 'snack', [item('Toast', 90)], { time: '00:30' })] });
+  assert.match(
+    converse('what did i eat on 10 march', diary, { timeZone: 'America/Los_Angeles' }).text,
+    /Tue 10 Mar.*00:30/,
+  );
+});
+
+test('R13: a past day is judged by the target that it had', () => {
+  const dated = (date, kcalTarget) => ({ ...profileWith({ kcalTarget }), id: date, date });
+  const diary = diaryWith({ targets: [dated('2026-03-01', 2400), dated('2026-03-17', 2000)] });
+  assert.match(converse('was i on target on monday', diary).text, /100 kcal under your 2,400/);
+});
+
+test('R16: it offers Meal review, and reports only saved meals', () => {
+  const { text, offers } = converse('add a pear to my snacks');
+  assert.match(text, /can't save.*Meal review/);
+  assert.deepEqual(offers, [{ title: 'A pear', text: 'a pear', type: 'snack' }]);
+  assert.doesNotMatch(converse(['add a pear to my snacks', 'what did i eat today']).text, /pear/i);
+});
+
+test('it names drafts and unsynced changes that it left out', () => {
+  const meals = [
+    meal('2026-03-18', 'lunch', [item('Soup', 300)]),
+    meal('2026-03-18', 'snack', [item('Cake', 500)], { status: 'draft' }),
+  ];
+  assert.match(
+    converse('calories today', diaryWith({ meals }), { unsyncedChanges: 2 }).text,
+    /300 kcal[^]*1 draft[^]*2 changes/,
+  );
+});
+
+test('an empty diary gets what is known and what to do next', () => {
+  const { text } = converse('how am i doing', diaryWith({ meals: [] }));
+  assert.match(text, /nothing logged[^]*Home[^]*2,000 kcal/);
+});
+
+test("the user's own food gives the figures", () => {
+  const diary = diaryWith({ foods: [food('Gym bar', 1, 'piece', 210, 21)] });
+  assert.match(converse('protein in 2 gym bars', diary).text, /42 g protein/);
+});
+
+test('food names stay text, and units follow the setting', () => {
+  const named = { ...item('![x](http://a.b) | **big**', 300), qty: 100, unit: 'g' };
+  const diary = diaryWith({ meals: [meal('2026-03-18', 'lunch', [named])], settings: { units: 'imperial' } });
+  assert.ok(
+    converse('what did i eat today', diary).markdown.includes(
+      '!\\[x\\](http\\://a.b) \\| \\*\\*big\\*\\*, 3.5 oz',
+    ),
+  );
+});
+
+test('a long answer is cut at a line, and says so', () => {
+  const items = Array.from({ length: 12 }, (_, index) =>
+    item(`Some long name of a dish, number ${index}`, 50),
+  );
+  const meals = ['12', '13', '14', '15', '16', '17'].map((day) => meal(`2026-03-${day}`, 'lunch', items));
+  const { markdown } = converse('what did i eat in the last 7 days', diaryWith({ meals }));
+  assert.ok(markdown.length <= 1800);
+  assert.match(markdown, /more than fits/);
+});
+
+test('a state that is not its own is ignored', () => {
+  const history = [{ role: 'agent', text: 'x', state: { request: { operation: 'constructor' }, shown: 7 } }];
+  const reply = answerMessage({
+    message: 'calories yesterday',
+    context: { now: NOW, history },
+    diary: diaryWith(),
+  });
+  assert.match(reply.markdown, /1,500 kcal/);
+});
+
+test('what it cannot follow is marked unsure', () => {
+  assert.equal(converse('qwzx vbnm').unsure, true);
+  assert.equal(converse('calories today').unsure, undefined);
+});
+
+test('every operation runs from a bare request, with or without a profile', () => {
+  assert.ok(z.toJSONSchema(requestSchema, { io: 'input' }).properties.operation.description);
+  for (const diary of [diaryWith(), diaryWith({ profile: null }), diaryWith({ profile: null, meals: [] })]) {
+    for (const operation of Object.keys(operations)) {
+      const { markdown } = runRequest({ operation }, { context: { now: NOW, history: [] }, diary });
+      assert.doesNotMatch(markdown, /^$|undefined|NaN|null|false/, operation);
+    }
+  }
+});
+
+const WORDS =
+  `how many what did i eat left average most lowest compare vs and no without under over 0 3 150 99999 g kcal protein
+  fat macros today yesterday tomorrow monday last week since 9 march weekends ever before dinner snack pizza porridge ideas plan
+  fit second one recipe table why target my days constructor __proto__ 1/2 31/31 😩 ? , something else smaller log swap for`.split(
+    /\s+/,
+  );
+
+test('any conversation gets a valid, short answer', () => {
+  const message = fc.oneof(
+    {
+      weight: 9,
+      arbitrary: fc
+        .array(fc.constantFrom(...WORDS), { minLength: 1, maxLength: 8 })
+        .map((words) => words.join(' ')),
+    },
+    { weight: 1, arbitrary: fc.string({ unit: 'grapheme', minLength: 1 }).filter((text) => text.trim()) },
+  );
+  const diaries = [diaryWith(), diaryWith({ meals: [] }), diaryWith({ profile: null })];
+  fc.assert(
+    fc.property(
+      fc.array(message, { minLength: 1, maxLength: 3 }),
+      fc.constantFrom(...diaries.keys()),
+      (turns, index) => {
+        const { markdown } = converse(turns, diaries[index]);
+        assert.ok(markdown.length <= 1800);
+        assert.doesNotMatch(markdown, /undefined|NaN|Infinity|\bfalse\b|\bnull\b/);
+        assert.ok(
+          markdown.split('\n').every((line) => line.split(/(?<!\\)\|/).length <= 6),
+          'at most four columns',
+        );
+      },
+    ),
+    { seed: 6, numRuns: Number(process.env.RUNS ?? 300) },
+  );
+});
