@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
 
 export const isDark = Appearance.getColorScheme() === 'dark';
 const shade = (light, dark) => (isDark ? dark : light);
@@ -49,7 +49,7 @@ export const nutrientTones = {
 export const typeface = { medium: 'Jakarta-Medium', bold: 'Jakarta-Bold', heavy: 'Jakarta-ExtraBold' };
 
 const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
-export const textStyles = {
+export const textStyles = StyleSheet.create({
   figure: face(typeface.heavy, 36, 44),
   title: face(typeface.heavy, 26, 33),
   heading: face(typeface.heavy, 18, 24),
@@ -59,7 +59,7 @@ export const textStyles = {
   caption: face(typeface.medium, 13, 18),
   tag: face(typeface.bold, 12, 16),
   overline: { ...face(typeface.heavy, 12, 16), letterSpacing: 0.8, textTransform: 'uppercase' },
-};
+});
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const corner = { control: 12, tile: 16, card: 24, sheet: 32, pill: 999 };
@@ -72,11 +72,11 @@ export const lift = {
   glow: { boxShadow: '0 4px 12px rgba(76,175,80,0.25)' },
 };
 
-export const layout = {
+export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   stack: { gap: space.sm },
   grow: { flex: 1, minWidth: 0 },
   centre: { alignItems: 'center', justifyContent: 'center' },
-};
+});

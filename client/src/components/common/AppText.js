@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { palette, textStyles, tones } from '../../constants/theme';
 
 /** `tone` is a key of `tones` or of `palette`. */
@@ -8,7 +8,7 @@ export function AppText({ variant = 'body', tone = 'ink', centred, style, ...pro
   return (
     <Text
       maxFontSizeMultiplier={1.8}
-      style={[textStyles[variant], { color: colourOf(tone) }, centred && { textAlign: 'center' }, style]}
+      style={[textStyles[variant], styles[tone], centred && styles.centred, style]}
       {...props}
     />
   );
@@ -17,3 +17,13 @@ export function AppText({ variant = 'body', tone = 'ink', centred, style, ...pro
 export const Heading = ({ level = 2, ...props }) => (
   <AppText variant="heading" role="heading" aria-level={level} {...props} />
 );
+
+const styles = StyleSheet.create({
+  ...Object.fromEntries(
+    [...Object.keys(tones), 'ink', 'soft', 'muted', 'link', 'onSolid'].map((tone) => [
+      tone,
+      { color: colourOf(tone) },
+    ]),
+  ),
+  centred: { textAlign: 'center' },
+});

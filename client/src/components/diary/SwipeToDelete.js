@@ -18,7 +18,7 @@ export function SwipeToDelete({ onDelete, children }) {
   const guard = (onPress) => () => !isSwiping.current && onPress();
   return (
     <Swipeable
-      renderRightActions={DeletePanel}
+      renderRightActions={() => <DeletePanel />}
       rightThreshold={PANEL_WIDTH * 0.75}
       dragOffsetFromRightEdge={24}
       // A drag that drifts up or down first is a scroll.
