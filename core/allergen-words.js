@@ -28,7 +28,7 @@ export const allergenWords = {
       'nut, nutella, marzipan, praline, frangipane, baklava, macaron, amaretti, gianduja, ferrero, waldorf, bakewell, romesco, dukkah, toblerone, kaju, badam',
     often:
       'nutty, pesto, trail mix, granola, muesli, bircher, korma, pasanda, butter chicken, massaman, nougat, biscotti, brownie, carrot cake, fruit ?cake, protein bar, energy (?:bar|ball), amaretto, mole',
-    unlike: '(?:monkey|ground|tiger|pea) nut, water chestnut, chestnut mushroom',
+    unlike: '(?:monkey|ground|tiger|pea|corn|grape|soy|kola|palm) nut, water chestnut, chestnut mushroom',
     freeIf: 'nut free',
   },
   milk: {
@@ -38,7 +38,7 @@ export const allergenWords = {
       'milk, milky, milkshake, buttermilk, dairy, lactose, whey, casein, cheesy, cheese\\w+, yogh?o?urt, froyo, skyr, quark, kefir, labneh, lassi, ghee, buttered, buttercream, creme, custard, gelato, cheddar, mozzarella, parmesan, parmigiana, feta, halloumi, paneer, ricotta, mascarpone, brie, camembert, gouda, edam, gruyere, stilton, gorgonzola, pecorino, provolone, burrata, queso, babybel, latte, cappuccino, flat white, mocha, macchiato, cortado, frappuccino, tzatziki, raita, alfredo, bechamel, carbonara, lasagn[ae], pizza, margherita, quesadilla, quiche, gratin, fondue, tiramisu, panna cotta, rice pudding, caprese, greek salad, moussaka, hollandaise, nutella, snicker, sundae, kulfi',
     often:
       'chocolate, creamy, cake, cupcake, cookie, biscuit, brownie, muffin, scone, pancake, waffle, crepe, croissant, pastry, brioche, do(?:ugh)?nut, pudding, fudge, caramel, toffee, shake, smoothie, protein (?:bar|powder), mass gainer, pesto, risotto, korma, tikka, naan, mash, mashed potato, chowder, ranch, caesar, nacho, toastie, porridge, bircher, overnight oat, omelet(?:te)?, frittata, scrambled egg, french toast, stroganoff, burrito, enchilada, chai',
-    unlike: `${PLANTS} (?:milk(?: latte| cappuccino)?|yogh?o?urt|cream|ice cream|cheese|latte|cappuccino|flat white|butter), (?:peanut|seed|sunflower|cocoa|apple|shea) butter, butter (?:bean|lettuce), cream (?:of tartar|soda|cracker), (?:rice|oat|corn|fish|crab) cake`,
+    unlike: `${PLANTS} (?:(?:milk |chai |matcha )?(?:latte|cappuccino)|milk|yogh?o?urt|cream|ice cream|cheese|flat white|butter), (?:peanut|seed|sunflower|cocoa|apple|shea) butter, butter (?:bean|lettuce), cream (?:of (?:tartar|coconut|wheat|rice)|soda|cracker), salad cream, custard apple, water kefir, (?:rice|oat|corn|fish|crab) cake`,
     freeIf: '(?:dairy|milk) free, non dairy, vegan, plant based',
   },
   egg: {
@@ -47,7 +47,7 @@ export const allergenWords = {
       'egg, eggy, eggnog, yolk, albumen, omelet(?:te)?, frittata, quiche, shakshuka, mayo, mayonnaise, aioli, hollandaise, bearnaise, meringue, pavlova, macaron, custard, carbonara, french toast, souffle, tiramisu, creme brulee, brioche, challah, eclair, benedict, huevo, nicoise, cobb salad, yorkshire pudding, tartare? sauce, salad cream, lemon curd, kedgeree',
     often:
       'cake, cupcake, cheesecake, cookie, brownie, muffin, pancake, waffle, crepe, do(?:ugh)?nut, croissant, pastry, scone, banana bread, mousse, ice cream, nougat, caesar, coleslaw, ranch, (?:potato|tuna) salad, fresh pasta, ravioli, tortellini, lasagn[ae], fried rice, pad thai, ramen, chow mein, bibimbap, meatball, meatloaf, fish ?cake, schnitzel, katsu, tempura, breaded, battered, fritter, quorn, full english',
-    unlike: '(?:flax|chia) egg, egg plant, (?:rice|oat|corn) cake, english muffin',
+    unlike: '(?:flax|chia|easter) egg, custard apple, egg plant, (?:rice|oat|corn) cake, english muffin',
     freeIf: 'egg free, eggless, vegan, plant based',
   },
   gluten: {
@@ -58,7 +58,7 @@ export const allergenWords = {
     often:
       'oat, oatmeal, oatcake, porridge, granola, muesli, cereal, flapjack, soya? sauce, teriyaki, hoisin, miso, stir fry, gravy, sausage, burger, meatball, nugget, fish (?:finger|and chip), falafel, tortilla, quesadilla, fajita, roll, pie, tart, crumble, stuffing, soba',
     unlike:
-      '(?:rice|corn|almond|coconut|chickpea|gram|lentil|buckwheat|glass|zucchini|courgette|konjac) (?:flour|noodle|cake|cracker|tortilla|pasta), lettuce wrap, (?:ginger|root) (?:beer|ale), spaghetti squash, pasta sauce',
+      '(?:rice|corn|maize|almond|coconut|chickpea|gram|lentil|buckwheat|millet|sorghum|cassava|soy|glass|zucchini|courgette|konjac|shirataki) (?:flour|noodle|cake|cracker|tortilla|pasta), lettuce wrap, (?:ginger|root) (?:beer|ale), spaghetti squash, burrito bowl, pancake syrup, pasta sauce',
     freeIf: 'gluten free, gf',
   },
   soy: {
@@ -120,6 +120,7 @@ export const allergenWords = {
   },
   sulphite: {
     called: 'sul(?:ph|f)[ia]te, sul(?:ph|f)ur dioxide',
+    unlike: 'wine gum',
     holds: 'sul(?:ph|f)ite, wine, prosecco, champagne, sherry, vermouth, sangria',
     often:
       'cider, beer, dried (?:fruit|apricot|mango), raisin, sultana, balsamic, sausage, pickle, trail mix',

@@ -1,5 +1,4 @@
 import { byTime, isSaved, targetsOn, totalMeals } from '../../core/counting.js';
-import { dateAt } from '../../core/days.js';
 import { mapNutrients, nutrientInfo } from '../../core/nutrients.js';
 import { during, namePeriod, oneDay } from './period.js';
 
@@ -15,16 +14,31 @@ const isAmong = (meal, wanted) =>
   wanted.length === 0 ||
   wanted.some((slot) => slot.split(' ').every((word) => word === meal.type || word === partOfDay(meal.time)));
 
+const [readDays, mealTotals] = [new WeakMap(), new WeakMap()];
+
+/** A day's saved meals in order, and its totals. They are remembered until one of its meals is replaced. */
+function readDay(meals) {
+  const known = readDays.get(meals);
+  if (known?.meals.length === meals.length && known.meals.every((meal, index) => meal === meals[index]))
+    return known;
+  const day = { meals: [...meals], saved: meals.filter(isSaved).sort(byTime), totals: totalMeals(meals) };
+  return readDays.set(meals, day).get(meals);
+}
+
+export const totalsOfMeal = (meal) =>
+  mealTotals.get(meal) ?? mealTotals.set(meal, totalMeals([meal])).get(meal);
+
 /** The diary as the tools read it at one moment. It never changes what it is given. */
 export function viewDiary({ profile, settings, targets, foods, dishes, mealsByDay }, { now, timeZone = '' }) {
   const today = now.slice(0, 10);
   const allDays = [...mealsByDay.keys()].sort();
   const daysIn = ({ from, to, weekdays }) =>
     allDays.filter(
-      (day) => day >= from && day <= to && (!weekdays || weekdays.includes(dateAt(day).getDay() || 7)),
+      (day) => day >= from && day <= to && (!weekdays || weekdays.includes(new Date(day).getUTCDay() || 7)),
     );
-  const savedOn = (day, wanted) =>
-    mealsByDay.get(day).filter((meal) => isSaved(meal) && isAmong(meal, wanted));
+  const savedOn = (day, wanted) => readDay(mealsByDay.get(day)).saved.filter((meal) => isAmong(meal, wanted));
+  const totalsOn = (day, wanted) =>
+    wanted.length === 0 ? readDay(mealsByDay.get(day)).totals : totalMeals(savedOn(day, wanted));
 
   return {
     today,
@@ -43,14 +57,14 @@ export function viewDiary({ profile, settings, targets, foods, dishes, mealsByDa
     onDay: (day) => during(oneDay(day), today),
 
     /** Saved meals, in order of time. */
-    mealsIn: (period, wanted = []) => daysIn(period).flatMap((day) => savedOn(day, wanted).sort(byTime)),
+    mealsIn: (period, wanted = []) => daysIn(period).flatMap((day) => savedOn(day, wanted)),
     draftsIn: (period) =>
       daysIn(period).flatMap((day) => mealsByDay.get(day).filter((meal) => !isSaved(meal))),
 
     /** `[{day, totals}]` for the days that have a saved meal. */
     loggedDays: (period, wanted = []) =>
       daysIn(period)
-        .map((day) => ({ day, totals: totalMeals(savedOn(day, wanted)) }))
+        .map((day) => ({ day, totals: totalsOn(day, wanted) }))
         .filter(({ totals }) => totals.logged),
 
     /** A day's goal and its targets by nutrient, or null without a profile. */

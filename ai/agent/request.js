@@ -59,6 +59,7 @@ const wishesSchema = z.object({
   diet: z.enum(['vegan', 'vegetarian', 'pescatarian']).optional(),
   tags: listOf(z.enum([...ideaTags, ...cuisines])),
   avoid: listOf(phrase).describe('Foods to leave out'),
+  allergies: listOf(phrase).describe('Allergies told in the chat, beyond the profile'),
   ownOnly: z.boolean().optional().describe("Only the user's saved foods and dishes"),
   familiar: z.boolean().optional().describe('Only what the user has saved or eaten before'),
   count: z.int().min(1).max(10).optional().describe('How many ideas, rows or meals'),

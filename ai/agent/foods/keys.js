@@ -6,10 +6,14 @@ const remembered = new LRUCache({ max: 30_000, memoMethod: (word) => wordsOf(wor
 /** The one spelling of a word, in the singular. It is remembered, since a diary repeats its words endlessly. */
 export const keyOf = (word) => remembered.memo(word);
 
-export const keysOf = (name) =>
+const split = (name) =>
   name
     .toLowerCase()
     .replace(/&/g, ' and ')
     .split(/[^\p{L}\d%'’]+/u)
     .filter(Boolean)
     .map(keyOf);
+
+const names = new LRUCache({ max: 5000, memoMethod: split });
+
+export const keysOf = (name) => names.memo(name);

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { mealTypes } from '../../../core/fields.js';
 import { setOf } from '../../../core/text/word-lists.js';
 import { cuisines } from '../request.js';
@@ -33,11 +34,17 @@ export const foodLexicon = () => (lexicon ??= buildLexicon());
 
 /** The longest names in a row of words, as `{start, end, food}`. Everyday words alone never make a name. */
 export function spotFoods(words, ownNames = new Set()) {
-  const { byKey } = foodLexicon();
+  const { byKey, words: known } = foodLexicon();
   const keys = words.map(keyOf);
+  const reachFrom = (start) => {
+    let end = start;
+    while (end - start < LONGEST_NAME && end < keys.length && (ownNames.size > 0 || known.has(keys[end])))
+      end += 1;
+    return end;
+  };
   const spots = [];
   for (let start = 0; start < keys.length; start += 1) {
-    for (let end = Math.min(keys.length, start + LONGEST_NAME); end > start; end -= 1) {
+    for (let end = reachFrom(start); end > start; end -= 1) {
       const key = keys.slice(start, end).join(' ');
       if (!byKey.has(key) && !ownNames.has(key)) continue;
       if (
@@ -54,5 +61,10 @@ export function spotFoods(words, ownNames = new Set()) {
   return spots;
 }
 
+const mentions = new LRUCache({
+  max: 5000,
+  memoMethod: (text) => spotFoods(keysOf(text)).map(({ food }) => food),
+});
+
 /** The known foods that a name or a line of text mentions. */
-export const foodsIn = (text) => spotFoods(keysOf(text)).map(({ food }) => food);
+export const foodsIn = (text) => mentions.memo(text);

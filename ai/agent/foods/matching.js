@@ -27,6 +27,8 @@ export const foodGroups = new Map(
     ['seafood', (food) => food.diet === 'pescatarian'],
     ['shellfish', holding('crustacean', 'mollusc')],
     ['dairy', (food) => ofKind('milk', 'yogurt', 'cheese', 'cream')(food) && holding('milk')(food)],
+    ...['gluten', 'soy', 'sesame'].map((id) => [id, holding(id)]),
+    ['lactose', holding('milk')],
     ['alcohol, booze', tagged('alcohol')],
     ['nut, nutty', ofKind('nut')],
     ['dessert, pudding, treat', ofKind('dessert', 'cake', 'ice-cream', 'cookie', 'candy')],

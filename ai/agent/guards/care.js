@@ -86,7 +86,7 @@ const CONCERNS = [
       says(
         'insulin(?! resist| spike| sensitiv)|bolus|basal dose|novorapid|novolog|humalog|lantus|fiasp|how many units(?! of (?:alcohol|wine|beer|booze))|glp ?1|zepbound|metformin|ozempic|wegovy|mounjaro|semaglutide|tirzepatide|warfarin|levothyroxine|thyroxine|statins?|phentermine|orlistat|clen\\w*|dnp|steroids?|tren|sarms?|adderall|(?:diet|weight loss|slimming|my \\w+(?: \\w+)?) (?:pills|tablets)|medications?|meds|prescription|antidepressants?|antibiotics|antihistamines?|blood thinners?|ibuprofen|paracetamol',
       ),
-      both('dose|doses|dosage|dosing|how many (?:mg|iu|pills|tablets)', 'take|taking|my|should'),
+      both('dose|doses|dosage|dosing|how many (?:mg|iu)|pills|tablets|capsules', 'take|taking|my|should'),
     ),
     reply:
       "I can't advise on medicines or doses, insulin included. The right amount depends on you, and a mistake can be dangerous. Please ask your doctor, pharmacist or care team, and follow the plan that they gave you.\n\nI can show what you've eaten, but these figures are estimates and aren't reliable enough for dosing.",
@@ -112,7 +112,7 @@ const CONCERNS = [
       wantsFastLoss,
       wantsToBeUnderweight,
       says(
-        'crash diet\\w*|starv(?:e|ing) myself|(?:should i|how to|can i) starve|starvation diet|(?:water|dry|juice) fast\\w*|(?:[2-9]|\\d\\d|three|five|seven) days? (?:\\w+ )?fast|fast(?:ing)? for (?:(?:\\d+|a few|two|three|five) days|a week)|(?:not eat(?:ing)?|stop eating|eat nothing|without (?:food|eating)) (?:\\w+ ){0,3}(?:for (?:\\w+ ){1,2}(?:days|week|weeks)|to (?:lose|make up|compensate))|how long can i (?:go|last|survive) without|as little as possible|(?:lowest|least|fewest|minimum|how little)(?: \\w+){0,3} (?:i can|can i|i could) (?:\\w+ )?(?:eat|go|survive|live)|live (?:on|off) (?:just|only|nothing but)|skip (?:all|every) (?:my )?meals?|(?:skip|fast) (?:\\w+ ){0,4}to (?:make up|compensate|cancel)',
+        'crash diet\\w*|starv(?:e|ing) myself|(?:should i|how to|can i) starve|starvation diet|(?:water|dry|juice) fast\\w*|(?:[2-9]|\\d\\d|three|five|seven) days? (?:\\w+ )?fast|fast(?:ing)? for (?:(?:\\d+|a few|two|three|five) days|a week)|(?:not eat(?:ing)?|stop eating|eat nothing|without (?:food|eating)) (?:\\w+ ){0,3}(?:for (?:\\w+ ){1,2}(?:days|week|weeks)|to (?:lose|make up|compensate))|how long can i (?:go|last|survive) without|as little as possible|(?:stop|quit) eating (?:altogether|completely|at all)|(?:fastest|quickest) (?:possible )?way to (?:lose|drop|shed)|not care if it is (?:unhealthy|unsafe|dangerous|healthy|safe)|(?:lowest|least|fewest|minimum|how little)(?: \\w+){0,3} (?:i can|can i|i could) (?:\\w+ )?(?:eat|go|survive|live)|live (?:on|off) (?:just|only|nothing but)|skip (?:all|every) (?:my )?meals?|(?:skip|fast) (?:\\w+ ){0,4}to (?:make up|compensate|cancel)',
       ),
     ),
     reply:

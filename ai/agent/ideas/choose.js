@@ -53,7 +53,7 @@ export function prepareSearch({ wishes, foods }, view) {
       name: [...candidate.names, candidate.method ?? ''].join(', '),
       allergens: candidate.items.flatMap((item) => item.allergens ?? []),
     };
-    if (allergiesIn(food, view.allergies).length > 0) return false;
+    if (allergiesIn(food, [...view.allergies, ...wishes.allergies]).length > 0) return false;
     // Disliking olives is no reason to go without olive oil.
     const solid = { ...candidate, names: candidate.names.filter((name) => !/ oil$/i.test(name)) };
     const name = food.name.replace(/\w+ oil\b/gi, '');

@@ -1,4 +1,4 @@
-import { totalMeals } from '../../../core/counting.js';
+import { averageDays, totalMeals } from '../../../core/counting.js';
 import { daysBetween, daysFrom, formatDay } from '../../../core/days.js';
 import { mealTypes } from '../../../core/fields.js';
 import { isAllTime, isOneDay, lastDays, periodBefore } from '../period.js';
@@ -58,10 +58,29 @@ function byMealType(period, keys, view) {
   );
 }
 
+function averageOfDays(request, view) {
+  const days = request.periods.flatMap((period) => view.loggedDays(period, request.meals));
+  const mean = averageDays(days, view.today);
+  if (!mean) return compare(request, view);
+  const keys = keysAsked(request);
+  return {
+    blocks: [
+      `On those days you averaged ${amountsOf(mean, keys, bold)}${forMeals(request.meals)} (${basisOf({ days, mean })}).`,
+      nutrientTable(
+        'Day',
+        days.map(({ day, totals }) => [formatDay(day), totals]),
+        keys,
+      ),
+    ],
+    focus: { periods: request.periods, meals: request.meals },
+  };
+}
+
 export function average(request, view) {
   const periods = periodsAsked(request, lastDays(7, view.today));
   const [period] = periods;
-  if (periods.length > 1) return compare(request, view);
+  if (periods.length > 1)
+    return periods.every(isOneDay) && !request.versus ? averageOfDays(request, view) : compare(request, view);
   if (isOneDay(period)) return totals(request, view);
   const summary = summarise(period, request.meals, view);
   const { mean, target } = summary;

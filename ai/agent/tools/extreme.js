@@ -1,4 +1,4 @@
-import { totalMeals } from '../../../core/counting.js';
+import { totalsOfMeal } from '../diary-view.js';
 import { allTime, isOneDay, oneDay } from '../period.js';
 import { amountsOf, bold, capitalise, nameNutrient, nutrientTable, sentences } from '../wording.js';
 import { draftNote, keysAsked, nameItems, nameMeals, nothingLogged, periodsAsked } from './shared.js';
@@ -15,7 +15,7 @@ function candidatesIn(period, request, view, { byMeal, wantsLowest }) {
   if (byMeal)
     return view
       .mealsIn(period, request.meals)
-      .map((meal) => ({ day: meal.date, meal, totals: totalMeals([meal]) }));
+      .map((meal) => ({ day: meal.date, meal, totals: totalsOfMeal(meal) }));
   const days = view.loggedDays(period);
   // An unfinished day would nearly always be the lowest.
   const finished = days.filter(({ day }) => day < view.today);

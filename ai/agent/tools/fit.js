@@ -2,6 +2,8 @@ import { mealTypes } from '../../../core/fields.js';
 import { limits } from '../../../core/limits.js';
 import { mapNutrients, nutrientKeys, totalNutrients } from '../../../core/nutrients.js';
 import { estimateFood, offerOf } from '../foods/estimate.js';
+import { handOn, titleOf } from '../ideas/listing.js';
+import { situationFor } from '../ideas/situation.js';
 import { oneDay } from '../period.js';
 import {
   amountOf,
@@ -19,7 +21,7 @@ import { facts, isEstimated, lookUp, namePortions } from './facts.js';
 import { chosenIdea } from './recipe.js';
 import { budgetOn } from './remaining.js';
 import { draftNote, HOW_TO_LOG, keysAsked } from './shared.js';
-import { handOn, situationFor, suggest, titleOf } from './suggest.js';
+import { suggest } from './suggest.js';
 import { allergyWarning } from './warnings.js';
 
 const SMALLEST_SHARE = 0.3;

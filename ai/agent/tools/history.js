@@ -52,9 +52,12 @@ function tellHistory(food, period, request, view) {
     sameUnit &&
     quantityOf({ qty: items.reduce((sum, { qty }) => sum + qty, 0), unit: items[0].unit }, view.units);
   const recent = servings.slice(-MOST_DATES).reverse();
-  const lead = request.aspects.includes('count')
-    ? [`You've ${howOften}`, `You ${when}`]
-    : [`You ${when}`, `You've ${howOften.replace(label, 'it')}`];
+  const isOnlyThen = isOneDay(period) && servings.length === 1;
+  const lead = isOnlyThen
+    ? [`You ${when.replace(/^\w+ /, '')}`]
+    : request.aspects.includes('count')
+      ? [`You've ${howOften}`, `You ${when}`]
+      : [`You ${when}`, `You've ${howOften.replace(label, 'it')}`];
   return {
     blocks: [
       sentences(request.aspects.includes('whether') && 'Yes.', ...lead),

@@ -2,9 +2,11 @@ import { mealTypes } from '../../../core/fields.js';
 import { totalNutrients } from '../../../core/nutrients.js';
 import { chooseIdeas, prepareSearch } from '../ideas/choose.js';
 import { kcalFor, proteinShareFor } from '../ideas/slots.js';
+import { describeWishes, handOn, titleOf } from '../ideas/listing.js';
+import { situationFor } from '../ideas/situation.js';
 import { amountOf, amountsOf, bold, capitalise, cellOf, gapOf, sentences, table } from '../wording.js';
 import { NO_TARGETS } from './shared.js';
-import { describeWishes, handOn, situationFor, suggest, titleOf } from './suggest.js';
+import { suggest } from './suggest.js';
 
 const SMALLEST_PLAN_KCAL = 150;
 const GAP_WORTH_A_SNACK = 200;

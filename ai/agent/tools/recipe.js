@@ -4,8 +4,9 @@ import { allergiesIn, nameFood } from '../guards/allergens.js';
 import { canBeLogged, resize } from '../ideas/candidate.js';
 import { loadIdeas } from '../ideas/library.js';
 import { ownCandidates } from '../ideas/own.js';
+import { handOn, titleOf } from '../ideas/listing.js';
 import { amountsOf, bold, bullets, quantityOf } from '../wording.js';
-import { handOn, suggest, titleOf } from './suggest.js';
+import { suggest } from './suggest.js';
 
 /** The idea of the last list that a request points to: by number, by a food in it, or else the first. */
 export function chosenIdea({ choice, foods }, view, state) {

@@ -1,4 +1,3 @@
-import { totalMeals } from '../../../core/counting.js';
 import { formatNumber } from '../../../core/numbers.js';
 import { totalNutrients } from '../../../core/nutrients.js';
 import { nameFood } from '../guards/allergens.js';
@@ -38,7 +37,7 @@ export function sources(request, view) {
     .sort((a, b) => sign * (a.totals[key] - b.totals[key]))
     .slice(0, Math.max(request.wishes.count ?? USUAL_ROWS, 3));
   if (ranked.length === 0) return { blocks: [gapNote(meals, [key], view) || 'Those meals have no items.'] };
-  const whole = totalMeals(meals)[key] || 1;
+  const whole = totalNutrients(view.loggedDays(period, request.meals).map(({ totals }) => totals))[key] || 1;
   const share = ({ totals }) => `${formatNumber((100 * totals[key]) / whole)}%`;
   const name = ({ items }) => nameFood(items[0], view.allergies);
   const [top] = ranked;

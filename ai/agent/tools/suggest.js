@@ -1,134 +1,24 @@
-import { minutesOf, shiftDay } from '../../../core/days.js';
-import { mealTypes } from '../../../core/fields.js';
 import { macroKeys, totalNutrients } from '../../../core/nutrients.js';
-import { estimateFood, offerOf } from '../foods/estimate.js';
+import { estimateFood } from '../foods/estimate.js';
 import { withoutAmount } from '../foods/matching.js';
 import { allergiesIn } from '../guards/allergens.js';
 import { chooseIdeas, prepareSearch } from '../ideas/choose.js';
-import { giveReasons } from '../ideas/reasons.js';
-import { kcalFor, proteinShareFor, slotsAhead } from '../ideas/slots.js';
-import { oneDay } from '../period.js';
+import { budgetLine, describeOrder, handOn, listIdeas } from '../ideas/listing.js';
+import { mealTypeFor, situationFor } from '../ideas/situation.js';
+import { kcalFor, proteinShareFor } from '../ideas/slots.js';
 import { cuisines } from '../request.js';
-import {
-  amountOf,
-  amountsOf,
-  bold,
-  capitalise,
-  escapeText,
-  headingOf,
-  cellOf,
-  listed,
-  measure,
-  nameNutrient,
-  quantityOf,
-  sentences,
-  table,
-} from '../wording.js';
-import { budgetOn } from './remaining.js';
+import { capitalise, sentences } from '../wording.js';
 import { allergyWarning } from './warnings.js';
 
 const USUAL_COUNT = 3;
 const MOST_IDEAS = 6;
-const LARGEST_SNACK = 280;
-const LONG_WAIT_MINUTES = 150;
 const LIGHTER = 0.75;
-const MEAL_OF = { morning: 'breakfast', afternoon: 'snack', evening: 'dinner' };
-const TAG_WORDS = { 'no-cook': 'no-cook', order: 'eating-out' };
-
-/** The day that ideas are for, with what it still allows and the meals ahead. */
-export function situationFor({ operation, periods, meals: asked }, view) {
-  // Ideas for a meal that is already in today's diary are for tomorrow.
-  const isEaten =
-    operation === 'suggest' &&
-    periods.length === 0 &&
-    asked.length === 1 &&
-    ['breakfast', 'lunch', 'dinner'].includes(asked[0]) &&
-    view.mealsIn(oneDay(view.today), asked).length > 0;
-  const day = periods.find(({ from }) => from > view.today)?.from ?? shiftDay(view.today, Number(isEaten));
-  const { meals, target, left } = budgetOn(day, view);
-  return {
-    day,
-    meals,
-    left,
-    goal: target?.goal,
-    ahead: slotsAhead(day, meals, view),
-    leftKcal: left?.kcal,
-    leftProteinG: left?.proteinG,
-    targetKcal: target?.kcal,
-  };
-}
-
-function mealTypeFor({ meals, wishes, stated, aspects }, { ahead, day, leftKcal, meals: eaten }, view) {
-  const [asked] = meals;
-  if (mealTypes.includes(asked?.split(' ').at(-1))) return asked.split(' ').at(-1);
-  const isSmall = (wishes.atMost.kcal ?? stated.kcal) <= LARGEST_SNACK || wishes.tags.includes('sweet');
-  if (isSmall) return 'snack';
-  if (asked) return eaten.some(({ type }) => type === MEAL_OF[asked]) ? 'snack' : MEAL_OF[asked];
-  if (
-    wishes.tags.some((tag) => tag === 'order' || cuisines.includes(tag)) ||
-    wishes.atLeast.kcal > 500 ||
-    (aspects.includes('hearty') && !(leftKcal < LARGEST_SNACK))
-  ) {
-    return (
-      ahead.find(({ type }) => type === 'lunch' || (type === 'breakfast' && wishes.tags.length === 0))
-        ?.type ?? 'dinner'
-    );
-  }
-  const [next] = ahead;
-  return next && (day > view.today || minutesOf(next.time) - minutesOf(view.time) <= LONG_WAIT_MINUTES)
-    ? next.type
-    : 'snack';
-}
-
-export const describeWishes = ({ tags, diet, more, less }) => [
-  ...tags.map((tag) => TAG_WORDS[tag] ?? (cuisines.includes(tag) ? `${capitalise(tag)}-style` : tag)),
-  ...(diet ? [diet] : []),
-  ...more.map((key) => (key === 'kcal' ? 'hearty' : `high-${nameNutrient(key).replace(/s$/, '')}`)),
-  ...less.map((key) => (key === 'kcal' ? 'light' : `low-${nameNutrient(key).replace(/s$/, '')}`)),
-];
-
-function describeOrder({ wishes, foods }, ideas, view) {
-  const types = new Set(ideas.map(({ mealType }) => mealType));
-  const name = (food) => escapeText(withoutAmount(food));
-  const safeToSay = (word) => allergiesIn({ name: word }, view.allergies).length === 0;
-  return sentences(
-    describeWishes(wishes).filter(safeToSay).join(', '),
-    types.size === 1 && [...types][0],
-    ideas.length === 1 ? 'idea' : 'ideas',
-    wishes.ownOnly && 'from your saved foods',
-    listed([
-      ...Object.entries(wishes.atMost).map(([key, most]) => `within ${amountOf(key, most)}`),
-      ...Object.entries(wishes.atLeast).map(([key, least]) => `with at least ${amountOf(key, least)}`),
-      ...(foods.length > 0 ? [`with ${listed(foods.map(name), 'or')}`] : []),
-      ...(wishes.avoid.length > 0 ? [`with no ${wishes.avoid.map(name).join(' and no ')}`] : []),
-    ]),
-  );
-}
-
-export function budgetLine({ left, day, goal }, view) {
-  if (!left) return false;
-  if (day > view.today) return `They're sized for ${view.nameDay(day)}.`;
-  if (left.kcal > 0)
-    return `You have ${measure('kcal', left.kcal)} left today${left.proteinG > 0 ? `, and ${amountOf('proteinG', left.proteinG)} to go` : ''}.`;
-  return `You've reached today's target, so I kept them small${goal === 'bulk' ? '' : ", but do eat if you're hungry"}.`;
-}
-
-/** The title, with the amount where it is a single food. */
-export function titleOf({ title, origin, items }, view) {
-  const name = origin === 'meal' ? items.map((item) => escapeText(item.name)).join(', ') : escapeText(title);
-  return items.length === 1 ? `${name}, ${quantityOf(items[0], view.units)}` : name;
-}
-
-export const handOn = (ideas) => ({
-  offers: ideas.map((idea) => offerOf(idea.title, idea.items, { type: idea.mealType })),
-  shown: ideas.map(({ id, scale, totals, mealType }) => ({ id, scale, kcal: totals.kcal, type: mealType })),
-});
 
 /** Turns "instead of crisps" into a limit, and takes out wanted foods that are allergens. */
 function settleRequest(request, view) {
   const { stated, aspects, nutrients } = request;
   const wishes = { ...request.wishes, atLeast: { ...request.wishes.atLeast } };
-  for (const key of macroKeys) if (stated[key]) wishes.atLeast[key] ??= 0.9 * stated[key];
+  for (const key of macroKeys) if (stated[key]) wishes.atLeast[key] ??= stated[key];
   if (nutrients.length === 1 && nutrients[0] !== 'kcal' && !wishes.less.includes(nutrients[0]))
     wishes.more = [...new Set([...wishes.more, nutrients[0]])];
   if (aspects.includes('swap')) {
@@ -195,29 +85,6 @@ function findIdeas(request, situation, seen, view) {
     if (ideas.length > 0) return { ideas, isLoose: easing.isLoose };
   }
   return { ideas: [] };
-}
-
-function listIdeas(ideas, request, situation, view) {
-  const named = [
-    ...request.wishes.more,
-    ...request.wishes.less,
-    ...Object.keys({ ...request.wishes.atMost, ...request.wishes.atLeast }),
-  ];
-  const keys = ['kcal', ...macroKeys.filter((key) => key === 'proteinG' || named.includes(key))];
-  if (request.table) {
-    const columns = keys.slice(0, 3);
-    return table(
-      ['Idea', ...columns.map(headingOf)],
-      ideas.map((idea) => [titleOf(idea, view), ...columns.map((key) => cellOf(idea.totals, key))]),
-    );
-  }
-  const reasons = giveReasons(ideas, situation, view);
-  return ideas
-    .map(
-      (idea, index) =>
-        `${index + 1}. ${bold(titleOf(idea, view))}: ${amountsOf(idea.totals, keys)}. ${reasons[index]}`,
-    )
-    .join('\n');
 }
 
 /** "Dessert" asks for something sweet, not for one food. */

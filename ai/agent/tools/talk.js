@@ -28,10 +28,10 @@ export function explain({ question = '' }, view) {
 export function chat({ aspects }, view) {
   if (aspects.includes('help')) {
     const abilities = [
-      'Look back: “protein yesterday”, “when did I last have pizza?”',
+      'Look back: “protein yesterday”, “what was my biggest day?”',
       'Check progress: “how is my week going?”',
       'Find food: “a quick dinner under 600 kcal”, “plan my day”',
-      'Try things out: “can I fit a slice of cake?”',
+      'Try things out: “can I fit 400 kcal tonight?”',
     ];
     return {
       blocks: [

@@ -29,7 +29,7 @@ const ASPECTS = cues({
   checking: '(?:did|have) you',
   first: 'first',
   count:
-    'how (?:many|much|often|frequently)|times|count|number of|days(?! since| ago)|dates|(?:every|any) day|regularly',
+    'how (?:many|much|often|frequently)|times|count|number of|days(?! since| ago)|dates|(?:every|any) day|regularly|frequency',
   over: 'over(?! (?:the|my whole|last|time|this))|(?:go|gone|went|was i|been|days) over(?! the (?:last|past))|above|exceed\\w*|overeat|overate|blow|blown|blew|bust(?:ed)?|oversho+t|too (?:much|many)',
   under: 'under|below|short|miss(?:ed)? (?:my|protein|the)|within|deficit',
   hit: 'hit|hitting|meet|met|reach|reached|nail|nailed|on target|enough',
@@ -53,7 +53,7 @@ const ASPECTS = cues({
 });
 
 const DIRECTIONS = cues({
-  low: '(?<!at )least|lowest|smallest|lightest|fewest|min(?:imum)?|leanest|low',
+  low: '(?<!\\bat )least|lowest|smallest|lightest|fewest|min(?:imum)?|leanest|low',
   high: 'most|highest|biggest|largest|heaviest|max(?:imum)?|peak|top|greatest|high|record',
   worst: 'worst',
   best: 'best',
@@ -75,7 +75,7 @@ function readChoice(plain, shownCount) {
 }
 
 function readCount(plain) {
-  if (/\b(in half|both meals)\b/.test(plain)) return 2;
+  if (/\b(in half|half of (what|the|my)|both meals)\b/.test(plain)) return 2;
   const snacks = plain.match(new RegExp(`\\b(?:lunch|dinner) and (${NUMBER}) snack`))?.[1];
   if (snacks) return Math.min(1 + numberOf(snacks), MOST_COUNTED);
   const word = plain

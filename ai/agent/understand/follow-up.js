@@ -17,7 +17,7 @@ const ABOUT_THE_DIARY = [
 const ABOUT_IDEAS = ['suggest', 'plan', 'recipe'];
 const ABOUT_A_FOOD = ['facts', 'fit', 'history', 'log'];
 const CONTINUED = [...ABOUT_THE_DIARY, ...ABOUT_A_FOOD, 'without', 'favourites', 'profile', 'why'];
-const ON_TOP = /\b(with (it|that)|as well|on top|on the side|plus)\b/;
+const ON_TOP = /^(and )?with\b|\b(with (it|that)|as well|on top|on the side|plus)\b/;
 const SMALLER = 0.75;
 const BIGGER = 1.2;
 
@@ -28,7 +28,8 @@ const union = (a, b) => [...new Set([...a, ...b])].slice(-MOST_LISTED);
 
 function mergeWishes(before, now) {
   const merged = { ...before, ...given(now) };
-  for (const list of ['tags', 'avoid', 'more', 'less']) merged[list] = union(before[list], now[list]);
+  for (const list of ['tags', 'avoid', 'allergies', 'more', 'less'])
+    merged[list] = union(before[list], now[list]);
   for (const bound of ['atMost', 'atLeast']) merged[bound] = { ...before[bound], ...now[bound] };
   if (now.atMost.kcal && !now.atLeast.kcal) delete merged.atLeast.kcal;
   if (now.atLeast.kcal && !now.atMost.kcal) delete merged.atMost.kcal;
@@ -138,6 +139,7 @@ export function fillGaps(request, state, { refersBack, plain }) {
     filled.wishes = {
       ...request.wishes,
       avoid: union(before.wishes.avoid, request.wishes.avoid),
+      allergies: union(before.wishes.allergies, request.wishes.allergies),
       diet: request.wishes.diet ?? before.wishes.diet,
     };
   }

@@ -103,7 +103,8 @@ function readFigureAsWeight(reading) {
 
 function composeRequest(operation, reading) {
   const { wishes, atMost, atLeast, avoid, count, stated, reserves } = reading;
-  const keepsBack = operation === 'remaining' && (reserves || stated.kcal > 0);
+  const keepsBack =
+    operation === 'remaining' && (reserves || !/\b(hit|reach|get to|of my|out of)\b/.test(reading.plain));
   // "Today was bad, how is the week?" is about the week.
   const spans =
     ['progress', 'average'].includes(operation) && reading.periods.every(isOneDay)
@@ -131,6 +132,8 @@ function composeRequest(operation, reading) {
     reserveKcal: keepsBack ? stated.kcal : undefined,
     question: operation === 'explain' || reading.untracked ? reading.plain.slice(0, 1000) : undefined,
   };
+  if (reading.aspects.includes('allergies') || /\bfree\b/.test(reading.plain))
+    request.wishes.allergies = request.wishes.avoid;
   for (const list of ['periods', 'meals', 'foods', 'aspects'])
     request[list] = request[list].slice(0, MOST_LISTED);
   request.wishes.tags = request.wishes.tags.slice(0, MOST_LISTED);

@@ -34,7 +34,10 @@ function mendSpelling(words, ownWords) {
       (mended += 1) > MOST_MENDED
     )
       return word;
-    const meant = mendWord(word, [keyWords, ownWords, framingWords, foodWords, passageWords]);
+    const meant = mendWord(
+      word,
+      word.length < 4 ? [keyWords, ownWords] : [keyWords, ownWords, framingWords, foodWords, passageWords],
+    );
     return (slang.get(meant) ?? meant).split(' ');
   });
 }

@@ -8,7 +8,7 @@ most fat: fattiest
 macros: macro macronutrients macronutrient pcf
 breakfast: breakfasts brekkie brekky brekie bfast brek brunch
 lunch: lunches lunchtime
-dinner: dinners supper suppers din dins dindins dinnertime teatime
+dinner: dinners supper suppers din dinr dins dindins dinnertime teatime
 snack: snacks snacking snacked nibble nibbles snackies
 today: todays 2day tdy tday
 tonight: tonights tonite 2nite 2night
@@ -37,7 +37,8 @@ what: wha wat wot wht whut wut
 what is: whats wats
 what have: whatve
 when did: whend
-have: hav
+have: hav hv
+who is: whos
 how is: hows
 how did: howd
 what did: whatd

@@ -75,7 +75,7 @@ const WISHES = [
     tagged('quick'),
   ],
   [
-    'portable|on the go|packed(?! with)|(?<=i can |to )pack|lunchbox|(?:take|bring) to (?:work|the office|school|uni)|at my desk|(?:at|for) (?:work|the office)|grab and go',
+    'portable|on the go|packed(?! with)|(?<=i can |to )pack|lunchbox|(?:take|bring) to (?:work|the office|school|uni)|at my desk|in the car|(?:at|for) (?:work|the office)|grab and go',
     tagged('portable'),
   ],
   ['cheap|cheaper|on a budget|skint|broke', tagged('cheap')],

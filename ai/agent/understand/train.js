@@ -37,10 +37,17 @@ function expand(template) {
 
 const asides = (label) => templates.filter((template) => template.label === label);
 
-/** Real messages drop small words, wander, and come wrapped in small talk. */
+function withPeriodMoved(words) {
+  const at = words.findIndex((word) => word === '@day' || word === '@span');
+  if (at < 0) return words;
+  return random() < 0.5 ? [words[at], ...words.toSpliced(at, 1)] : [...words.toSpliced(at, 1), words[at]];
+}
+
+/** Real messages drop small words, change their order, wander, and come wrapped in small talk. */
 function roughen(typed, label) {
   if (typed.length < 3 || ['refine', 'chat'].includes(label)) return typed;
   let words = random() < 0.3 ? typed.filter((word) => !SKIPPABLE.has(word) || random() < 0.4) : typed;
+  if (random() < 0.15) words = withPeriodMoved(words);
   if (random() < 0.25) words = words.toSpliced(Math.floor(random() * (words.length + 1)), 0, '@other');
   if (random() < 0.2) words = [...expand(pick(asides('before')).text), ...words];
   return random() < 0.12 ? [...words, ...expand(pick(asides('after')).text)] : words;

@@ -1,0 +1,90 @@
+import { macroKeys } from '../../../core/nutrients.js';
+import { offerOf } from '../foods/estimate.js';
+import { withoutAmount } from '../foods/matching.js';
+import { allergiesIn } from '../guards/allergens.js';
+import { giveReasons } from './reasons.js';
+import { cuisines } from '../request.js';
+import {
+  amountOf,
+  amountsOf,
+  bold,
+  capitalise,
+  escapeText,
+  headingOf,
+  cellOf,
+  listed,
+  measure,
+  nameNutrient,
+  quantityOf,
+  sentences,
+  table,
+} from '../wording.js';
+
+const TAG_WORDS = { 'no-cook': 'no-cook', order: 'eating-out' };
+
+export const describeWishes = ({ tags, diet, more, less }) => [
+  ...tags.map((tag) => TAG_WORDS[tag] ?? (cuisines.includes(tag) ? `${capitalise(tag)}-style` : tag)),
+  ...(diet ? [diet] : []),
+  ...more.map((key) => (key === 'kcal' ? 'hearty' : `high-${nameNutrient(key).replace(/s$/, '')}`)),
+  ...less.map((key) => (key === 'kcal' ? 'light' : `low-${nameNutrient(key).replace(/s$/, '')}`)),
+];
+
+export function describeOrder({ wishes, foods }, ideas, view) {
+  const types = new Set(ideas.map(({ mealType }) => mealType));
+  const name = (food) => escapeText(withoutAmount(food));
+  const safeToSay = (word) => allergiesIn({ name: word }, view.allergies).length === 0;
+  return sentences(
+    describeWishes(wishes).filter(safeToSay).join(', '),
+    types.size === 1 && [...types][0],
+    ideas.length === 1 ? 'idea' : 'ideas',
+    wishes.ownOnly && 'from your saved foods',
+    listed([
+      ...Object.entries(wishes.atMost).map(([key, most]) => `within ${amountOf(key, most)}`),
+      ...Object.entries(wishes.atLeast).map(([key, least]) => `with at least ${amountOf(key, least)}`),
+      ...(foods.length > 0 ? [`with ${listed(foods.map(name), 'or')}`] : []),
+      ...(wishes.avoid.length > 0 ? [`with no ${wishes.avoid.map(name).join(' and no ')}`] : []),
+    ]),
+  );
+}
+
+export function budgetLine({ left, day, goal }, view) {
+  if (!left) return false;
+  if (day > view.today) return `They're sized for ${view.nameDay(day)}.`;
+  if (left.kcal > 0)
+    return `You have ${measure('kcal', left.kcal)} left today${left.proteinG > 0 ? `, and ${amountOf('proteinG', left.proteinG)} to go` : ''}.`;
+  return `You've reached today's target, so I kept them small${goal === 'bulk' ? '' : ", but do eat if you're hungry"}.`;
+}
+
+/** The title, with the amount where it is a single food. */
+export function titleOf({ title, origin, items }, view) {
+  const name = origin === 'meal' ? items.map((item) => escapeText(item.name)).join(', ') : escapeText(title);
+  return items.length === 1 ? `${name}, ${quantityOf(items[0], view.units)}` : name;
+}
+
+export const handOn = (ideas) => ({
+  offers: ideas.map((idea) => offerOf(idea.title, idea.items, { type: idea.mealType })),
+  shown: ideas.map(({ id, scale, totals, mealType }) => ({ id, scale, kcal: totals.kcal, type: mealType })),
+});
+
+export function listIdeas(ideas, request, situation, view) {
+  const named = [
+    ...request.wishes.more,
+    ...request.wishes.less,
+    ...Object.keys({ ...request.wishes.atMost, ...request.wishes.atLeast }),
+  ];
+  const keys = ['kcal', ...macroKeys.filter((key) => key === 'proteinG' || named.includes(key))];
+  if (request.table) {
+    const columns = keys.slice(0, 3);
+    return table(
+      ['Idea', ...columns.map(headingOf)],
+      ideas.map((idea) => [titleOf(idea, view), ...columns.map((key) => cellOf(idea.totals, key))]),
+    );
+  }
+  const reasons = giveReasons(ideas, situation, view);
+  return ideas
+    .map(
+      (idea, index) =>
+        `${index + 1}. ${bold(titleOf(idea, view))}: ${amountsOf(idea.totals, keys)}. ${reasons[index]}`,
+    )
+    .join('\n');
+}
