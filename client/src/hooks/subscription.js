@@ -6,6 +6,7 @@ import { useAccount, useRecords } from './account';
 
 /** The entitlement as it stands by the server's clock. `state` is null while it is unknown. */
 export function useSubscription() {
+  'use no memo'; // It reads the clock, which the compiler would take for a constant.
   const account = useAccount();
   const subscription = subscriptionOf(account);
   const { entitlement, plans, failure } = useStore(subscription.store);
