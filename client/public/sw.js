@@ -1,6 +1,6 @@
 // Keeps the built app for starting offline. Only the build's own files are stored, never an API reply.
 // scripts/build.js puts `const BUILD = {id, files}` above this, so each build is a new worker.
-/* global BUILD, caches */
+/* global BUILD */
 
 const PAGE = '/index.html';
 const PAGE_PATIENCE_MS = 1500;

@@ -26,14 +26,15 @@ export function memoryStore() {
   return store;
 }
 
+export const senderTo = (address) => createSender(address, { adapter: 'http', proxy: false });
+
 export const newLogin = () => ({ email: `${randomUUID()}@example.test`, password: 'long enough' });
 
 /**
  * A phone running the app's real account code. `network(config, deliver)` stands between it and the server,
  * and `skewMs` is how wrong its clock is.
  */
-export function createPhone(address, clock = Date.now) {
-  const deliver = createSender(address, { adapter: 'http', proxy: false });
+export function createPhone(deliver, clock = Date.now) {
   const tokens = new Map();
   const phone = {
     disk: memoryStore(),
@@ -77,7 +78,7 @@ export function createPhone(address, clock = Date.now) {
 /** Phones that are signed in to one new account, and have synced. */
 export async function phonesOfOneUser(address, count, clock) {
   const login = newLogin();
-  const phones = Array.from({ length: count }, () => createPhone(address, clock));
+  const phones = Array.from({ length: count }, () => createPhone(senderTo(address), clock));
   for (const phone of phones) {
     await phone.signIn(login, phone === phones[0] ? 'signup' : 'login');
     await phone.sync();

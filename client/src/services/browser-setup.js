@@ -1,1 +1,3 @@
 // A phone needs none of what the web twin does.
+
+export const resetAddress = () => {};

@@ -7,3 +7,6 @@ crypto.randomUUID ??= () =>
 
 // Offline this fails, and the worker that is already installed carries on.
 if (!__DEV__) addEventListener('load', () => navigator.serviceWorker?.register('/sw.js').catch(() => {}));
+
+/** Otherwise the next user would start on the screen that the last one left. */
+export const resetAddress = () => history.replaceState(null, '', '/');

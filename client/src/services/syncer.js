@@ -3,7 +3,7 @@ import { recordKinds } from '../../../core/records.js';
 const RECORDS_PER_PUSH = 200;
 // At most 750 KB, which passes a proxy's usual 1 MB limit too. The largest record is smaller.
 const CHARACTERS_PER_PUSH = 250_000;
-const TIMEOUT_MS = 60_000;
+const SLOW_LINK_TIMEOUT_MS = 120_000;
 
 function fitOnePush(changes) {
   let size = 0;
@@ -26,7 +26,13 @@ const changesIn = (page) =>
 
 /** Returns `sync()`: sends the outbox and takes what is new. Safe to repeat or to cut off at any point. */
 export function createSyncer({ replica, request, now = Date.now }) {
-  const call = (config) => request({ url: '/sync', timeout: TIMEOUT_MS, ...config });
+  // A full page can outlast the usual timeout, so after one timeout the next sync is patient.
+  let timeout;
+  const call = (config) =>
+    request({ url: '/sync', timeout, ...config }).catch((error) => {
+      if (error.kind === 'timeout') timeout = SLOW_LINK_TIMEOUT_MS;
+      throw error;
+    });
 
   /** Gives the changes that the server took. */
   async function push(changes) {
@@ -64,5 +70,6 @@ export function createSyncer({ replica, request, now = Date.now }) {
       await pull(changes.length > 0 ? await push(changes) : []);
       changes = await nextPush();
     } while (changes.length > 0);
+    timeout = undefined;
   };
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { resetAddress } from '../services/browser-setup';
 import { refreshTokenKey } from '../services/connection';
 import { deviceStore } from '../services/device-store';
 import { secretStore } from '../services/secret-store';
@@ -24,6 +25,7 @@ export const useSession = create(() => ({ restoring: true, ...signedOut }));
 
 function show(state) {
   clearFeedback();
+  if (useSession.getState().account) resetAddress();
   useSession.setState({ restoring: false, ...signedOut, ...state });
 }
 

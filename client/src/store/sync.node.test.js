@@ -4,6 +4,7 @@ import { limits } from '../../../core/limits.js';
 import {
   aMeal,
   createPhone,
+  senderTo,
   losingReplies,
   newLogin,
   offline,
@@ -254,7 +255,7 @@ test('a server restored from a backup gets back later meals, edits and deletions
   rmSync(backup, { recursive: true });
   stopServer = await startServer(folder);
 
-  const newcomer = createPhone(serverAddress);
+  const newcomer = createPhone(senderTo(serverAddress));
   for (const phone of [a, b, newcomer]) await phone.signIn(phones.login);
   await syncAll(a, b, a, newcomer);
   for (const phone of [a, b, newcomer])

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import {
   aMeal,
   createPhone,
+  senderTo,
   losingReplies,
   offline,
   onlyFor,
@@ -75,7 +76,7 @@ async function play(history, phones, { tick = () => {}, route = (network) => net
     await actions[next.action](phones[next.phone], next, `edit ${index}`);
   }
 
-  const newcomer = createPhone(serverAddress);
+  const newcomer = createPhone(senderTo(serverAddress));
   await newcomer.signIn(phones.login);
   for (const phone of [...phones, ...phones, newcomer]) await actions.sync(phone, { network: 'reliable' });
   const agreed = await newcomer.meals();

@@ -50,6 +50,8 @@ export function EmailForm({ children }) {
   const form = useFormik({
     initialValues: { email: '', password: '', code: '' },
     validate: (values) => errorsOf(schema, values),
+    // An error that appears on leaving a field would move the button that is being pressed.
+    validateOnBlur: false,
     onSubmit: submit,
   });
 

@@ -1,0 +1,190 @@
+import { newLogin, pullAll, succeed } from '../backend/testing/api-client.js';
+import { freePort } from '../backend/testing/free-port.js';
+import { startIdentityProvider } from '../backend/testing/identity-provider.js';
+import { startTestApp } from '../backend/testing/test-app.js';
+import { dayOf } from '../core/days.js';
+import { button, createAccount, describeMeal, field, mealField, shown, signIn } from './support/actions.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import { aFood, aMeal, aProfile } from './support/records.js';
+
+const onboarding = (page) => shown(page, "What's your goal?");
+const choice = (page, name) => page.getByRole('radio', { name });
+const lasagne = () => ({ meals: [aMeal(dayOf(new Date()))] });
+
+async function openSettings(page) {
+  await button(page, 'Account').click();
+  await button(page, 'Settings').click();
+}
+
+async function deleteAccount(page) {
+  await field(page, 'Type DELETE to confirm').fill('DELETE');
+  await button(page, 'Delete everything').click();
+}
+
+const storedKeys = (page) =>
+  page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open('nutrition-diary'));
+    return resultOf(database.transaction('values').objectStore('values').getAllKeys());
+  });
+
+test('Welcome fits the phone, and says what is wrong and what is not enabled', async ({ page, server }) => {
+  const { login } = await server.signUp();
+  await page.goto('/');
+  await expect(page).toHaveTitle('Nutrition Diary');
+  await choice(page, 'I have an account').click();
+  for (const part of [page.getByRole('heading', { level: 1 }), shown(page, /^Not a medical device/)])
+    await expect(part).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+
+  for (const provider of ['Apple', 'Google']) {
+    await button(page, `Continue with ${provider}`).click();
+    await expect(shown(page, new RegExp(`has not enabled sign-in with ${provider}`))).toBeVisible();
+  }
+  await createAccount(page, { email: 'me@', password: 'short' });
+  await expect(shown(page, 'Enter a valid email address')).toBeVisible();
+  await expect(shown(page, 'Use at least 8 characters')).toBeVisible();
+  await createAccount(page, login);
+  await expect(shown(page, /already has an account/)).toBeVisible();
+  await signIn(page, { ...login, password: 'not my password' });
+  await expect(shown(page, 'The email or password is wrong.')).toBeVisible();
+});
+
+test("with no server, or a network's own page in its place, sign-in can be tried again", async ({ page }) => {
+  await page.goto('/');
+  await page.route('**/auth/signup', (route) => route.abort(), { times: 1 });
+  await createAccount(page, newLogin());
+  await expect(shown(page, /^Can't reach the server.*try again/)).toBeVisible();
+
+  await page.route('**/auth/signup', (route) => route.fulfill({ contentType: 'text/html', body: 'Wi-Fi' }), {
+    times: 1,
+  });
+  await Promise.all([page.waitForResponse('**/auth/signup'), button(page, 'Create account').click()]);
+  await expect(shown(page, /^Can't reach the server/)).toBeVisible();
+
+  await button(page, 'Create account').click();
+  await expect(onboarding(page)).toBeVisible();
+});
+
+test('a forgotten password is reset with a code', async ({ page, server }) => {
+  const { login } = await server.signUp();
+  await page.goto('/');
+  await choice(page, 'I have an account').click();
+  await field(page, 'Email').fill(login.email);
+  await button(page, 'Forgot password?').click();
+  await button(page, 'Send a code').click();
+  await field(page, 'Code').fill('0');
+  await page.getByLabel('New password').fill('a new password');
+  await button(page, 'Set password and sign in').click();
+  await expect(shown(page, /^That code is wrong/)).toBeVisible();
+  await expectAccessible(page);
+
+  const printedCode = () => server.printed.join().match(/code is (\d{4})(\d{4})/);
+  await expect.poll(printedCode).toBeTruthy();
+  await field(page, 'Code').fill(printedCode().slice(1).join(' '));
+  await button(page, 'Set password and sign in').click();
+  await expect(onboarding(page)).toBeVisible();
+  await succeed(server.call('POST', '/auth/login', { ...login, password: 'a new password' }));
+});
+
+const withProviders = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the first argument's shape.
+  server: async ({}, use) => {
+    const [{ settings, providerUrls, close }, port] = [await startIdentityProvider(), await freePort()];
+    const server = await startTestApp({
+      webFolder: process.env.WEB_DIR,
+      providerUrls,
+      settings: { ...settings, PORT: String(port), PUBLIC_URL: `http://127.0.0.1:${port}` },
+    });
+    await use(server);
+    await server.close();
+    close();
+  },
+});
+
+for (const provider of ['Apple', 'Google']) {
+  withProviders(`${provider} signs in through the provider's page`, async ({ page }) => {
+    await page.goto('/');
+    await button(page, `Continue with ${provider}`).click();
+    await button(page, 'Continue').click();
+    await expect(onboarding(page)).toBeVisible();
+    await expect(page).toHaveURL('/');
+  });
+}
+
+test('signing out warns of unsent changes, which wait for their own account', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const ann = await openApp(lasagne());
+  const bob = await server.signUp();
+  await succeed(bob.call('PUT', '/sync', { profile: aProfile() }));
+  await page.route('**/sync*', (route) => route.abort());
+  await describeMeal(page, 'a banana');
+  await button(page, 'Back').click();
+  await openSettings(page);
+  await button(page, 'Sign out').click();
+  await expect(shown(page, '1 change has not synced')).toBeVisible();
+  await button(page, 'Sign out anyway').click();
+  await expect(choice(page, 'I have an account')).toBeChecked();
+  await page.unroute('**/sync*');
+
+  await signIn(page, bob.login);
+  await expect(mealField(page)).toBeVisible();
+  await expect(shown(page, /lasagne|banana/i)).toHaveCount(0);
+  await openSettings(page);
+  await button(page, 'Sign out').click();
+
+  await signIn(page, ann.login);
+  await expect.poll(async () => (await pullAll(ann.call)).meals.length).toBe(2);
+  expect((await pullAll(bob.call)).meals).toEqual([]);
+});
+
+test('a sign-in that the server has ended asks for a new one', async ({ page, server, openApp }) => {
+  const { login } = await openApp(lasagne());
+  server.advanceClock(200 * 24 * 3_600_000);
+  await page.reload();
+  await expect(shown(page, /^Your sign-in has ended/)).toBeVisible();
+  await signIn(page, login);
+  await expect(shown(page, 'Lasagne').first()).toBeVisible();
+});
+
+test('acceptance 11: deleting the account signs out every tab and leaves nothing', async ({
+  page,
+  context,
+  openApp,
+}) => {
+  const { login, call } = await openApp({ ...lasagne(), foods: [aFood()] });
+  const otherTab = await context.newPage();
+  await otherTab.goto('/');
+  await expect(mealField(otherTab)).toBeVisible();
+
+  await page.bringToFront();
+  await openSettings(page);
+  await button(page, 'Delete account').click();
+  await expect(shown(page, /health store stay there.*cancel it in your App Store/)).toBeVisible();
+  await expect(button(page, 'Delete everything')).toBeDisabled();
+  await expectAccessible(page);
+  await deleteAccount(page);
+
+  await expect(shown(page, 'Your account and its data have been deleted.')).toBeVisible();
+  await expect(field(otherTab, 'Email')).toBeVisible();
+  expect(await storedKeys(page)).toEqual([]);
+  expect((await call('GET', '/sync')).status).toBe(401);
+  await createAccount(page, login);
+  await expect(onboarding(page)).toBeVisible();
+});
+
+test('a deletion whose reply is lost is finished at the next start', async ({ page, openApp }) => {
+  await openApp(lasagne());
+  await page.route('**/account', (route) => route.fetch().then(() => route.abort()));
+  await openSettings(page);
+  await button(page, 'Delete account').click();
+  await deleteAccount(page);
+  await expect(shown(page, /^Can't reach the server/)).toBeVisible();
+  await page.reload();
+  await expect(shown(page, 'Your account and its data have been deleted.')).toBeVisible();
+  expect(await storedKeys(page)).toEqual([]);
+});
