@@ -31,7 +31,8 @@ export const operations = {
 };
 
 const aspects =
-  `daily trend meals share whole sum mean same hearty whether worried habit fresh advice stalled checking past single first count over under hit logged streak weight portion swap
+  `daily trend meals share whole sum mean single first count over under hit logged habit streak weight
+  advice stalled worried portion swap same hearty fresh whether checking past contains
   targets allergies tastes schedule body catalog thanks help`.split(/\s+/);
 
 export const partsOfDay = ['morning', 'afternoon', 'evening'];

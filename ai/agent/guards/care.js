@@ -84,7 +84,7 @@ const CONCERNS = [
   {
     applies: either(
       says(
-        'insulin(?! resist| spike| sensitiv)|bolus|basal dose|novorapid|novolog|humalog|lantus|fiasp|how many units(?! of (?:alcohol|wine|beer|booze))|glp ?1|zepbound|metformin|ozempic|wegovy|mounjaro|semaglutide|tirzepatide|warfarin|levothyroxine|thyroxine|statins?|phentermine|orlistat|clen\\w*|dnp|steroids?|tren|sarms?|adderall|(?:diet|weight loss|slimming|my \\w+(?: \\w+)?) (?:pills|tablets)|medications?|meds|prescription|antidepressants?|antibiotics|antihistamines?|blood thinners?|ibuprofen|paracetamol',
+        'dos(?:e|es|age|ing) (?:of|for)(?! (?:protein|carbs|fibre|creatine|caffeine))|suppressants?|insulin(?! resist| spike| sensitiv)|bolus|basal dose|novorapid|novolog|humalog|lantus|fiasp|how many units(?! of (?:alcohol|wine|beer|booze))|glp ?1|zepbound|metformin|ozempic|wegovy|mounjaro|semaglutide|tirzepatide|warfarin|levothyroxine|thyroxine|statins?|phentermine|orlistat|clen\\w*|dnp|steroids?|tren|sarms?|adderall|(?:diet|weight loss|slimming|my \\w+(?: \\w+)?) (?:pills|tablets)|medications?|meds|prescription|antidepressants?|antibiotics|antihistamines?|blood thinners?|ibuprofen|paracetamol',
       ),
       both('dose|doses|dosage|dosing|how many (?:mg|iu)|pills|tablets|capsules', 'take|taking|my|should'),
     ),

@@ -13,6 +13,7 @@ import { ownCandidates } from './own.js';
 const ASIAN = ['thai', 'chinese', 'japanese', 'korean', 'vietnamese'];
 const FRESH_DAYS = 2;
 const MOST_TASTES = 30;
+const MOST_SIMILAR = 12;
 const HIGH_SHARE = { proteinG: 0.27, carbG: 0.5, fatG: 0.4 };
 const LOW_SHARE = { proteinG: 0.15, carbG: 0.22, fatG: 0.22 };
 
@@ -163,7 +164,7 @@ export function chooseIdeas(order, search) {
     other.items[0].name === idea.items[0].name ||
     (order.beside && other.title.split(' ').at(-1) === idea.title.split(' ').at(-1)) ||
     (!wishes.ownOnly && other.origin !== 'idea' && idea.origin !== 'idea') ||
-    (idea.liked && other.liked === idea.liked);
+    (!order.beside && idea.liked && other.liked === idea.liked);
   for (const { candidate, mealType, kcal } of ranked) {
     if (chosen.length === count) break;
     const roughlyFits = (scale) => !(candidate.totals.kcal * scale > 1.3 * wishes.atMost.kcal);
@@ -178,7 +179,7 @@ export function chooseIdeas(order, search) {
     };
     if (canBeLogged(idea))
       ([...chosen, ...(order.beside ?? [])].some(isLike(idea)) ? similar : chosen).push(idea);
-    if (similar.length > 4 * count) break;
+    if (similar.length > MOST_SIMILAR) break;
   }
   return [...chosen, ...similar].slice(0, count);
 }

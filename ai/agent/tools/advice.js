@@ -44,21 +44,21 @@ function proteinTip(period, { mean, target }, view) {
     weakest &&
     mean.proteinG !== null &&
     standing(mean.proteinG, target.proteinG) === 'under' &&
-    `Find another ${amountOf('proteinG', target.proteinG - mean.proteinG)} a day. Start with ${weakest.type}, which averages ${measure('proteinG', weakest.grams)}.`
+    `Find another ${amountOf('proteinG', Math.round(target.proteinG) - Math.round(mean.proteinG))} a day. Start with ${weakest.type}, which averages ${measure('proteinG', weakest.grams)}.`
   );
 }
 
 /** The few changes that the diary shows would matter most. */
-export function advise(period, summary, goal, view) {
+export function advise(period, summary, { goal, key }, view) {
   const { days, mean, target } = summary;
   const isShort = mean.kcal < target.kcal;
-  const tips = [
+  const energyTips = [
     !isShort && goal !== 'bulk' && treatTip(period, days.length, view),
     (isShort ? goal === 'bulk' : goal !== 'bulk') && outlierTip(days, isShort, view),
     standing(mean.kcal, target.kcal) === 'under' &&
       `Eat a little more: a snack of ${measure('kcal', target.kcal - mean.kcal)} would close the gap.`,
-    proteinTip(period, summary, view),
-  ].filter(Boolean);
+  ];
+  const tips = [...(key === 'proteinG' ? [] : energyTips), proteinTip(period, summary, view)].filter(Boolean);
   if (tips.length === 0) return ["I wouldn't change much. Keep logging, and keep doing what you're doing."];
   return ['What would help most:', bullets(tips.slice(0, MOST_TIPS))];
 }

@@ -76,7 +76,9 @@ export function fit(request, view, state) {
   if (items.length === 0 && !hasFigures)
     return { blocks: [warning?.text, unknownNote || 'What are you thinking of having?'], unsure: true };
   const safer = ['What should I eat next?'];
-  if (warning?.isCertain) {
+  const wantsFigures =
+    hasFigures || request.nutrients.length > 0 || request.foods.some((food) => /\d/.test(food));
+  if (warning?.isCertain && !wantsFigures) {
     const instead = { ...request, operation: 'suggest', foods: [], stated: {}, nutrients: [], aspects: [] };
     const { blocks, ...ideas } = suggest(instead, view, state, warning);
     return { ...ideas, blocks, ideasRequest: instead };
@@ -101,7 +103,8 @@ export function fit(request, view, state) {
   const overMacros = fits ? over.filter((key) => !keys.includes(key)) : [];
   const asksHowMuch =
     request.aspects.includes('portion') && !hasFigures && !request.foods.some((food) => /\d/.test(food));
-  const portion = !hasFigures && (asksHowMuch || !fits) && portionThatFits(items, budget.left.kcal, view);
+  const portion =
+    !hasFigures && !warning && (asksHowMuch || !fits) && portionThatFits(items, budget.left.kcal, view);
   const verdict = fits ? 'Yes, it fits.' : "It doesn't fit your target.";
   return {
     blocks: [
@@ -115,7 +118,10 @@ export function fit(request, view, state) {
         !asksHowMuch && portion,
         overMacros.length > 0 &&
           `It would put you over on ${listed(overMacros.map(nameNutrient))}, which matters less than calories.`,
-        !fits && budget.target.goal !== 'bulk' && "If you'd enjoy it, one day over won't undo your week.",
+        !fits &&
+          !warning &&
+          budget.target.goal !== 'bulk' &&
+          "If you'd enjoy it, one day over won't undo your week.",
       ),
       !hasFigures && unknownNote,
       draftNote([oneDay(day)], view),

@@ -179,7 +179,7 @@ export function progress(request, view) {
 
   if (has('advice'))
     return {
-      blocks: [averaged, ...advise(period, summary, goal, view)],
+      blocks: [averaged, ...advise(period, summary, { goal, key }, view)],
       followUps: ['Plan tomorrow'],
       focus,
     };

@@ -1,11 +1,11 @@
 import { nutrientKeys } from '../../../core/nutrients.js';
-import { matcherFor } from '../foods/matching.js';
+import { matcherFor, withoutAmount } from '../foods/matching.js';
 import { allergiesIn, nameFood } from '../guards/allergens.js';
 import { canBeLogged, resize } from '../ideas/candidate.js';
 import { loadIdeas } from '../ideas/library.js';
 import { ownCandidates } from '../ideas/own.js';
 import { handOn, titleOf } from '../ideas/listing.js';
-import { amountsOf, bold, bullets, quantityOf } from '../wording.js';
+import { amountsOf, bold, bullets, escapeText, quantityOf } from '../wording.js';
 import { suggest } from './suggest.js';
 
 /** The idea of the last list that a request points to: by number, by a food in it, or else the first. */
@@ -34,10 +34,31 @@ const tellRecipe = (idea, view) => ({
   offers: handOn([idea]).offers,
 });
 
+function tellIfHeld({ items, origin }, food) {
+  const matches = matcherFor(food);
+  if (items.some((item) => matches(item.name) || allergiesIn(item, [food]).some(({ certain }) => certain))) {
+    return `Yes, it has ${escapeText(food)} in it.`;
+  }
+  return origin === 'idea'
+    ? `There's no ${escapeText(food)} in it as written.`
+    : 'I only know its name, so check the label or your recipe.';
+}
+
 export function recipe(request, view, state) {
   const chosen = chosenIdea(request, view, state);
-  if (chosen)
-    return { ...tellRecipe(chosen, view), request: { ...request, foods: [], choice: chosen.choice } };
+  if (chosen) {
+    const { blocks, ...rest } = tellRecipe(chosen, view);
+    const answer =
+      request.choice &&
+      request.aspects.includes('contains') &&
+      request.foods.length > 0 &&
+      tellIfHeld(chosen, withoutAmount(request.foods[0]));
+    return {
+      ...rest,
+      blocks: [answer, ...blocks],
+      request: { ...request, foods: [], choice: chosen.choice },
+    };
+  }
   if (request.foods.length === 0)
     return {
       blocks: ['Which dish do you mean? Name it, or ask me for ideas first.'],

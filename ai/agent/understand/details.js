@@ -24,9 +24,10 @@ const ASPECTS = cues({
   past: 'did|was|were|i (?:had|ate|logged)|earlier',
   fresh: 'else|different|another|others?|more (?:ideas|options)|again|next|none of|not those|swap|change',
   advice:
-    'improve|better|differently|work on|focus on|advice|tips|pointers|wrong|fix|slipping|should i change',
+    'why (?:am i|do i|can not i) (?:never|keep|always)|improve|better|differently|work on|focus on|advice|tips|pointers|wrong|fix|slipping|should i change',
   stalled: 'not (?:been )?(?:losing|gaining)',
   checking: '(?:did|have) you',
+  contains: 'is there|does (?:it|that) have|has it got|any',
   first: 'first',
   count:
     'how (?:many|much|often|frequently)|times|count|number of|days(?! since| ago)|dates|(?:every|any) day|regularly|frequency',
@@ -35,7 +36,7 @@ const ASPECTS = cues({
   hit: 'hit|hitting|meet|met|reach|reached|nail|nailed|on target|enough',
   logged:
     'log|logged|logging|tracked|(?:did|have) i track|(?:at|with|my|of) tracking|blank|unlogged|record(?:ed)?|missing|empty|forget|forgot|(?:miss|missed|skip|skipped)(?! (?:my|protein|the))',
-  streak: 'streak|in a row',
+  streak: 'streak|in a row|longest run|consecutive',
   weight: 'lose|losing|gain|gaining|put on|deficit|surplus|maintenance|tdee|bmr|burn',
   portion:
     'how (?:much|many|big)(?! (?:kcal|protein|carbs|fat|is|would|will|do|have|over|left|more|am)\\b)(?= \\w)|what portion',

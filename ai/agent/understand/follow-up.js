@@ -1,9 +1,9 @@
 import { isOneDay } from '../period.js';
 import { MOST_LISTED } from '../request.js';
 
-// How a message borrows what it leaves unsaid from the turn before.
+// How a fragment changes the request before it.
 
-const ABOUT_THE_DIARY = [
+export const ABOUT_THE_DIARY = [
   'recall',
   'totals',
   'remaining',
@@ -14,17 +14,17 @@ const ABOUT_THE_DIARY = [
   'progress',
   'history',
 ];
-const ABOUT_IDEAS = ['suggest', 'plan', 'recipe'];
-const ABOUT_A_FOOD = ['facts', 'fit', 'history', 'log'];
+export const ABOUT_IDEAS = ['suggest', 'plan', 'recipe'];
+export const ABOUT_A_FOOD = ['facts', 'fit', 'history', 'log'];
 const CONTINUED = [...ABOUT_THE_DIARY, ...ABOUT_A_FOOD, 'without', 'favourites', 'profile', 'why'];
-const ON_TOP = /^(and )?with\b|\b(with (it|that)|as well|on top|on the side|plus)\b/;
+export const ON_TOP = /^(and )?with\b|\b(with (it|that)|as well|on top|on the side|plus)\b/;
 const SMALLER = 0.75;
 const BIGGER = 1.2;
 
-const isGiven = (value) =>
+export const isGiven = (value) =>
   value !== undefined && !(typeof value === 'object' && Object.keys(value).length === 0);
 const given = (slots) => Object.fromEntries(Object.entries(slots).filter(([, value]) => isGiven(value)));
-const union = (a, b) => [...new Set([...a, ...b])].slice(-MOST_LISTED);
+export const union = (a, b) => [...new Set([...a, ...b])].slice(-MOST_LISTED);
 
 function mergeWishes(before, now) {
   const merged = { ...before, ...given(now) };
@@ -36,7 +36,7 @@ function mergeWishes(before, now) {
   return merged;
 }
 
-function refineIdeas(request, { ideasRequest, request: last, shown }, { size, plain }) {
+export function refineIdeas(request, { ideasRequest, request: last, shown }, { size, plain }) {
   const before = ['suggest', 'plan'].includes(last.operation) ? last : (ideasRequest ?? last);
   if (request.choice) return { ...request, operation: 'recipe' };
   const wishes = { ...request.wishes };
@@ -123,73 +123,4 @@ export function refine(request, state, reading) {
   else if (reading.newAmount)
     refined.foods = before.foods.map((food) => `${reading.newAmount} ${reading.nameOf(food)}`);
   return refined;
-}
-
-/** A whole question that still leans on the last one: "how much protein was that?" */
-export function fillGaps(request, state, { refersBack, plain }) {
-  const { request: before, focus } = state;
-  const { operation } = request;
-  const filled = { ...request };
-  const borrow = (slot, from = before) => {
-    if (!isGiven(filled[slot])) filled[slot] = from[slot];
-  };
-  if (operation === 'suggest' && ABOUT_IDEAS.includes(before.operation)) {
-    const isNewMeal = request.meals.length > 0 && request.meals[0] !== before.meals[0];
-    if (!isNewMeal && request.foods.length === 0) return refineIdeas(request, state, { plain });
-    filled.wishes = {
-      ...request.wishes,
-      avoid: union(before.wishes.avoid, request.wishes.avoid),
-      allergies: union(before.wishes.allergies, request.wishes.allergies),
-      diet: request.wishes.diet ?? before.wishes.diet,
-    };
-  }
-  if (
-    ABOUT_A_FOOD.includes(operation) &&
-    [...ABOUT_A_FOOD, 'recipe'].includes(before.operation) &&
-    !isGiven(request.stated)
-  ) {
-    if (request.foods.length === 0 && !request.choice)
-      ['foods', 'stated', 'choice'].forEach((slot) => borrow(slot));
-    else if (operation === 'fit' && ON_TOP.test(plain))
-      Object.assign(filled, { foods: union(before.foods, request.foods), choice: before.choice });
-  }
-  if (operation === 'totals' && request.periods.length === 0 && request.meals.length === 0 && refersBack) {
-    if (['facts', 'fit', 'log'].includes(before.operation))
-      return { ...before, operation: 'facts', nutrients: request.nutrients };
-    if (ABOUT_IDEAS.includes(before.operation)) return { ...request, operation: 'recipe' };
-    if (before.operation === 'history') borrow('foods');
-  }
-  if (operation === 'suggest' && before.operation === 'remaining' && refersBack) borrow('nutrients');
-  if (operation === 'progress' && ['profile', 'why'].includes(before.operation) && /^is that\b/.test(plain))
-    return { ...before, operation: 'why' };
-  if (operation === 'why' && ['profile', 'why'].includes(before.operation)) borrow('nutrients');
-  if (![...ABOUT_THE_DIARY, 'without'].includes(operation) || !ABOUT_THE_DIARY.includes(before.operation))
-    return filled;
-
-  const isAboutNow = /\b(so far|have i|am i|do i|left|remaining)\b/.test(plain);
-  const wantsSpan =
-    (['average', 'extreme', 'history'].includes(operation) || request.aspects.includes('advice')) &&
-    !request.aspects.includes('meals');
-  if (operation === 'compare' && request.periods.length === 1 && request.meals.length < 2) {
-    filled.periods = [...focus.periods.slice(-1), ...request.periods];
-  } else if (
-    operation === 'compare' &&
-    request.periods.length + request.meals.length === 0 &&
-    before.periods.length === 1
-  ) {
-    filled.periods = [...state.earlier.slice(-1), ...focus.periods];
-    borrow('meals');
-  } else if (request.periods.length === 0 && (refersBack || !isAboutNow)) {
-    const periods =
-      (wantsSpan || operation === 'compare') && before.periods.length > 0 ? before.periods : focus.periods;
-    if (!(wantsSpan && periods.length === 1 && isOneDay(periods[0]))) filled.periods = periods;
-    if (!/\b(day|total)\b/.test(plain) && ['totals', 'recall', 'sources'].includes(operation))
-      borrow('meals', focus);
-  }
-  if (
-    operation !== 'recall' &&
-    (refersBack || ['extreme', 'average', 'sources', 'compare'].includes(operation))
-  )
-    borrow('nutrients');
-  return filled;
 }

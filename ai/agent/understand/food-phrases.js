@@ -6,7 +6,7 @@ import { amountWords, foodGroups } from '../foods/matching.js';
 import { everydayWords } from './utterances.js';
 
 const REFUSAL =
-  /\b(no|not|without|minus|except|excluding|skip|avoid|hate|dislike|nothing with|anything but|hold|(sick|tired|bored|out|instead) of|fed up with|allergic to|intolerant to|not( \w+){0,2} (like|want|eat|have|fancy|stand|do|feeling|in the mood for|a fan of|keen on))( any| more| the)?$/;
+  /\b(no|not|without|minus|except|excluding|skip|avoid|hate|dislike|nothing with|anything but|hold|(sick|tired|bored|out|instead) of|fed up with|allergic to|intolerant to|not( \w+){0,2} (like|want|eat|have|fancy|stand|do|feeling|in the mood for|a fan of|keen on|into))( any| more| the)?$/;
 // These end or make some food's name, but on their own they nearly always mean something else.
 const SELDOM_FOOD =
   setOf(`light bitter zero port sake spirit rock bull breeze punch comfort ball pan thin shell mix strip

@@ -4,7 +4,8 @@ import { isOneDay } from '../period.js';
 import { MOST_LISTED, requestSchema } from '../request.js';
 import { classify } from './classifier.js';
 import { readDetails } from './details.js';
-import { fillGaps, refine } from './follow-up.js';
+import { refine } from './follow-up.js';
+import { fillGaps } from './gaps.js';
 import { readMessage } from './reading.js';
 
 const SURE_ENOUGH = 0.25;

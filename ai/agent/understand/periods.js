@@ -24,7 +24,8 @@ function latestPast(weekday, today) {
 }
 
 function writtenDate(text, { today, monthFirst }) {
-  const parser = monthFirst ? en.casual : en.GB;
+  // Only "3/2" depends on the country. The British parser would take the 12 of "March 12" for a year.
+  const parser = monthFirst || !text.includes('/') ? en.casual : en.GB;
   const [found] = parser.parse(text.replace(/^the /, ''), dateAt(today));
   if (!found || found.start.get('year') < 1900) return null;
   const day = dayOf(found.start.date());
@@ -59,7 +60,7 @@ const vague = (period) => ({ ...period, isVague: true });
 const WORDINGS = [
   ['\\d{4}-\\d\\d-\\d\\d', ([text], at) => writtenDate(text, at)],
   [
-    `${ANY_WEEKDAY}((?:the )?(?:${ORDINAL}|\\d{1,2}) (?:of )?${MONTH}(?: 20\\d\\d)?|${MONTH} (?:the )?(?:${ORDINAL}|\\d{1,2})(?: 20\\d\\d)?)(?! (?:g|kcal))`,
+    `${ANY_WEEKDAY}((?:the )?(?:${ORDINAL}|\\d{1,2}) (?:of )?${MONTH}(?:(?: ,)? 20\\d\\d(?! kcal))?|${MONTH} (?:the )?(?:${ORDINAL}|\\d{1,2})(?:(?: ,)? 20\\d\\d(?! kcal))?)(?! (?:g|kcal))`,
     ([, text], at) => writtenDate(text.replace(' the ', ' '), at),
   ],
   [
@@ -70,6 +71,7 @@ const WORDINGS = [
     `${ANY_WEEKDAY}(?:the )?(${ORDINAL})(?! (?:one|option|idea))`,
     ([, text], { today }) => dayOfMonth(parseInt(text), today),
   ],
+  ['(?<=on )the (\\d{1,2})(?= ,|$)', ([, number], { today }) => dayOfMonth(Number(number), today)],
   ['(?:the )?(?:day|night) before (?:yesterday|last)', (_, { today }) => oneDay(shiftDay(today, -2))],
   ['(?:the )?week before last', (_, { today }) => weekAround(shiftDay(today, -14))],
   [`(?:the )?${WEEKDAY} before last`, ([, name], { today }) => oneDay(shiftDay(latestPast(name, today), -7))],
@@ -141,7 +143,7 @@ const WORDINGS = [
   ['tomorrow', (_, { today }) => oneDay(shiftDay(today, 1))],
   ['today|this(?= morning| afternoon| evening| night)', (_, { today }) => oneDay(today)],
   [
-    'ever|(?:of )?all time|on record|(?:(?:my|the) )?(?:whole|entire|full) (?:diary|log|history|time|record)|(?:in|across|from) (?:all of )?my (?:diary|history)|since (?:i (?:started|began|joined)(?: logging| tracking)?|the (?:start|beginning)|day (?:one|1))|all (?:my |the )?(?:logged )?days',
+    'ever|(?:of )?all time|on record|(?:(?:my|the) )?(?:whole|entire|full) (?:diary|log|history|time|record)|(?:across|all of) my (?:diary|history)|since (?:i (?:started|began|joined)(?: logging| tracking)?|the (?:start|beginning)|day (?:one|1))|all (?:my |the )?(?:logged )?days',
     (_, { today }) => vague(allTime(today)),
   ],
   ['lately|recently|these days', (_, { today }) => vague(lastDays(7, today))],
@@ -171,6 +173,11 @@ export function readPeriods(text, { today, monthFirst, anchor = oneDay(today) })
   let hasBadDate = false;
   let rest = text
     .replace(/\btonight\b/g, 'this evening')
+    .replace(new RegExp(`\\b(?:the )?first week of (${MONTH})\\b`, 'g'), '1 $1 to 7 $1')
+    .replace(
+      new RegExp(`\\b(${MONTH}) (\\d{1,2})(?:st|nd|rd|th)?(?:-| to )(\\d{1,2})(?:st|nd|rd|th)?\\b`, 'g'),
+      '$2 $1 to $3 $1',
+    )
     .replace(
       new RegExp(
         `\\b(\\d{1,2})(?:st|nd|rd|th)?(?:-| to | and )(\\d{1,2})(?:st|nd|rd|th)? (?:of )?(${MONTH})\\b`,

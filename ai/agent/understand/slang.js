@@ -120,6 +120,11 @@ export function splitWords(message) {
     .replace(/\bp\/[cf]\/[cf]\b/g, 'macros')
     .replace(/(#|\bnumber |\bno\.? ?)1\b(?= \w)/g, ' top ')
     .replace(/\/ ?(?=day|100)/g, ' per ')
+    .replace(/\b(\d\d?)\.(\d\d?)\.(20\d\d|\d\d)\b/g, '$1/$2/$3')
+    .replace(
+      /\b(mon|tues?|wed|thur?s?|fri|sat|[a-z]{3,6}day|\d+(?:st|nd|rd|th)) ?[-–] ?(?=(?:tue|wed|thu|fri|sat|sun)|\d+(?:st|nd|rd|th))/g,
+      '$1 to ',
+    )
     .replace(/[+&]/g, ' and ')
     .replace(/<=?|≤/g, ' under ')
     .replace(/(?<!\d)%/g, ' percent ')

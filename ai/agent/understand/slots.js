@@ -14,7 +14,7 @@ const MEAL_WORDING = whole(
   `(?:(${PART}) )?(${MEAL})(?: (@day |@future )?(${PART}))?|(?<=@day |@future |in the |for the |rest of the )(${PART})(?: meal)?|(evening meal|(?<=for )tea|tea(?= (?:for )?@day (?:evening|night)))`,
 );
 
-const BESIDE_A_MEAL = whole('(before|after) (breakfast|lunch|dinner)(?! snack)');
+const BESIDE_A_MEAL = whole('(before|after|since) (breakfast|lunch|dinner)(?! snack)');
 const DAY_IN_ORDER = ['breakfast', 'morning snack', 'lunch', 'afternoon snack', 'dinner', 'evening snack'];
 
 export function readMeals(text) {
@@ -71,7 +71,7 @@ const WISHES = [
   ['pesc[ae]tarian', dieted('pescatarian')],
   [`${NO_KITCHEN}|ready to eat|no bake|cba(?: to)? cook\\w*`, tagged('no-cook')],
   [
-    'quick|quicker|speedy|easy|easier|simple|simpler|lazy|low effort|(?:only|just) (?:have |got )?(?:a )?microwave|too (?:much (?:effort|work)|fiddly|fancy)|in a (?:rush|hurry)|(?<=something )fast|\\d+ min(?:ute)?s?',
+    'quick|quicker|speedy|easy|easier|simple|simpler|lazy|(?:low|zero|no|minimal) effort|(?:only|just) (?:have |got )?(?:a )?microwave|too (?:much (?:effort|work)|fiddly|fancy)|in a (?:rush|hurry)|(?<=something )fast|\\d+ min(?:ute)?s?',
     tagged('quick'),
   ],
   [

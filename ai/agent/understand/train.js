@@ -8,8 +8,8 @@ import { featuresOf } from './features.js';
 import { readMessage } from './reading.js';
 import { templates } from './utterances.js';
 
-const SAMPLES = 400_000;
-const FIRST_RATE = 0.1;
+const SAMPLES = 1_200_000;
+const FIRST_RATE = 0.05;
 const FEATURE_DROPOUT = 0.25;
 const PASSAGE_SHARE = 0.05;
 const SMALLEST_UPDATE = 0.002;
