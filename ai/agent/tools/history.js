@@ -1,19 +1,23 @@
 import { daysBetween } from '../../../core/days.js';
 import { totalNutrients } from '../../../core/nutrients.js';
 import { matcherFor, namingKeys, withoutAmount } from '../foods/matching.js';
-import { allTime, isAllTime, isOneDay, oneDay } from '../period.js';
+import { allTime, isAllTime, isOneDay, lastDays, oneDay } from '../period.js';
 import { amountsOf, bold, counted, escapeText, listed, quantityOf, sentences, table } from '../wording.js';
 import { draftNote, forMeals, keysAsked, nameItems, periodsAsked } from './shared.js';
 
 const MOST_DATES = 8;
+const LONGEST_LOOK_BACK = 365;
 
 /** The meals that held a food, each with just its matching items. What was typed counts if no item's name does. */
 function servingsOf(food, meals) {
-  const matches = matcherFor(food);
-  const byName = meals.flatMap((meal) => {
-    const items = meal.items.filter(({ name }) => matches(name));
-    return items.length > 0 ? { meal, items } : [];
-  });
+  // "Chicken and rice" may have been logged as one item or as two.
+  const parts = food.split(/ (?:and|with) /).map(matcherFor);
+  const byName = meals
+    .filter(({ items }) => parts.every((matches) => items.some(({ name }) => matches(name))))
+    .map((meal) => ({
+      meal,
+      items: meal.items.filter(({ name }) => parts.some((matches) => matches(name))),
+    }));
   if (byName.length > 0) return byName;
   const typed = ` ${namingKeys(food).join(' ')}`;
   return meals
@@ -28,7 +32,7 @@ function whenWas({ meal }, view) {
 
 function neverEaten(food, label, period, request, view) {
   const isNarrowed = !isAllTime(period) || request.meals.length > 0;
-  const latest = isNarrowed && servingsOf(food, view.mealsIn(allTime(view.today))).at(-1);
+  const latest = isNarrowed && servingsOf(food, view.mealsIn(lastDays(LONGEST_LOOK_BACK, view.today))).at(-1);
   return sentences(
     `${request.aspects.includes('whether') ? 'No, you' : 'You'} haven't logged ${label}${forMeals(request.meals)} ${isAllTime(period) ? 'at any point' : view.during(period)}.`,
     latest && `The last time was ${whenWas(latest, view)}.`,
@@ -83,7 +87,7 @@ function tellHistory(food, period, request, view) {
 export function history(request, view) {
   if (request.foods.length === 0) return { blocks: ['Which food should I look for?'], unsure: true };
   const periods = periodsAsked(request, allTime(view.today));
-  const told = request.foods
+  const told = [...new Set(request.foods)]
     .slice(0, 3)
     .flatMap((food) => periods.slice(0, 2).map((period) => tellHistory(food, period, request, view)));
   return {
