@@ -2,49 +2,54 @@ import { boxAround, median } from './geometry.js';
 import { isAmount, placeLine } from './table/tokens.js';
 import { energyRows, macroRows } from './table/vocabulary.js';
 
+const HEAD_TERMS = ['title', 'servingSize'];
 const TABLE_TERMS = [
+  ...HEAD_TERMS,
   ...energyRows,
   ...macroRows,
   'saturates',
   'sugars',
   'fibre',
   'sodium',
-  'title',
-  'servingSize',
   'perServing',
 ];
 
-function isClue(line) {
-  const { tokens } = placeLine(line, 0);
+const tokensOf = (line) => placeLine(line, 0).tokens;
+const boxesOf = (lines) => lines.map(({ box }) => box);
+
+export function isClue(line) {
+  const tokens = tokensOf(line);
   const clues = tokens.filter(
     (token) => TABLE_TERMS.includes(token.key) || (isAmount(token) && token.unit !== null),
   );
   return clues.length > 0 && clues.length >= tokens.length / 3;
 }
 
-function areaOf(boxes, angle) {
+const isNear = (box, other, lines) =>
+  Math.hypot(other.x - box.x, other.y - box.y) < lines * Math.min(box.height, other.height);
+const crowded = (boxes, count) =>
+  boxes.filter((box) => boxes.filter((other) => isNear(box, other, 7)).length >= count);
+
+/** The margins are in lines. */
+function areaOf(boxes, angle, marginAlong, marginDown) {
   const lineHeight = median(boxes.map(({ height }) => height));
   const tilt = median(boxes.filter((box) => box.width > 2 * box.height).map((box) => box.angle)) ?? angle;
-  return { ...boxAround(boxes, tilt, 4 * lineHeight, 3.5 * lineHeight), lineHeight };
+  return { ...boxAround(boxes, tilt, marginAlong * lineHeight, marginDown * lineHeight), lineHeight };
 }
 
-const crowded = (boxes, among, count) =>
-  boxes.filter(
-    (box) =>
-      among.filter(
-        (other) => Math.hypot(other.x - box.x, other.y - box.y) < 7 * Math.min(box.height, other.height),
-      ).length >= count,
-  );
-
 /**
- * Where to look closer: a box with its `lineHeight`. That is around the lines that look like a
- * label's or, when the print was too small to read at all, around the small print. Null if there is none.
+ * Where to look closer: a box with its `lineHeight`, or null. That is around the table if one was
+ * read, or else the lines that look like a label's, or else whatever print was too small to read.
  */
-export function findLabelArea(lines, sources, angle) {
-  const clues = lines.filter(isClue).map(({ box }) => box);
-  const likely = [...crowded(clues, clues, 3), ...sources.map(({ box }) => box)];
-  if (likely.length > 0) return areaOf(likely, angle);
-  const boxes = lines.map(({ box }) => box);
-  const smallPrint = crowded(boxes, boxes, 5);
-  return smallPrint.length > 0 ? areaOf(smallPrint, angle) : null;
+export function findLabelArea(lines, reading, angle) {
+  const sources = boxesOf(reading?.sources ?? []);
+  if (reading?.addsUp) {
+    const heads = boxesOf(lines.filter((line) => tokensOf(line).some(({ key }) => HEAD_TERMS.includes(key))));
+    const nearHeads = heads.filter((head) => sources.some((box) => isNear(head, box, 15)));
+    return areaOf([...sources, ...nearHeads], angle, 5, nearHeads.length > 0 ? 2 : 5);
+  }
+  const clues = [...crowded(boxesOf(lines.filter(isClue)), 3), ...sources];
+  if (clues.length > 0) return areaOf(clues, angle, reading ? 5 : 10, 4);
+  const smallPrint = crowded(boxesOf(lines), 2);
+  return smallPrint.length > 0 ? areaOf(smallPrint, angle, 10, 5) : null;
 }

@@ -1,15 +1,18 @@
-import { bendAt, pointIn, sum, upsideDown } from './geometry.js';
-import { findLabelArea } from './label-area.js';
+import { isDeepStrictEqual } from 'node:util';
+import { bendAt, cheapest, pointIn, sum, upsideDown } from './geometry.js';
+import { findLabelArea, isClue } from './label-area.js';
 import { readTable } from './table/read-table.js';
 
 const MAX_LINES = 220;
 const OVERVIEW_PIXELS = 800_000;
 const MAX_PIXELS = 1_000_000;
-const FIRST_LOOK = { stretch: 1.2 };
+const MIN_PIXELS = 350_000;
+const FIRST_LOOK = { stretch: 1.25 };
+const WIDE_LOOK = { stretch: 2 };
 // Other ways to read a line. Their mistakes differ, so together they outvote a wrong digit.
 const SECOND_LOOKS = [
-  { stretch: 1.7, redraw: true, zoom: 0.95 },
-  { stretch: 1.1, zoom: 1.15 },
+  { stretch: 1.8, redraw: true, zoom: 1 },
+  { stretch: 1.25, zoom: 1.2 },
 ];
 // Each close-up gives the label's lines this many pixels of height.
 const CLOSE_UPS = [
@@ -38,12 +41,21 @@ async function turnUpright(ocr, photo, { boxes, angle }) {
   return lead >= 0 ? { boxes, angle } : { boxes: boxes.map(upsideDown), angle: angle + Math.PI };
 }
 
+/** The recogniser drops letters of type that is too narrow for it, so a cramped line is tried wider too. */
+async function readLine(ocr, photo, box) {
+  const line = await ocr.readBox(photo, box, FIRST_LOOK);
+  const { length } = line.text;
+  const isCramped = length > (2.4 * box.width) / box.height && legibility(line) < 0.75 * length;
+  if (!isCramped) return line;
+  return cheapest([line, await ocr.readBox(photo, box, WIDE_LOOK)], (each) => -legibility(each));
+}
+
 /** One pass over the boxes, then more over the lines that the values came from. */
 async function readPages(ocr, photo, { boxes, angle }) {
   const lines = [];
   // Table cells are short, so it is the longest lines that a crowded photo loses.
   for (const box of boxes.toSorted((a, b) => a.width / a.height - b.width / b.height).slice(0, MAX_LINES)) {
-    const line = await ocr.readBox(photo, box, FIRST_LOOK);
+    const line = await readLine(ocr, photo, box);
     if (line.text.trim() !== '') lines.push(line);
   }
   const sources = readTable([lines], angle)?.sources;
@@ -67,19 +79,26 @@ async function readPages(ocr, photo, { boxes, angle }) {
 async function readAlong(ocr, photo, overview) {
   const { angle } = overview;
   const pages = await readPages(ocr, photo, overview);
+  let [latest] = pages;
   let reading = readTable(pages, angle);
   for (const { lineHeight, widen } of CLOSE_UPS) {
     if (reading?.isSettled) break;
-    const area = findLabelArea(pages.at(-1), reading?.sources ?? [], angle);
+    const area = findLabelArea(latest, reading, angle);
     if (!area) break;
     const pixels = Math.min(
       MAX_PIXELS,
-      area.width * area.height * widen * (lineHeight / area.lineHeight) ** 2,
+      Math.max(
+        reading ? 0 : MIN_PIXELS,
+        area.width * area.height * widen * (lineHeight / area.lineHeight) ** 2,
+      ),
     );
     const earlier = reading;
-    pages.push(...(await readPages(ocr, photo, await ocr.findText(photo, area, { pixels, widen, angle }))));
+    const closer = await readPages(ocr, photo, await ocr.findText(photo, area, { pixels, widen, angle }));
+    [latest] = closer;
+    pages.push(...closer);
     reading = readTable(pages, angle);
-    if (!reading && !earlier) break;
+    if (reading?.addsUp && isDeepStrictEqual(reading.item, earlier?.item)) break;
+    if (!reading && !latest.some(isClue)) break;
   }
   return reading;
 }

@@ -25,8 +25,6 @@ export function createWorkerQueue(script, { maxJobs, timeoutMs }) {
     on('message', answer);
     on('error', abandon);
     on('exit', (code, signal) => abandon(new Error(`The label worker ended with ${signal ?? code}`)));
-    // While a job runs, its timer keeps this process alive.
-    started.unref();
     started.channel?.unref();
     return started;
   }
@@ -38,12 +36,15 @@ export function createWorkerQueue(script, { maxJobs, timeoutMs }) {
 
   function startJob() {
     worker ??= startWorker();
+    worker.ref();
     timer = setTimeout(() => abandon(new LabelError('busy')), timeoutMs);
     if (worker.connected) worker.send(jobs[0].input);
   }
 
   function finishJob(settle) {
     clearTimeout(timer);
+    // An idle worker must not keep this process alive.
+    worker?.unref();
     if (jobs.length > 0) settle(jobs.shift());
     if (jobs.length > 0) startJob();
   }

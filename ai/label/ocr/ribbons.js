@@ -6,6 +6,7 @@ import { bendAt, cheapest, offsetFrom, pointIn, sum, wrapAngle } from '../geomet
 const INK = 0.3;
 const MIN_PIXELS = 10;
 const MIN_MEAN_SCORE = 0.55;
+const MAX_STRETCHES = 16;
 const GROWTH = 1.7;
 
 /** The connected patches of a score map, each a list of `toPoint(x, y)`. */
@@ -59,35 +60,28 @@ export function mainDirection(ribbons) {
   return cheapest(long, (ribbon) => -support(ribbon))?.angle ?? 0;
 }
 
-/** The ribbon's middle at evenly spaced stops, as distances below the box's axis. */
-function traceBend(offsets, box, thickness) {
-  const stretches = Math.floor(box.width / (6 * thickness));
-  if (stretches < 3) return undefined;
-  const bins = Array.from({ length: stretches }, () => []);
-  for (const { along, down } of offsets) {
-    bins[Math.max(0, Math.min(stretches - 1, Math.floor((along / box.width + 0.5) * stretches)))].push(down);
-  }
-  return bins.map((downs) => sum(downs) / (downs.length || 1));
+/** The ribbon's middle along each of `count` stretches, and its thickness about that middle. */
+function trace(offsets, length, count) {
+  const bins = Array.from({ length: count }, () => []);
+  for (const { along, down } of offsets) bins[Math.floor((along / length + 0.5) * count)].push(down);
+  const bend = count < 3 ? undefined : bins.map((downs) => sum(downs) / (downs.length || 1));
+  const variance = mean(offsets, ({ along, down }) => (down - bendAt({ width: length, bend }, along)) ** 2);
+  // An even band that is t thick has a variance of t² / 12.
+  return { bend, thickness: Math.sqrt(12 * variance) || 1 };
 }
 
 function boxOf({ points, x, y }, angle) {
   const axis = { x, y, angle };
-  let [start, end, squares] = [Infinity, -Infinity, 0];
+  let [start, end] = [Infinity, -Infinity];
   for (const point of points) {
-    const { along, down } = offsetFrom(axis, point);
+    const { along } = offsetFrom(axis, point);
     [start, end] = [Math.min(start, along), Math.max(end, along)];
-    squares += down ** 2;
   }
   const length = end - start + 1;
-  const core = { ...pointIn(axis, (start + end) / 2), angle, width: length };
+  const core = { ...pointIn(axis, (start + end) / 2), angle };
   const offsets = points.map((point) => offsetFrom(core, point));
-  // An even band that is t thick has a variance of t² / 12.
-  const rough = Math.sqrt((12 * squares) / points.length) + 1;
-  const bend = traceBend(offsets, core, Math.min(rough, length / 18 + (rough > length / 8 ? rough : 0)));
-  const thickness =
-    Math.sqrt(
-      12 * mean(offsets, ({ along, down }) => (down - bendAt({ width: length, bend }, along)) ** 2),
-    ) || 1;
+  const stretches = Math.floor(length / (6 * trace(offsets, length, 6).thickness));
+  const { bend, thickness } = trace(offsets, length, Math.max(1, Math.min(MAX_STRETCHES, stretches)));
   // The detector was trained on outlines shrunk by their area over their perimeter.
   const margin = (GROWTH * length * thickness) / (2 * (length + thickness));
   const width = length + 2 * margin;

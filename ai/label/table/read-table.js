@@ -61,6 +61,7 @@ function readPage(lines, allLines) {
     {
       item,
       cost: table.cost + amountCost,
+      addsUp: addsUp(table),
       isSettled: isSettled(item, table),
       sources: [...new Set([...cells, ...table.rows.map(({ name }) => name)].map(({ line }) => line))],
     },
@@ -70,7 +71,7 @@ function readPage(lines, allLines) {
 /**
  * Reads a label from `pages`: one or more OCR passes over the same photo, each a list of lines
  * `{box, text, places, certainties}`, with text running along `angle`. Every pass votes on the digits.
- * Returns `{item, sources}`, where `sources` are the lines that the item came from, or null.
+ * Returns `{item, addsUp, isSettled, sources}`, where `sources` are the lines that the item came from, or null.
  */
 export function readTable(pages, angle = 0) {
   const placed = new Map([...new Set(pages.flat())].map((line) => [line, placeLine(line, angle)]));
