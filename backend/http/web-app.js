@@ -4,6 +4,7 @@ import fastifyStatic from '@fastify/static';
 import { Refusal } from '../errors.js';
 
 const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/;
+const APP_PAGE = /^(app\/|$)/;
 
 /** Serves the built web app, with index.html for any page address that is not a file or an API route. */
 export async function serveWebApp(app, { folder }) {
@@ -26,7 +27,7 @@ export async function serveWebApp(app, { folder }) {
   }
 
   app.get('/*', { config: { open: true }, schema: { hide: true } }, async ({ params }, reply) =>
-    params['*'] ? sendFile(reply, params['*']) : sendPage(reply),
+    APP_PAGE.test(params['*']) ? sendPage(reply) : sendFile(reply, params['*']),
   );
 
   app.setNotFoundHandler(async ({ method, headers }, reply) => {

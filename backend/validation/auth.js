@@ -18,12 +18,7 @@ export const refreshTokenSchema = z.object({ refreshToken: token });
 
 export const resetRequestSchema = z.object({ email: fields.email });
 
-export const resetConfirmSchema = signUpSchema.extend({
-  code: z
-    .string('Enter the code')
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .min(1, 'Enter the code'),
-});
+export const resetConfirmSchema = signUpSchema.extend({ code: fields.resetCode });
 
 export const identityTokenSchema = z.object({
   identityToken: token,

@@ -28,3 +28,13 @@ test('the real server refuses its tokens', async () => {
   await stopServer();
   expect(statuses).toEqual([401, 401]);
 });
+
+test.each([
+  [true, 'sendToStandIn'],
+  [false, ''],
+])('with the setting on and __DEV__ %s, the app sends through "%s"', (isDevelopment, name) => {
+  global.__DEV__ = isDevelopment;
+  process.env.EXPO_PUBLIC_ACCOUNTS = 'stand-in';
+  jest.doMock('./server-address', () => ({ serverAddress }));
+  jest.isolateModules(() => expect(require('./server').send.name).toBe(name));
+});
