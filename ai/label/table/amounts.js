@@ -29,10 +29,10 @@ const REPAIRS = [
   [/(?<=\d[.,]?)[Oo]+(?![a-fh-jlnp-z])(?![A-FH-JLNP-Z][a-zA-Z])/g, '0'],
   [/(?<![A-Z])O(?=[.,]?\d)|(?<![a-zA-Z])o(?=[.,]\d)/g, '0'],
   [new RegExp(`(?:(?<![A-Z])[OD]|(?<=^|[^a-zA-Z]|[Ff]at|tein|rate|gars)o)${GRAMS_NEXT}`, 'g'), '0'],
-  [/(?<=Calories ?)O(?![a-zA-Z])/g, '0'],
+  [/(?<=Calories ?)[OD](?![a-zA-Z])/g, '0'],
   [/(?<![a-zA-Z] ?\d*[a-z])(?<![a-zA-Z])[Il](?=[.,]?\d)|(?<=\d[.,]?)[Il](?=[.,]?\d| ?g| ?k)/g, '1'],
   [new RegExp(`(?<=^|[^a-zA-Z]|[Ff]at|tein|rate|than)[Il]${GRAMS_NEXT}`, 'g'), '1'],
-  [/(?<=(?:[Ff]at|tein|rate|Carb\.?) ?\d?)[tilI]{1,2}(?=\d?g(?![a-z]))|(?<=\d)i(?=g|\d)/g, '1'],
+  [/(?<=(?:[Ff]at|tein|rate|Carb\.?) ?\d?)[tTilI]{1,2}(?=\d?g(?![a-z]))|(?<=\d)i(?=g|\d)/g, '1'],
   [new RegExp(`(?<![a-zA-Z])S${GRAMS_NEXT}`, 'g'), '5'],
   [new RegExp(`(?<![a-zA-Z])B${GRAMS_NEXT}`, 'g'), '8'],
   // A "g" read as 9, between its own number and the next: "37913%", "3.7912.4g".

@@ -74,8 +74,11 @@ export function solveDraft(draft, readingsOf) {
   // In a table that prints its units, a column without any is percentages or stray text.
   const isBare = ({ cells }) =>
     draft.printsUnits && macroRows.every((key) => !cells[key]?.unit && !/.9$/.test(cells[key]?.digits));
+  // UK tables may end with a whole day's reference intake.
+  const isDailyIntake = ({ cells }) => cells.fat?.value === 70 && cells.carb?.value > 200;
+  const isStray = (column) => isBare(column) || isDailyIntake(column);
   const printed = withEnergyCells(draft);
-  const columns = (printed.every(isBare) ? printed : printed.filter((column) => !isBare(column))).map(
+  const columns = (printed.every(isStray) ? printed : printed.filter((column) => !isStray(column))).map(
     (column) => ({
       ...column,
       choices: choicesFor(column, draft.printsUnits, readingsOf),
