@@ -1,12 +1,14 @@
 import { isDish } from './food-kinds.js';
-import { mildWords } from './word-kinds.js';
+import { isDescribing } from './lexicon.js';
+import { chains, partWords } from './word-kinds.js';
 
 // An estimate is as sure as its likely error is small, in kcal: a vague pinch of salt is still "high".
 const HIGH_UP_TO = { kcal: 35, share: 0.16 };
 const MEDIUM_UP_TO = { kcal: 70, share: 0.42 };
 
 /** The words that the matched food does not account for, leaving out those that hardly matter. */
-export const strayWords = ({ match }) => match.unexplained.filter((word) => !mildWords.has(word));
+export const strayWords = ({ match }) =>
+  match.unexplained.filter((word) => !isDescribing(word) && !chains.has(word) && !partWords.has(word));
 
 function foodError(mention) {
   const { match, food, included = [] } = mention;

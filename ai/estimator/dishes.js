@@ -1,5 +1,6 @@
+import { isMadeUpWith } from './blends.js';
 import { breadedKinds, canHold, drinkKinds, fleshKinds, isDish, toppingKinds } from './food-kinds.js';
-import { keywordsOf } from './lexicon.js';
+import { headOf, keywordsOf } from './lexicon.js';
 import { hasAmount, hasArticleOnly, identify, isWeighed, says, times } from './mentions.js';
 import { isTooMuchForAFilling } from './portions.js';
 import { mildWords } from './word-kinds.js';
@@ -11,6 +12,8 @@ const OPENING_LINKS = new Set(['with', 'made', 'is', 'on', 'in', 'fried', ':', '
 const DESCRIBING_LINKS = new Set(['made', 'is', 'in', 'from', '(']);
 const LISTING_LINKS = new Set(['and', ',', null]);
 const SERVED_APART = new Set(['grain', 'pasta', 'potato', 'bread']);
+const BAKED = new Set(['cake', 'cookie', 'bar', 'candy', 'pastry', 'bread']);
+const BAKED_IN = new Set(['dried-fruit', 'nut', 'seed', 'spice', 'candy']);
 const TOPPED_ONE_BY_ONE = new Set(['bread', 'coffee', 'tea', 'sandwich', 'burger', 'spirit']);
 
 /** "A soft taco with meat that weighs 103 g" gives the taco's weight. */
@@ -32,18 +35,19 @@ function weighsTheDish(part, { head, parts }) {
 function isPart(part, dish) {
   const { head, parts } = dish;
   const isOwnCourse =
-    isDish(part.food) ||
+    (isDish(part.food) && head.food?.kind !== 'baby-food') ||
     (drinkKinds.has(part.food?.kind) && !drinkKinds.has(head.food?.kind) && part.chain !== 'made');
   const isListed =
     LISTING_LINKS.has(part.link) &&
     !isOwnCourse &&
-    part.chain &&
+    (part.chain || head.food?.kind === 'baby-food') &&
     part.chain !== 'from' &&
     !part.links.includes(')') &&
     !(parts.some((each) => each.isWeighedAfter) && part.link !== 'with');
   if (part.stated || part.isFromCatalog || part.host || !(OPENING_LINKS.has(part.link) || isListed))
     return false;
-  if (!hasAmount(part)) return true;
+  if (!hasAmount(part) || (head.food?.kind === 'burger' && part.words.includes('patty') && !isWeighed(part)))
+    return true;
   if (weighsTheDish(part, dish)) return !isListed || !part.amount.count;
   if (part.link === 'from') return part.amount.count === 1 && !isWeighed(part);
   const isComponent =
@@ -61,17 +65,17 @@ function group(mentions) {
     if (mention.negation) return mention.negation !== 'plan' && dish?.omitted.push(mention);
     // In "162 g of beef, potatoes and carrots" the weight is for all three, if every other food has its own.
     const next = mentions[index + 1];
-    const sharesWeight =
+    const isInList =
       mention.isProse &&
       mention.isWeigher &&
       dish &&
       isWeighed(dish.head) &&
-      mention.link === ',' &&
-      next &&
-      !hasAmount(next);
+      (mention.link === ','
+        ? next && !hasAmount(next)
+        : mention.start - dish.head.end === 1 && mention.link === 'and');
     const chain = OPENING_LINKS.has(mention.link)
       ? mention.link
-      : (dish?.parts.at(-1)?.chain ?? (sharesWeight ? 'made' : undefined));
+      : (dish?.parts.at(-1)?.chain ?? (isInList ? 'with' : undefined));
     if (dish && isPart({ ...mention, chain }, dish)) return dish.parts.push({ ...mention, chain });
     const isTopping = dish && toppingKinds.has(mention.food?.kind) && mention.link !== '.';
     const isOnNext = ['on', 'in'].includes(next?.link);
@@ -104,7 +108,12 @@ function nameWhole(head, parts, omitted) {
   const losesOwnWord = match?.unexplained.some(
     (word) => head.words.includes(word) && !mildWords.has(word) && !head.match?.unexplained.includes(word),
   );
-  if (!match?.hasHead || match.absent > (head.match?.absent ?? 0) || losesOwnWord) return head;
+  const isSameSort =
+    match?.name.head === headOf(head.words) ||
+    match?.food.kind === head.food?.kind ||
+    isDish(match?.food) ||
+    match?.food.kind === 'baby-food';
+  if (!match?.hasHead || !isSameSort || match.absent > (head.match?.absent ?? 0) || losesOwnWord) return head;
   return {
     ...head,
     food: match.food,
@@ -127,7 +136,7 @@ function isIncluded(part, head) {
   if (part.link === 'from' || part.link === 'is' || isInName(part, head)) return true;
   const [dish, { kind }] = [head.food, part.food];
   if (isServedApart(part, head)) return false;
-  if (isWeighed(head) && head.isWeigher && head.isProse) return true;
+  if (dish.kind === 'baby-food' || (isWeighed(head) && head.isWeigher && head.isProse)) return true;
   if (kind === 'bread') return breadedKinds.has(dish.kind);
   if (part.chain === 'fried') return /fried|scrambled|omelet|sauté/i.test(dish.name) || isDish(dish);
   if (DESCRIBING_LINKS.has(part.chain)) {
@@ -138,15 +147,21 @@ function isIncluded(part, head) {
     );
   }
   if (
-    dish.kind === 'baby-food' ||
-    (head.amount.container === 'cup' &&
-      head.isProse &&
-      !drinkKinds.has(dish.kind) &&
-      !drinkKinds.has(kind) &&
-      dish.kind !== 'cereal')
+    head.amount.container === 'cup' &&
+    head.isProse &&
+    !drinkKinds.has(dish.kind) &&
+    !drinkKinds.has(kind) &&
+    dish.kind !== 'cereal'
   )
     return true;
-  if (!isDish(dish) || !canHold(dish, part.food)) return false;
+  if (!canHold(dish, part.food)) return false;
+  if (!isDish(dish))
+    return (
+      BAKED.has(dish.kind) &&
+      (BAKED_IN.has(kind) ||
+        /frosting|icing/i.test(part.food.name) ||
+        (kind === 'fruit' && part.isProse && dish.kind !== 'bread'))
+    );
   if (dish.kind === 'sandwich' || dish.kind === 'burger') {
     return (
       part.words.includes('patty') ||
@@ -154,12 +169,25 @@ function isIncluded(part, head) {
       (kind === 'cheese' && /cheese/i.test(dish.name))
     );
   }
+  if (dish.kind === 'salad')
+    return ['vegetable', 'herb', 'spice'].includes(kind) || (kind === 'dressing' && dish.per100g.fatG > 4);
+  if (dish.kind === 'wrap' || dish.kind === 'pizza')
+    return kind !== 'dip' && kind !== 'dressing' && (kind !== 'potato' || part.isProse);
+  // "Green curry with chicken" says which curry. "Lasagne with peas" adds a side.
+  const isMainIngredient =
+    fleshKinds.has(kind) && dish.diet !== 'vegan' && dish.diet !== 'vegetarian' && dish.kind !== 'dumpling';
   return (
-    dish.kind !== 'salad' ||
-    ['vegetable', 'herb', 'spice'].includes(kind) ||
-    (kind === 'dressing' && dish.per100g.fatG > 4)
+    isMainIngredient ||
+    kind === 'herb' ||
+    kind === 'spice' ||
+    (part.isProse && !SERVED_APART.has(kind) && kind !== 'dip' && dish.kind !== 'dumpling')
   );
 }
+
+const sharesWeight = (part, head) =>
+  isMadeUpWith(head.food, part.food)
+    ? isWeighed(head) && head.amount.quantity > 100
+    : ['with', 'on'].includes(part.chain) && !isDish(head.food);
 
 function settle({ head: bare, parts, omitted }) {
   const weighed = parts.find(isWeighed);
@@ -186,10 +214,7 @@ function settle({ head: bare, parts, omitted }) {
       ),
       included,
       blended: head.food
-        ? included.filter(
-            (part) =>
-              part.food && !isInName(part, head) && ['with', 'on'].includes(part.chain) && !isDish(head.food),
-          )
+        ? included.filter((part) => part.food && !isInName(part, head) && sharesWeight(part, head))
         : [],
       omitted: omitted.filter(({ words }) => !head.match?.name.words.includes(`no-${words.at(-1)}`)),
     },

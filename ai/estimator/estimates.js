@@ -70,9 +70,9 @@ export function estimateUnknown(mention, text) {
 
 /** An estimate of `portion` of the mention's food: `{name, quantity, unit, grams, values, allergens, notes}`. */
 export function estimateFood(mention, portion) {
-  const { food, match, amount, stated, omitted = [] } = mention;
+  const { food, amount, stated, omitted = [] } = mention;
   const quantity = portion.quantity * amount.fraction;
-  const { per100g, changes } = applyVariants(blend(mention), match.unexplained, mention.words);
+  const { per100g, changes } = applyVariants(blend(mention), mention);
   const left = applyOmissions(food, per100g, omitted, loadLexicon().findFood);
   // A weight is of what was eaten. A portion is of the whole food, before anything came off.
   const hundreds = (quantity * portion.each) / (portion.isWeighed ? left.grams : 100);

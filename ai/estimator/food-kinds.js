@@ -27,7 +27,7 @@ const HOLDS = new Map(
     ['juice soft-drink tea water cocktail', 'fruit vegetable herb spice'],
     ['coffee milk', 'nut candy spice sweetener milk'],
     ['sauce dressing dip spread pickle oil flour', `${SAVOURY} ${SWEET} grain`],
-    ['baby-food', `${SAVOURY} ${SWEET} grain pasta potato`],
+    ['baby-food', `${SAVOURY} ${SWEET} grain pasta potato yogurt cereal`],
     ['cured-meat', 'meat poultry herb spice sweetener'],
     ['meat poultry fish shellfish', 'herb spice sauce sweetener'],
   ].flatMap(([holders, held]) => holders.split(' ').map((kind) => [kind, setOf(held)])),
@@ -36,6 +36,10 @@ const HOLDS = new Map(
 const EGG_DISH = /omelet|frittata|scramble|quiche/i;
 
 export const isUncooked = ({ tags }) => tags.includes('raw') || tags.includes('dry');
+
+/** Brands that are followed by a flavour, not by what they are: "Ben & Jerry's cookie dough". */
+export const comesInFlavours = ({ kind, tags }) =>
+  tags.includes('brand') && ['ice-cream', 'savoury-snack', 'yogurt', 'supplement', 'bar'].includes(kind);
 
 export const isDish = (food) => Boolean(food) && (dishKinds.has(food.kind) || EGG_DISH.test(food.name));
 

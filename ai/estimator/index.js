@@ -11,7 +11,7 @@ import { loadDictionary } from './spelling.js';
 /** Reads a meal's text into `{items, overruledMatches}`, as `parseMealReplySchema` describes them. */
 export function estimateMeal({ text, catalogMatches = [] }) {
   const { mentions, overruledMatches } = applyCatalogMatches(
-    joinMentions(findMentions(readText(text))),
+    joinMentions(findMentions(readText(text), text)),
     text,
     catalogMatches,
   );

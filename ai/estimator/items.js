@@ -7,7 +7,7 @@ import { judgeConfidence, strayWords } from './confidence.js';
 import { estimateFood, estimateUnknown } from './estimates.js';
 import { findPortion } from './portions.js';
 
-const MOST_PARTS = 4;
+const MOST_PARTS = 8;
 const MOST_WITH_CHOICES = 20;
 const LARGER_UNITS = { mg: 'g', g: 'kg', ml: 'l' };
 

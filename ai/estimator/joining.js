@@ -11,7 +11,9 @@ const nounsOf = ({ words }) => keywordsOf(words).filter((word) => !isDescribing(
 const isLinkedBy = ({ links }, ...allowed) =>
   links.length > 0 && links.every((link) => allowed.includes(link));
 const hasLeadingAmount = (mention) =>
-  (hasAmount(mention) && !mention.isWeighedAfter) || Boolean(mention.amount.size);
+  mention.amount.count !== null ||
+  (hasAmount(mention) && !mention.isWeighedAfter) ||
+  Boolean(mention.amount.size);
 const isFullyNamed = ({ match }) =>
   match?.absent === 0 && match.unexplained.every((word) => mildWords.has(word));
 
@@ -37,7 +39,9 @@ function joined(run, words) {
 
 /** "Chicken or turkey soup" is chicken soup, and "a taco or tostada" is a taco. */
 function joinEither(before, mention) {
-  if (mention.link !== 'or' || hasLeadingAmount(mention) || mention.negation) return undefined;
+  const isOtherOrder =
+    mention.amount.isCounted || mention.amount.container || (isWeighed(mention) && isWeighed(before));
+  if (mention.link !== 'or' || isOtherOrder || mention.negation) return undefined;
   const sharesNoun = nounsOf(mention).length > 1 && before.food?.kind !== mention.food?.kind;
   const ending = mention.words.slice(mention.words.indexOf(nounsOf(mention)[0]) + 1);
   return joined([before, mention], sharesNoun ? [...before.words, ...ending] : before.words);
@@ -89,6 +93,7 @@ function joinFillings(earlier, dish) {
   for (let from = 0; from < fillings.length; from += 1) {
     const run = [...fillings.slice(from), dish];
     const [first] = run;
+    if (isWeighed(first) && isWeighed(dish)) continue;
     if (!dish.links.includes('and') && !dish.words.includes('and')) return undefined;
     const whole = joined(
       run,
@@ -111,17 +116,21 @@ function joinFillings(earlier, dish) {
 /** "Left half the fries" and "…, 105 g bagel" speak again of a food already named. Gives what it becomes. */
 function restate(before, mention) {
   const { count, unit } = mention.amount;
-  const isSame =
-    before.food === mention.food ||
-    (says(mention, 'the') && nounsOf(mention).every((word) => before.words.includes(word)));
+  const isSameNoun =
+    !before.words.includes('and') || (isDish(before.food) && before.words.length > 3)
+      ? nounsOf(mention).at(-1) === nounsOf(before).at(-1)
+      : false;
+  const isSame = before.food === mention.food || (says(mention, 'the') && isSameNoun);
   if (!mention.food || before.negation || !isSame) return undefined;
   const share = count < 1 && !unit ? count : count < before.amount.count ? count / before.amount.count : null;
   if (mention.negation === 'left') return times(before, 1 - (count === null ? 1 : (share ?? 0.5)));
   if (mention.negation)
     return says(mention, 'the') && mention.negation !== 'plan' ? times(before, 0) : undefined;
   if (says(mention, 'the') && share) return times(before, share);
+  if (mention.isProse && isWeighed(before) && !hasAmount(mention) && before.isWeigher) return before;
   const isDetail =
-    says(mention, 'the') || (mention.isProse && mention.link !== 'also' && !before.amount.unit);
+    says(mention, 'the') ||
+    (mention.isProse && mention.link !== 'also' && !before.amount.unit && !before.amount.isCounted);
   if (mention.stated && says(mention, 'the')) return { ...before, stated: mention.stated };
   return isDetail && isWeighed(mention) && !isWeighed(before)
     ? { ...before, amount: mention.amount }

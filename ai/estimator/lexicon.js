@@ -5,6 +5,7 @@ import { runFinder } from '../../core/text/word-lists.js';
 import { loadKnowledge, namesOf } from '../knowledge/foods.js';
 import { isUncooked } from './food-kinds.js';
 import {
+  chains,
   joiners,
   uncookedWords,
   kindredOf,
@@ -23,7 +24,7 @@ export const isDescribing = (word) =>
 export function headOf(words) {
   const end = words.findIndex((word, index) => index > 0 && ENDS_HEAD.has(word));
   const own = (end > 0 ? words.slice(0, end) : words).filter((word) => !joiners.has(word));
-  const nouns = own.filter((word) => !isDescribing(word) && word !== 'babyfood');
+  const nouns = own.filter((word) => !isDescribing(word) && word !== 'babyfood' && !chains.has(word));
   return nouns.findLast((word) => !vagueNouns.has(word)) ?? nouns.at(-1) ?? own.at(-1);
 }
 
@@ -50,16 +51,20 @@ function addTo(map, key, value) {
 
 function indexNames(food) {
   const known = new Set(nounsOfKind(food.kind));
+  const heads = new Set(known);
   if (isUncooked(food)) for (const word of uncookedWords) known.add(word);
   return namesOf(food).map((text, index) => {
     const spoken = wordsOf(text);
     const words = keywordsOf(spoken);
+    const head = headOf(spoken);
+    heads.add(head);
     for (const word of words) known.add(word);
     return {
       food,
       spoken,
       words,
-      head: headOf(spoken),
+      head,
+      heads,
       isMain: index === 0,
       isPlural: /[^s]s$/.test(text),
       known,
@@ -95,13 +100,17 @@ function build() {
   );
   for (const word of kindredOf.keys())
     if (!weights.has(word)) weights.set(word, mildWords.has(word) ? 0.45 : 0.9);
-  return { namesWith, namesHeadedBy, findName, findFood, weights };
+  const mainNames = new Map(names.filter(({ isMain }) => isMain).map((name) => [name.food, name]));
+  return { mainNames, namesWith, namesHeadedBy, findName, findFood, weights };
 }
 
 let lexicon;
 
 /** The knowledge, indexed by word. Built on first use. */
 export const loadLexicon = () => (lexicon ??= build());
+
+/** Whether the food's own name has the word. */
+export const isCalled = (food, word) => loadLexicon().mainNames.get(food).words.includes(word);
 
 /** The food that exactly these words name. */
 export function foodNamed(words) {

@@ -48,7 +48,7 @@ export function identify(mention, parts = mention.details) {
 function mentionsOf(phrase, chainHints) {
   const naming = namingTerms(phrase.terms);
   const isOneFood = phrase.isProse && hasAmount(phrase) && phrase.terms.every(({ isEmoji }) => !isEmoji);
-  const runs = isOneFood ? [naming] : cutIntoFoods(naming);
+  const runs = isOneFood ? [naming] : cutIntoFoods(naming, Boolean(phrase.amount.unit));
   const figure = phrase.terms.find(({ role }) => role === 'number');
   const ownerAt = phrase.isWeighedAfter || figure?.start > naming[0]?.start ? runs.length - 1 : 0;
   const fillers = phrase.terms.filter(({ role }) => role === 'filler');
@@ -70,7 +70,7 @@ function mentionsOf(phrase, chainHints) {
       details: isLast
         ? keywordsOf(wordsIn(phrase.remarks.filter((term) => term.role === 'detail' && isTelling(term))))
         : [],
-      hints: [...chainHints, ...(index === ownerAt ? [size, container] : []), ...wordsIn(fillers)],
+      hints: [...chainHints, ...(index === ownerAt ? [size, container] : [])],
       isPlural: Boolean(run.findLast(({ role }) => role === 'word')?.isPlural),
       isChatty: fillers.length > 0 || (phrase.isProse && !hasAmount(phrase)),
       notes: [],
@@ -79,14 +79,21 @@ function mentionsOf(phrase, chainHints) {
 }
 
 /** Whether an unmatched mention is talk, as against a food that the knowledge lacks. */
-function isTalk({ food, stated, amount, naming, negation, isChatty, link }) {
+function isTalk({ food, stated, amount, naming, negation, isChatty, isProse, link, start }, text) {
   if (food || stated || amount.unit || negation) return false;
+  if (
+    isProse &&
+    !amount.count &&
+    /with $/.test(text.slice(0, start)) &&
+    /^[A-Z][a-z]+$/.test(text.slice(start, naming.at(-1)?.end))
+  )
+    return true;
   const isAside = (isChatty && !amount.count) || ['from', 'in', 'on', 'is'].includes(link);
   return naming.every((term) => chains.has(term.word) || (isAside && isEnglish(term)));
 }
 
 /** The foods that the phrases name, each with its best match in the knowledge. */
-export function findMentions(phrases) {
+export function findMentions(phrases, text) {
   const chainHints = phrases.flatMap(({ words }) => words.filter((word) => chains.has(word)));
   const isPlace = ({ words, link, amount }) =>
     words.every((word) => chains.has(word)) &&
@@ -94,5 +101,5 @@ export function findMentions(phrases) {
   return phrases
     .flatMap((phrase) => mentionsOf(phrase, chainHints))
     .map((mention) => (isPlace(mention) ? mention : identify(mention)))
-    .filter((mention) => !isTalk(mention));
+    .filter((mention) => !isTalk(mention, text));
 }

@@ -1,5 +1,6 @@
 import { isMeasure, toGrams } from '../../core/text/units.js';
 import { drinkKinds, toppingKinds } from './food-kinds.js';
+import { isCalled } from './lexicon.js';
 import { addonGrams, householdUnits, sizeFactors, sizeFallbacks } from './portion-tables.js';
 
 const NOT_A_COUNT = new Set(['ml', 'addon']);
@@ -17,7 +18,7 @@ export const fillingGrams = (food) =>
 
 /** Nobody puts 100 g of cheese slices in a sandwich, so that is the sandwich's weight. */
 export const isTooMuchForAFilling = ({ food, amount }) =>
-  Boolean(food) && amount.quantity > 1.7 * fillingGrams(food) && amount.quantity > 50;
+  Boolean(food) && amount.quantity > 50 && amount.quantity > 1.7 * fillingGrams(food);
 
 export function densityOf({ portions }) {
   const spoon = portions.get('tablespoon') ?? portions.get('tbsp');
@@ -28,7 +29,11 @@ export function densityOf({ portions }) {
 
 /** The portion's name as a unit: "large" and "small-bag" become "piece" and "bag". */
 function unitOfKey(key, food) {
-  if (Object.hasOwn(sizeFactors, key) || /\d/.test(key) || key === 'whole') {
+  if (/inch|footlong/.test(key) && food.kind === 'sandwich') return 'sandwich';
+  if (
+    Object.hasOwn(sizeFactors, key) ||
+    /\d|^(whole|tall|grande|venti|short|double|single|child|kids)$/.test(key)
+  ) {
     return food.portions.has('piece') && !drinkKinds.has(food.kind) ? 'piece' : 'serving';
   }
   return (
@@ -78,12 +83,13 @@ function countedKey(food, words) {
     .filter((word) => !NOT_A_COUNT.has(word) && word !== 'whole' && word !== 'cup')
     .reverse();
   const said = firstOf(food, [
-    ...spoken.filter((word) => word !== usual && !food.name.toLowerCase().includes(word)),
+    ...spoken.filter((word) => word !== usual && !isCalled(food, word)),
     ...spoken,
   ]);
   if (said || !HELPINGS.test(usual) || drinkKinds.has(food.kind)) return said ?? usual;
   return (
-    firstOf(food, ['piece', ...food.name.toLowerCase().split(' ').reverse(), 'medium', 'slice']) ?? usual
+    firstOf(food, ['piece', ...food.name.toLowerCase().split(' ').reverse(), 'medium', 'patty', 'slice']) ??
+    usual
   );
 }
 
@@ -91,10 +97,18 @@ function countPieces({ food, words, amount, isPlural, isAddon, servedWith }) {
   const { count, isWhole } = amount;
   const size = amount.size ?? words.find((word) => Object.hasOwn(sizeFactors, word));
   const counted = countedKey(food, words);
-  const saysPortion = words.includes(counted) && !food.name.toLowerCase().includes(counted);
-  const isWholeOne = (isWhole || (count < 1 && count !== null)) && food.portions.has('whole');
+  const saysPortion = words.includes(counted) && !isCalled(food, counted);
+  const isShared =
+    (count !== null && count < 1) || (count === 1 && amount.fraction < 1 && food.kind === 'pizza');
+  const saysWhole =
+    words[0] === 'whole' &&
+    ['poultry', 'pizza', 'cake', 'fruit'].includes(food.kind) &&
+    !isCalled(food, 'whole');
+  const isWholeOne = (isWhole || isShared || saysWhole) && food.portions.has('whole');
   // "An almond" is one, and "a fries" or "a salad" is an order.
-  const isOrder = count === null || (count <= 1 && isPlural);
+  const isOneOfFew =
+    !isPlural && food.name.endsWith('s') && food.portions.get(counted) * 3 > usualGrams(food) && !isAddon;
+  const isOrder = (count === null && !isOneOfFew) || (count <= 1 && isPlural);
   const key = isWholeOne && !size ? 'whole' : isOrder && !saysPortion ? usualKey(food) : counted;
   const sized = firstOf(
     food,
@@ -114,6 +128,13 @@ function countPieces({ food, words, amount, isPlural, isAddon, servedWith }) {
         isGuess: true,
       };
   }
+  // "6 fried shrimp" are not six servings.
+  if (count > 2 && key === 'serving' && !drinkKinds.has(food.kind))
+    return {
+      quantity: count,
+      unit: 'piece',
+      each: Math.max(usualGrams(food) / 6, Math.min(usualGrams(food), 20)),
+    };
   const isSeveral =
     count === null &&
     isPlural &&
@@ -123,8 +144,10 @@ function countPieces({ food, words, amount, isPlural, isAddon, servedWith }) {
     !drinkKinds.has(food.kind);
   if (isSeveral && !size && food.portions.has('serving'))
     return { quantity: 1, unit: 'serving', each: food.portions.get('serving'), isGuess: true };
-  const each =
-    sized && !isSizedByName(food, size)
+  const isFootlong = words.includes('footlong') && !food.portions.has('footlong') && usualGrams(food) < 300;
+  const each = isFootlong
+    ? usualGrams(food) * 2
+    : sized && !isSizedByName(food, size)
       ? food.portions.get(sized)
       : food.portions.get(key) * (isSizedByName(food, size) ? 1 : (sizeFactors[size] ?? 1));
   return {

@@ -1,4 +1,4 @@
-import { isUncooked } from './food-kinds.js';
+import { comesInFlavours, isUncooked } from './food-kinds.js';
 import { headOf, isDescribing, keywordsOf, loadLexicon } from './lexicon.js';
 import {
   babyWords,
@@ -11,11 +11,20 @@ import {
 } from './word-kinds.js';
 
 const MOST_WORDS = 14;
+const RARE_WEIGHT = 1.25;
 
 /** Shares of a word's weight. */
 const CREDIT = { kindred: 0.75, implied: 0.55, unexplained: -0.25 };
-const BONUS = { inOrder: 0.15, mainName: 0.02, samePlural: 0.01, hint: 0.1, chain: 0.6, babyFood: 2.5 };
-const HEAD_BONUS = { same: 1.2, implied: 0.9, elsewhere: 0.6 };
+const BONUS = {
+  inOrder: 0.15,
+  mainName: 0.02,
+  samePlural: 0.01,
+  hint: 0.1,
+  chain: 0.6,
+  brand: 1,
+  babyFood: 2.5,
+};
+const HEAD_BONUS = { same: 1.8, implied: 1.4, elsewhere: 1, mentioned: 0.4 };
 
 function absenceCost(word) {
   if (mildWords.has(word)) return 0.35;
@@ -60,9 +69,23 @@ function scoreName(name, query, weights) {
   }
   const isSameHead =
     name.head === head || (kindredOf.has(head) && kindredOf.get(name.head) === kindredOf.get(head));
-  if (isSameHead) score += HEAD_BONUS.same;
-  else if (known.has(head)) score += name.words.includes(head) ? HEAD_BONUS.elsewhere : HEAD_BONUS.implied;
-  return { food, name, score, absent, unexplained, hasHead: isSameHead || known.has(head) || isBabyFood };
+  const leadsFlavour =
+    absent === 0 &&
+    name.words[0] === query.first &&
+    weights.get(query.first) > RARE_WEIGHT &&
+    comesInFlavours(food);
+  if (isSameHead || leadsFlavour) score += HEAD_BONUS.same + (leadsFlavour ? BONUS.brand : 0);
+  else if (name.words.includes(head)) score += HEAD_BONUS.elsewhere;
+  else if (known.has(head)) score += name.heads.has(head) ? HEAD_BONUS.implied : HEAD_BONUS.mentioned;
+
+  return {
+    food,
+    name,
+    score,
+    absent,
+    unexplained,
+    hasHead: isSameHead || leadsFlavour || known.has(head) || isBabyFood,
+  };
 }
 
 /**
@@ -83,6 +106,7 @@ export function rankFoods(spoken, { parts = [], hints = [], isPlural = false, li
     ),
     following: new Map(all.map((word, index) => [word, all[index + 1]])),
     isForBaby: all.some((word) => babyWords.has(word)),
+    first: own[0],
     isPlural,
   };
   const nouns = own.filter((word) => !isDescribing(word));

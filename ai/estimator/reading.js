@@ -1,6 +1,7 @@
 import { readPhrases } from '../../core/text/phrases.js';
 import { tokenize } from '../../core/text/tokens.js';
 import { isCommonWord, isEnglish, isInformal } from './english.js';
+import { isDish } from './food-kinds.js';
 import { foodNamed, isDescribing, loadLexicon } from './lexicon.js';
 import { correctSpelling } from './spelling.js';
 import { chains, partWords, vagueNouns } from './word-kinds.js';
@@ -16,11 +17,19 @@ function isReallyAList({ spoken, food, isMain }, tokens, index) {
   const overruns = findName(tokens, index + at + 1)?.length > spoken.length - at - 1;
   const isPair = foodNamed(spoken.slice(0, at)) && foodNamed(spoken.slice(at + 1));
   if (!isPair) return false;
+  const isEach =
+    tokens.slice(index + spoken.length, index + spoken.length + 5).some(({ word }) => word === 'each') ||
+    tokens[index - 2]?.word === 'each';
   const isCounted = tokens[index - 1]?.value > 1 && tokens[index + at - 1].isPlural;
   const isShorthand =
     food && !isMain && !(food.name.includes(' and ') && food.name.split(' ').length === spoken.length);
   const isListed = LIST_OPENERS.has(tokens[index - 1]?.word) && tokens[index - 1].word !== 'of';
-  return isCounted || (overruns && (isShorthand || food?.kind.endsWith('dish'))) || (isListed && isShorthand);
+  return (
+    isCounted ||
+    (isEach && !isDish(food)) ||
+    (overruns && (isShorthand || food?.kind.endsWith('dish'))) ||
+    (isListed && isShorthand)
+  );
 }
 
 function findName(tokens, index) {
@@ -37,7 +46,7 @@ function roleOf(token) {
   if (partWords.has(word)) return 'detail';
   if (isInformal(token)) return 'chatter';
   if (foodNamed([word]) || chains.has(word)) return 'word';
-  if (/(ed|ly|ing)$/.test(word) && !namesHeadedBy.has(word) && isEnglish(token))
+  if (/(ed|ly|ing|er|est|ness)$/.test(word) && !namesHeadedBy.has(word) && isEnglish(token))
     return namesWith.has(word) ? 'detail' : 'chatter';
   if (!/[a-z]{2}|[^\0-\x7f]/.test(word)) return namesWith.has(word) ? 'detail' : 'chatter';
   if (!isCommonWord(token)) return 'word';
@@ -58,6 +67,7 @@ const PROSE_WORDS = new Set([
   'consists',
   'is',
   'was',
+  'we',
 ]);
 
 /**

@@ -1,5 +1,5 @@
 import { breadedKinds, drinkKinds, isDish, toppingKinds } from './food-kinds.js';
-import { keywordsOf } from './lexicon.js';
+import { headOf, keywordsOf } from './lexicon.js';
 import { hasAmount, hasArticleOnly, identify, isWeighed, says, times } from './mentions.js';
 import { findPortion, isTooMuchForAFilling } from './portions.js';
 import { mildWords } from './word-kinds.js';
@@ -9,6 +9,18 @@ import { mildWords } from './word-kinds.js';
 const LISTING_LINKS = new Set(['made', ':', '(']);
 const OPENING_LINKS = new Set([...LISTING_LINKS, 'with', 'on']);
 const BARE_DISH = /^(sandwich|sub|wrap|salad|smoothie|bowl|toastie|panini|stir fry|shake|soup|plate)$/;
+const MIXED_KINDS = new Set([
+  'porridge',
+  'cereal',
+  'yogurt',
+  'shake',
+  'juice',
+  'cocktail',
+  'pasta',
+  'egg',
+  'dessert',
+  'pancake',
+]);
 const MAIN_FILLINGS = ['meat', 'poultry', 'cured-meat', 'fish', 'shellfish', 'egg', 'meat-substitute'];
 
 const has = (mentions, ...kinds) => mentions.some(({ food }) => kinds.includes(food?.kind));
@@ -44,15 +56,17 @@ function isRecipe(head, parts) {
   if (foods.length === 0 || isWeighed(head) || head.stated || head.negation || head.isFromCatalog)
     return false;
   const weighsDish = (part) =>
-    foods.filter(isWeighed).length === 1 &&
-    isWeighed(part) &&
+    part === foods.find(isWeighed) &&
     head.isProse &&
     (part.isWeighedAfter || (part.amount.unit === 'g' && isTooMuchForAFilling(part)));
   if (foods.some(weighsDish)) return false;
   const measured = foods.filter(
     (part) => hasAmount(part) && !isDish(part.food) && !(hasArticleOnly(part) && part.link === 'on'),
   );
-  const isListed = foods[0].link === null || foods[0].links.some((link) => LISTING_LINKS.has(link));
+  const isMade = foods[0].link === 'made' && !foods[0].links.includes('(');
+  const isMixed = !head.food || isDish(head.food) || MIXED_KINDS.has(head.food.kind);
+  const isListed =
+    isMade || (isMixed && (foods[0].link === null || foods[0].links.some((link) => LISTING_LINKS.has(link))));
   if (!head.food) return isListed || isBare(head);
   const { kind, name, per100g } = head.food;
   if (isBare(head)) {
@@ -83,9 +97,20 @@ function isRecipe(head, parts) {
       measured.reduce((sum, part) => sum + kcalOf(part), 0) > 0.45 * own
     );
   }
+  // "Yogurt bowl with 200 g Greek yogurt" gives the amount of the food itself.
+  if (
+    !head.amount.unit &&
+    !isDish(head.food) &&
+    measured[0] === foods[0] &&
+    foods[0].words.includes(headOf(head.words))
+  )
+    return true;
+  if (isListed && breadedKinds.has(kind) && measured.length > 0 && has(foods, 'bread') && !head.isProse)
+    return true;
   if (measured.length < 2 || !(isListed || isDish(head.food))) return false;
-  if (breadedKinds.has(kind)) return has(measured, 'bread', 'grain') || (isListed && !head.isWeigher);
-  return isListed || (measured.length > 2 && !has(measured, 'bread') && !head.isWeigher);
+  if (breadedKinds.has(kind))
+    return has(measured, 'bread', 'grain') || (isListed && !(head.isWeigher && head.isProse));
+  return isListed || (measured.length > 2 && !has(measured, 'bread') && !(head.isWeigher && head.isProse));
 }
 
 function ingredientsOf(head, parts) {

@@ -1,14 +1,17 @@
 import { setOf } from '../../core/text/word-lists.js';
-import { canHold, isDish } from './food-kinds.js';
-import { foodNamed, loadLexicon } from './lexicon.js';
+import { canHold, comesInFlavours, drinkKinds, isDish, toppingKinds } from './food-kinds.js';
+import { foodNamed, isCalled, loadLexicon } from './lexicon.js';
 import { rankFoods } from './ranking.js';
-import { vagueNouns } from './word-kinds.js';
+import { chains, nounsOfKind, vagueNouns } from './word-kinds.js';
 
 const LONGEST_NAME = 8;
 const NAMES_IN_A_FAMILY = 12;
 
 // These take one flavour, so in "apple peanut butter" the apple is a food of its own.
 const ONE_FLAVOUR = setOf('spread sauce dip oil dressing yogurt bread juice cured-meat');
+
+// What is named before these is on them or beside them.
+const TOPPED = setOf('toast water bacon ham granola cereal milk butter oil');
 
 export const wordsIn = (terms) => terms.map(({ word }) => word);
 
@@ -24,10 +27,7 @@ function cutIntoNames(terms) {
       if (!food) continue;
       // A plural tends to end a name, and "chicken breast rice" should not reach for "breast rice".
       const isStrained = run.slice(0, -1).some(({ isPlural }) => isPlural);
-      const isOtherFood =
-        run.length > 1 &&
-        !food.name.toLowerCase().includes(run[0].word) &&
-        !food.name.toLowerCase().includes(run.at(-1).word);
+      const isOtherFood = run.length > 1 && !run.every(({ word }) => isCalled(food, word));
       const cost = best[start].cost + 1 + (isStrained ? 0.3 : 0) + (isOtherFood ? 0.2 : 0);
       if (cost < best[end].cost) best[end] = { cost, pieces: [...best[start].pieces, { end, food }] };
     }
@@ -40,36 +40,63 @@ function cutIntoNames(terms) {
 }
 
 /** Whether two neighbouring names are one food: "bread wholemeal", "Oreo cookie", "mango ice cream". */
-function belongTogether(first, second) {
+function belongTogether(first, second, isMeasuredOut) {
   const terms = [...first.terms, ...second.terms];
   if (terms.some(({ isEmoji }) => isEmoji)) return false;
   if (second.terms[0].word === 'and' || first.terms.at(-1).word === 'and') return true;
   if (second.terms.length === 1 && vagueNouns.has(second.terms[0].word) && second.food.kind !== 'fruit')
     return true;
-  const [{ food, absent, unexplained }] = rankFoods(wordsIn(terms));
-  const isOfEither = [first, second].some((piece) => piece.food.kind === food.kind);
-  const isReversed =
-    food !== first.food && food !== second.food && first.food.kind !== food.kind
-      ? false
-      : !food.name.toLowerCase().includes(second.terms.at(-1).word) && food !== first.food;
-  if (absent === 0 && unexplained.length === 0 && isOfEither && !isReversed) return true;
-  if (first.food.tags.includes('brand') && first.food.kind === second.food.kind) return true;
-  if (first.terms.at(-1).isPlural || second.food.kind === 'water' || !canHold(second.food, first.food))
-    return false;
+  const nouns = wordsIn(terms.filter(({ role }) => role === 'word'));
+  const lastWord = second.terms.at(-1).word;
+  if (chains.has(first.terms.at(-1).word) || (chains.has(second.terms[0].word) && second.terms.length === 1))
+    return true;
+  if (
+    second.terms.length === 1 &&
+    nounsOfKind(first.food.kind)[0] === lastWord &&
+    !first.terms.at(-1).isPlural
+  )
+    return true;
+  const isBranded = [first, second].some(({ food }) => food.tags.includes('brand'));
+  if (
+    isBranded &&
+    first.food.kind === second.food.kind &&
+    (comesInFlavours(first.food) ||
+      comesInFlavours(second.food) ||
+      (second.terms.length === 1 &&
+        !second.food.tags.includes('brand') &&
+        nounsOfKind(first.food.kind).includes(lastWord)))
+  )
+    return true;
+  if (
+    comesInFlavours(first.food) &&
+    !drinkKinds.has(second.food.kind) &&
+    (isMeasuredOut || first.food.kind === 'ice-cream')
+  )
+    return true;
+  const [{ food, name, absent }] = rankFoods(wordsIn(terms));
+  // "Omelette mushroom" is one food. "Rice broccoli" is two, though "broccoli rice" is one.
+  const isInOrder =
+    name.head === lastWord || (food.kind === first.food.kind && isDish(food)) || first.food.kind === 'pasta';
+  if (absent === 0 && isInOrder && nouns.every((word) => name.words.includes(word))) return true;
+  if (first.terms.at(-1).isPlural || !canHold(second.food, first.food) || TOPPED.has(lastWord)) return false;
   if (isDish(second.food)) return true;
+  if (
+    toppingKinds.has(second.food.kind) &&
+    toppingKinds.has(first.food.kind) &&
+    !['herb', 'spice'].includes(first.food.kind)
+  )
+    return false;
   const hasFlavour =
     ONE_FLAVOUR.has(second.food.kind) && second.terms.filter(({ role }) => role === 'word').length > 1;
-  return (
-    !hasFlavour && loadLexicon().namesHeadedBy.get(second.terms.at(-1).word)?.length >= NAMES_IN_A_FAMILY
-  );
+  return !hasFlavour && loadLexicon().namesHeadedBy.get(lastWord)?.length >= NAMES_IN_A_FAMILY;
 }
 
 /** Cuts words without punctuation, such as "salmon asparagus baked potato", into one run for each food. */
-export function cutIntoFoods(terms) {
+export function cutIntoFoods(terms, isMeasuredOut) {
   const pieces = cutIntoNames(terms);
   for (let index = pieces.length - 2; index >= 0; index -= 1) {
     const [first, second] = pieces.slice(index, index + 2);
-    if (belongTogether(first, second))
+    if (belongTogether(first, second, isMeasuredOut))
       pieces.splice(index, 2, { ...second, terms: [...first.terms, ...second.terms] });
   }
   return pieces.length > 1 ? pieces.map((piece) => piece.terms) : [terms];

@@ -4,7 +4,7 @@ import { readQuantity } from '../../core/text/number-words.js';
 import { spellings } from '../../core/text/spellings.js';
 import { respell, wordsOf } from '../../core/text/tokens.js';
 import { isEnglish } from './english.js';
-import { loadLexicon } from './lexicon.js';
+import { foodNamed, isDescribing, loadLexicon } from './lexicon.js';
 import { chains, mildWords, variantWords } from './word-kinds.js';
 
 const LONGEST_WORD = 16;
@@ -41,7 +41,12 @@ function nearestWord({ word, typed }) {
   const allowed = typed.length >= 8 ? 2 : typed.length >= 5 ? 1 : 0.9;
   let best;
   for (const known of byInitial.get(word[0]) ?? []) {
-    if (Math.abs(known.length - word.length) > 2 || known.length < 3) continue;
+    if (
+      Math.abs(known.length - word.length) > 2 ||
+      known.length < 3 ||
+      (typed.length < 5 && uses.get(known) < 5)
+    )
+      continue;
     const slips = Math.min(
       slipsBetween(word, known),
       typed.endsWith('s') ? slipsBetween(typed, `${known}s`) : 9,
@@ -89,8 +94,11 @@ function correct(token) {
     return [token];
   const near = typed.length <= LONGEST_WORD + 2 ? nearestWord(token) : undefined;
   const glued = typed.length >= 6 && !(near?.slips <= 1) ? unglue(typed) : undefined;
+  const isAllFood = glued?.parts.every((part) => foodNamed([part.word]) || isDescribing(part.word));
   const isGlued =
-    glued?.parts.length > 1 && glued.lost <= (near || typed.length < 12 ? 0 : typed.length * 0.35);
+    (!near || isAllFood) &&
+    glued?.parts.length > 1 &&
+    glued.lost <= (near || typed.length < 12 ? 0 : typed.length * 0.35);
   if (isGlued) {
     const isAligned = end - start === typed.length;
     return glued.parts.map((part) => ({

@@ -1,11 +1,13 @@
 import { energyOfMacros } from '../../core/nutrients.js';
+import { toGrams } from '../../core/text/units.js';
 import { meaningsOf } from '../../core/text/word-lists.js';
 import { drinkKinds, fleshKinds, isUncooked, stapleKinds } from './food-kinds.js';
 
 // When the text names a variant that has no entry, the nearest entry's values are changed by rule.
 
 const canFry = (food) =>
-  (fleshKinds.has(food.kind) || ['vegetable', 'potato', 'meat-substitute', 'fruit'].includes(food.kind)) &&
+  (fleshKinds.has(food.kind) ||
+    ['vegetable', 'potato', 'meat-substitute', 'fruit', 'egg'].includes(food.kind)) &&
   !/fried|fries|breaded|battered|chip|nugget/i.test(food.name);
 
 /** Each gives `{scale, times, plus}` for a food, or nothing where it does not apply. */
@@ -33,6 +35,8 @@ const CHANGES = {
       food.per100g.kcal > 100 && { scale: 350 / food.per100g.kcal }
     );
   },
+  'weighed dry': (food) =>
+    food.per100g.kcal < 150 && { scale: (food.kind === 'porridge' ? 375 : 440) / food.per100g.kcal },
   'weighed cooked': (food) =>
     isUncooked(food) && { scale: fleshKinds.has(food.kind) ? 1.33 : food.per100g.kcal > 280 ? 0.36 : 1 },
   dried: (food) =>
@@ -66,14 +70,32 @@ function change(values, { scale = 1, times = {}, plus = {} }) {
   };
 }
 
-/** The food's values per 100 g after the variant `words` that its entry lacks, and the names of those changes. */
-export function applyVariants(food, words, spoken) {
+/** 40 g of porridge, or a 3 oz packet of noodle soup, can only be the dry weight. */
+function isDryWeight(food, { amount, isWeigher, isProse }) {
+  const grams = toGrams(amount.quantity, amount.unit) ?? Infinity;
+  if (food.kind === 'porridge')
+    return /^(?!maize).*(oat|porridge)/i.test(food.name) && grams <= 90 && !(isWeigher && isProse);
+  return (
+    ['soup', 'noodle-dish'].includes(food.kind) &&
+    grams <= 130 &&
+    (amount.container === 'packet' || /instant/i.test(food.name)) &&
+    !(isWeigher && isProse)
+  );
+}
+
+/** The food's values per 100 g after the variant words that its entry lacks, and the names of those changes. */
+export function applyVariants(food, mention) {
+  const {
+    words: spoken,
+    match: { unexplained: words },
+  } = mention;
   const asked = new Set(words.map((word) => CHANGE_OF_WORD.get(word)).filter(Boolean));
   if (asked.has('coated and fried')) asked.delete('fried');
   if (asked.has('weighed cooked') || asked.has('fried')) asked.delete('weighed raw');
   // "Cooked 500 g dry pasta" was still weighed dry.
   if (spoken.some((word) => word === 'dry' || word === 'uncooked') || food.kind === 'flour')
     asked.delete('weighed cooked');
+  if (isDryWeight(food, mention) && !spoken.includes('cooked')) asked.add('weighed dry');
   const changes = [...asked].filter((name) => CHANGES[name](food));
   return {
     per100g: changes.reduce((values, name) => change(values, CHANGES[name](food)), food.per100g),

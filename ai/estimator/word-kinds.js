@@ -13,7 +13,7 @@ export const mildWords = setOf(`
   fortified enriched unenriched refined pasteurized uht iodized iodised edible bottled unbottled boneless bonein
   seedless drained rinsed melted brewed flavored lowsodium caffeinated restaurant fastfood takeaway cafeteria
   store bought leftover whole extra mediumcrust mediumrare skinon prepared reconstituted based liquid 100% real pure
-  nobake unsweetened ground white red green yellow brown black dark young long short wild local style
+  cow hen juicy nice carbonated artificial processed polished autumn spring summer airfried nobake unsweetened ground white red green yellow brown black dark young long short wild local style
 `);
 
 /** Words that make another food of it. A name with one is a poor match for a text without it. */
@@ -47,13 +47,12 @@ const KINDRED = {
   sub: 'sub, submarine, hoagie',
   bun: 'bun, roll, bap',
   soda: 'soda, pop',
-  drink: 'drink, beverage',
 };
 export const kindredOf = new Map(meaningsOf(KINDRED));
 
 /** Nouns too vague to say what a food is, when another noun stands before them. */
 export const vagueNouns = setOf(`
-  dish meal food snack drink beverage mix mixture blend meat flesh fruit product item entree dinner lunch breakfast
+  dish meal food snack mix mixture blend meat flesh fruit product item entree dinner lunch breakfast
   plate bowl piece slice chunk cube strip stick fillet link patty portion half kernel grain floret spear stalk section
   powder substitute wedge ring round square side combo platter pack pouch treat variety topping filling thing stuff part ingredient
 `);
@@ -61,7 +60,7 @@ export const vagueNouns = setOf(`
 /** Parts and properties of a food, which are never one by themselves. */
 export const partWords = setOf(`
   skin coating bone fat peel husk crust base filling protein vitamin mineral calcium iron fiber caffeine dairy recipe
-  sodium carb pulp shell
+  sodium carb pulp shell topping blend spread coating bakery sweetness ready texture
 `);
 
 /** Any of these makes it a baby food. */
@@ -102,7 +101,7 @@ const KIND_NOUNS = {
   sandwich: 'sandwich',
   burger: 'burger sandwich',
   curry: 'curry',
-  'soft-drink': 'soda soft drink',
+  'soft-drink': 'soda drink',
   juice: 'juice drink',
   water: 'water drink',
   coffee: 'coffee drink',

@@ -13,7 +13,8 @@ function energyFault({ per100g, tags, kind }) {
   const expected = energyOfMacros(per100g);
   // Fibre and sugar alcohols give less than 4 kcal a gram; alcohol gives energy without macros.
   const spared = carbG * (['spice', 'herb', 'sweetener', 'supplement', 'candy'].includes(kind) ? 4 : 2.5);
-  const slack = Math.max(12, 0.12 * kcal);
+  // Vinegar's acid has energy too.
+  const slack = Math.max(kind === 'sauce' ? 20 : 12, 0.12 * kcal);
   const isHigh = kcal > expected + slack && !tags.includes('alcohol');
   return (
     (isHigh || kcal < expected - spared - slack) &&

@@ -1,13 +1,4 @@
-import pluralize from 'pluralize';
+import { wordsOf } from '../../core/text/tokens.js';
 
 /** The form in which two spellings of one name are equal. */
-export const nameKey = (name) =>
-  name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase()
-    .replace(/&/g, ' and ')
-    .split(/[^a-z0-9%]+/)
-    .filter(Boolean)
-    .map((word) => pluralize.singular(word))
-    .join(' ');
+export const nameKey = (name) => wordsOf(name).join(' ');

@@ -48,7 +48,7 @@ export function readAmount(allTerms) {
   let isAfterFood = false;
   terms.forEach((term, index) => {
     const [before, after] = [terms[index - 1], terms[index + 1]];
-    if (term.role === 'word') isAfterFood = true;
+    if (term.role === 'word' || term.value === 'weighing') isAfterFood = true;
     else if (term.role === 'size')
       amount.size = amount.size === 'regular' ? term.value : (amount.size ?? term.value);
     else if (term.role === 'extra') amount.count = (amount.count ?? 1) + term.value;

@@ -28,7 +28,7 @@ export const grammar = {
     or: 'or',
   },
   negation: {
-    without: `no, not, without, without any, minus, hold the, except, other than, excluding, free of, didnt add, took off,
+    without: `no, not, without, without any, minus, hold the, not including, except, other than, excluding, free of, didnt add, took off,
       removed the, picked off`,
     instead: `instead of, rather than, in place of, skipped, skip, skipping, didnt eat, didnt have, didnt drink,
       didnt touch, didnt get, did not eat, did not have, did not drink, never ate, never had, havent had, havent eaten,
@@ -37,7 +37,9 @@ export const grammar = {
     plan: `craving, craved, planning, plan to, plan on, thinking about, thinking of, dreaming of, dreaming about,
       tempted by, tempted to, wanted, wish, might have, might get, may have, should i, can i, could i, almost ate,
       almost had, nearly ate, nearly had, need to buy, allergic to, how many, how much, burned, burnt off, goal is,
-      target is, budget is`,
+      target is, budget is, was going to, was gonna, was about to, he ate, she ate, they ate, he had, she had, dog ate,
+      cat ate, kid ate, kid had, son ate, son had, daughter ate, daughter had, wife ate, wife had, husband ate, husband had,
+      friend ate, friend had`,
   },
   cue: {
     each: 'each, apiece, a piece each, ea, in each, on each, for each, of each, each one, both',
@@ -65,8 +67,8 @@ export const grammar = {
     chatter: `i, im, ive, ill, id, me, myself, we, our, you, your, he, she, they, his, her, their, this, these, there,
       is, was, were, are, be, been, has, do, did, will, would, which, what, who, as, to, for, by, up, down, out, off,
       just, only, about, around, approx, approximately, roughly, maybe, almost, nearly, some, any, all, too, very,
-      really, again, still, now, today, tonight, yesterday, last night, morning, afternoon, evening, night, later,
-      earlier, breakfast, brekkie, brunch, lunch, dinner, supper, for dessert, for tea, for a snack, as a snack, snack,
+      really, right now, again, still, now, today, tonight, yesterday, last night, morning, afternoon, evening, night, later,
+      earlier, breakfast, brunch, lunch, dinner, supper, for dessert, for tea, for a snack, as a snack, snack,
       please, thank, can you, could you, usual, quick, size, sized, made, prepared, served, worth, weight, on top, in it,
       on it, level, ish, monday, tuesday, wednesday, thursday, friday, saturday, sunday`,
   },
@@ -74,9 +76,9 @@ export const grammar = {
 
 export const marks = {
   ',': ',',
-  '-': ',',
-  '–': ',',
-  '—': ',',
+  '-': ':',
+  '–': ':',
+  '—': ':',
   ':': ':',
   '(': '(',
   '[': '(',

@@ -1,7 +1,7 @@
 import { hasCue, readAmount, totalAmount } from './amounts.js';
 import { readClauses } from './clauses.js';
 import { compoundNames } from './grammar.js';
-import { applyRemark, readSharers } from './remarks.js';
+import { applyRemark, latestDish, readSharers } from './remarks.js';
 import { readTerms } from './terms.js';
 import { tokenize, wordsOf } from './tokens.js';
 import { runFinder } from './word-lists.js';
@@ -31,7 +31,7 @@ function draft({ links, negation, terms }) {
   const amount = readAmount(terms.filter((term) => term !== sharers?.figure));
   const hasFood = terms.some(({ role }) => role === 'word');
   const share = hasFood ? (sharers?.count ?? (hasCue(terms, 'shared') ? 2 : null)) : null;
-  const isLeft = hasFood && hasCue(terms, 'left');
+  const isLeft = terms.some(isNaming) && (hasFood || !amount.count) && hasCue(terms, 'left');
   return {
     links,
     link: LINKS_BY_STRENGTH.find((link) => links.includes(link)) ?? null,
@@ -72,6 +72,20 @@ function foldRemarks(drafts) {
     const eaten = phrases.filter(({ negation }) => !negation);
     if (each.links.includes(')')) groupTimes = 1;
     each.times *= groupTimes;
+    // "Coffee with milk x2" doubles both.
+    if (
+      each.hasFood &&
+      each.link === 'with' &&
+      terms.at(-2)?.value === 'times' &&
+      amount.count &&
+      eaten.length > 0
+    ) {
+      for (const phrase of [...latestDish(eaten), each]) phrase.times *= amount.count;
+      Object.assign(amount, { count: null, isCounted: false });
+    }
+    // "Beans without salt (50 g)" weighs the beans.
+    if (each.negation === 'without' && amount.measure?.isTrailing && eaten.length > 0)
+      latestDish(eaten)[0].amount.measure ??= amount.measure;
     if (each.hasFood) return phrases.push(each);
     if (each.negation) return terms.some(isNaming) && phrases.push(each);
     if (next?.links.includes('(') && hasCue(terms, 'times')) return (groupTimes = amount.count ?? 1);
@@ -82,7 +96,7 @@ function foldRemarks(drafts) {
       each.links.length + Number(index === 0) > 0;
     const isLabel = next?.link === ':' && ['energy', 'macro'].includes(terms.at(-1)?.role) && !amount.stated;
     const leads =
-      next && [',', 'and'].includes(next.link) && next.links.length === 1 && next.amount.count === null;
+      next && [',', 'and', 'or'].includes(next.link) && next.links.length === 1 && next.amount.count === null;
     if (isLabel || (isOpening && leads && !next.amount.measure && !next.negation)) {
       drafts[index + 1] = draft({ ...each, terms: [...terms, ...next.terms] });
       return undefined;
@@ -93,6 +107,10 @@ function foldRemarks(drafts) {
         eaten.at(-1).amount.stated?.kcal >= 0 ||
         terms.some(({ value }) => value === 'of'));
     if (isNewEnergy || (eaten.length === 0 && amount.stated)) return phrases.push(each);
+    // A second weight cannot be the same food's: "146 g of fried food".
+    if (amount.measure && isNaming(terms.at(-1)) && (eaten.length === 0 || eaten.at(-1).amount.measure))
+      return phrases.push(each);
+    each.isFirstOfTwo = amount.measure && next?.link === 'and' && next.amount.measure && !next.hasFood;
     const isApplied = eaten.length > 0 && applyRemark(eaten, each);
     const last = eaten.at(-1);
     if (last && (isApplied || terms.some(isNaming))) last.remarks = [...(last.remarks ?? []), ...terms];
@@ -108,6 +126,7 @@ function finish(
   text,
 ) {
   const spoken = [...terms, ...remarks].filter(isSpoken);
+  while (spoken.length > 1 && spoken.at(-1).isArticle) spoken.pop();
   const [start, end] = [spoken[0].start, spoken.at(-1).end];
   const isOpen = text.slice(start, end).split('(').length > text.slice(start, end).split(')').length;
   const closedEnd = isOpen && text[end] === ')' ? end + 1 : end;

@@ -5,7 +5,7 @@ import { hasCue } from './amounts.js';
 const isFigure = ({ role, isArticle }) => role === 'number' && !isArticle;
 
 /** The phrases of the latest dish: the last food, and those that it came with. */
-function latestDish(phrases) {
+export function latestDish(phrases) {
   const start = phrases.findLastIndex(
     ({ link }) => !['with', 'made', 'is', 'on', 'in', 'fried', 'from'].includes(link),
   );
@@ -40,6 +40,12 @@ function applyShare(phrases, { terms, amount }) {
   return true;
 }
 
+/** "A can of cola and some chips, 372 g and 57 g respectively" gives each its own. */
+function nextToWeigh(phrases, { isFirstOfTwo }) {
+  const unweighed = phrases.filter(({ amount }) => !amount.measure);
+  return isFirstOfTwo && unweighed.length > 1 ? unweighed.at(-2) : phrases.at(-1);
+}
+
 function fillAmount(phrase, { count, container, size, measure, isCounted }, terms) {
   const { amount } = phrase;
   if (measure && !amount.measure) {
@@ -68,7 +74,7 @@ export function applyRemark(phrases, remark) {
     fillAmount(last, amount, terms);
   } else if (hasCue(terms, 'twice')) {
     for (const phrase of latestDish(phrases)) phrase.times *= 2;
-  } else if (hasCue(terms, 'more') && !remark.hasChatter) {
+  } else if (hasCue(terms, 'more') && (amount.isCounted || !remark.hasChatter)) {
     const [head] = latestDish(phrases);
     head.times *= 1 + (amount.count ?? 1) / (head.amount.count ?? 1);
   } else if (hasCue(terms, 'each') && hasAmount) {
@@ -83,7 +89,7 @@ export function applyRemark(phrases, remark) {
     amount.measure ||
     ((hasAmount || amount.size) && !remark.hasChatter && !links.includes('with'))
   ) {
-    fillAmount(last, amount, terms);
+    fillAmount(nextToWeigh(phrases, remark), amount, terms);
   } else return false;
   return true;
 }

@@ -11,7 +11,7 @@ const findGrammar = runFinder(
 );
 
 const MACROS = new Map(
-  meaningsOf({ proteinG: 'protein, prot, p', carbG: 'carb, carbohydrate, c', fatG: 'fat, f' }),
+  meaningsOf({ proteinG: 'protein, p', carbG: 'carb, carbohydrate, c', fatG: 'fat, f' }),
 );
 const LABELS = new Set(['day', 'week', 'number', 'table', 'till', 'until']);
 
@@ -62,6 +62,8 @@ function settle(term, index, terms) {
     const isClock = before?.word === 'at' && (!after || after.role === 'link' || after.role === 'filler');
     if (after?.role === 'tally' || isClock || (LABELS.has(before?.word) && after?.role !== 'unit'))
       become('filler');
+  } else if (before?.value === 'per' && term.role === 'word') {
+    become('filler');
   } else if (term.role === 'tally') {
     become('filler');
   } else if (term.word === 'burned' && after?.role === 'word') {

@@ -7,7 +7,7 @@ const LETTER = '[\\u0300-\\u1fffa-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af
 const TOKEN = new RegExp(
   [
     '(\\d{1,2}(?:[:.]\\d\\d)? ?[ap]\\.?m\\b|\\d{1,2}:\\d\\d\\b|[$£€] ?\\d+(?:\\.\\d+)?|\\d+(?:st|nd|th)\\b)',
-    '(\\d+(?:[.,]\\d+)?)[ -]?(?:%|percent\\b|per cent\\b|pct\\b)',
+    '(\\d+(?:[.,]\\d+)?)[ -]?(?:%|percent\\b|per cent\\b|pct\\b)(?: (?:milk ?)?fat\\b(?![ -]free))?',
     '(\\d+(?:\\.\\d+)?)[ -]?(?:inch(?:es)?\\b|["”″])',
     '(\\d+ ?[/⁄] ?\\d+(?:rds?|ths?)?|[¼-¾⅐-⅞])',
     '([1-9]\\d{0,2}(?:,\\d{3})+(?!\\d)(?:\\.\\d+)?|\\d+(?:[.,]\\d+)?|\\B\\.\\d+)',
@@ -57,6 +57,9 @@ function readMatch([text, aside, percent, inches, fraction, number, word, mark])
 
 const findSpelling = runFinder(meaningsOf(spellings).map(([from, to]) => [from.split(' '), to.split(' ')]));
 
+const valueOf = (word) =>
+  word.includes('/') ? readFraction(word) : /^\d+$/.test(word) && { value: Number(word) };
+
 /** Puts slang, regional spellings and fixed pairs ("fat free") into their one spelling. */
 export function respell(tokens) {
   const respelled = [];
@@ -64,7 +67,11 @@ export function respell(tokens) {
     const run = findSpelling(tokens, index);
     const { start } = tokens[index];
     const { end, isPlural } = tokens[index + (run?.length ?? 1) - 1];
-    respelled.push(...(run ? run.value.map((word) => ({ word, isPlural, start, end })) : [tokens[index]]));
+    respelled.push(
+      ...(run
+        ? run.value.map((word) => ({ word, isPlural, start, end, ...valueOf(word) }))
+        : [tokens[index]]),
+    );
     index += run?.length ?? 1;
   }
   return respelled;
