@@ -7,20 +7,13 @@ import { imageForm, signUp, succeed } from '../backend/testing/api-client.js';
 import { spawnServer } from '../backend/testing/server-process.js';
 import { root, run } from './run.js';
 
-// A stranger's install sees none of the settings that npm hands to our own scripts.
-const ownSettings = {
-  ONNXRUNTIME_NODE_INSTALL: undefined,
-  npm_config_onnxruntime_node_install: undefined,
-  npm_config_local_prefix: undefined,
-};
-
 test('the packed package installs in an empty folder, serves the app, estimates a meal and reads a label', async (t) => {
   const folder = mkdtempSync(join(tmpdir(), 'nutrition-diary-'));
   t.after(() => rmSync(folder, { recursive: true }));
   run(`npm pack --silent --pack-destination "${folder}"`);
   const [tarball] = readdirSync(folder);
   writeFileSync(join(folder, 'package.json'), '{}');
-  run(`npm install --no-audit --no-fund ./${tarball}`, { cwd: folder, env: ownSettings });
+  run(`npm install --no-audit --no-fund ./${tarball}`, { cwd: folder });
 
   const server = await spawnServer(
     { DATA_DIR: join(folder, 'data') },

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 export const root = fileURLToPath(new URL('..', import.meta.url));
 
 /** Expo needs no account and reports nothing. */
-export const quietTools = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ONNXRUNTIME_NODE_INSTALL: 'skip' };
+export const quietTools = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 export const announce = (step) => console.log(`\n▸ ${step}`);
 
