@@ -42,7 +42,7 @@ async function openAgent({ page, openApp }, records) {
   return account;
 }
 
-test('check 7: the trial starts on first open, chat works, and at 48 h 1 min the paywall shows', async ({
+test('acceptance 7: the trial starts on first open, chat works, and at 48 h 1 min the paywall shows', async ({
   page,
   openApp,
   server,
@@ -71,7 +71,7 @@ test('check 7: the trial starts on first open, chat works, and at 48 h 1 min the
   await expectAccessible(page);
 });
 
-test('check 8: after the trial, meals are still estimated and only chat is blocked', async ({
+test('acceptance 8: after the trial, meals are still estimated and only chat is blocked', async ({
   page,
   openApp,
   server,
@@ -89,7 +89,7 @@ test('check 8: after the trial, meals are still estimated and only chat is block
   await expect(paywall(page)).toBeVisible();
 });
 
-test('check 10: with a peanut allergy, snack ideas hold no peanut and asking for it is flagged', async ({
+test('acceptance 10: with a peanut allergy, snack ideas hold no peanut and asking for it is flagged', async ({
   page,
   openApp,
 }) => {
