@@ -1,9 +1,9 @@
 import { isDish } from './food-kinds.js';
 import { isDescribing } from './lexicon.js';
-import { chains, partWords } from './word-kinds.js';
+import { chains, partWords, variantWords } from './word-kinds.js';
 
 // An estimate is as sure as its likely error is small, in kcal: a vague pinch of salt is still "high".
-const HIGH_UP_TO = { kcal: 35, share: 0.16 };
+const HIGH_UP_TO = { kcal: 22, share: 0.15 };
 const MEDIUM_UP_TO = { kcal: 70, share: 0.42 };
 
 /** The words that the matched food does not account for, leaving out those that hardly matter. */
@@ -13,13 +13,21 @@ export const strayWords = ({ match }) =>
 function foodError(mention) {
   const { match, food, included = [] } = mention;
   const base = isDish(food) && !food.tags.includes('brand') ? 0.13 : 0.07;
-  return base + 0.1 * strayWords(mention).length + 0.2 * match.absent + 0.03 * included.length;
+  return (
+    base +
+    0.05 * match.unexplained.filter((word) => variantWords.has(word) && word !== 'raw').length +
+    0.1 * strayWords(mention).length +
+    0.2 * match.absent +
+    0.06 * included.length
+  );
 }
 
 function portionError({ food, amount }, { isWeighed, isKnown, isGuess, unit }) {
   if (isWeighed) return 0;
   if (isGuess || amount.isLoose) return 0.3;
   if (!isKnown) return 0.35;
+  if (['bag', 'packet', 'box', 'bottle', 'container', 'scoop', 'bowl'].includes(unit) && !amount.size)
+    return 0.2;
   if (food.tags.includes('brand') || ['cup', 'tbsp', 'tsp', 'can'].includes(unit)) return 0.08;
   return isDish(food) || ['cake', 'pastry', 'meat', 'poultry', 'fish', 'cookie', 'candy'].includes(food.kind)
     ? 0.25

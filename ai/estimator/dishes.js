@@ -44,7 +44,13 @@ function isPart(part, dish) {
     part.chain !== 'from' &&
     !part.links.includes(')') &&
     !(parts.some((each) => each.isWeighedAfter) && part.link !== 'with');
-  if (part.stated || part.isFromCatalog || part.host || !(OPENING_LINKS.has(part.link) || isListed))
+  if (
+    part.stated ||
+    says(part, 'more') ||
+    part.isFromCatalog ||
+    part.host ||
+    !(OPENING_LINKS.has(part.link) || isListed)
+  )
     return false;
   if (!hasAmount(part) || (head.food?.kind === 'burger' && part.words.includes('patty') && !isWeighed(part)))
     return true;
@@ -135,13 +141,14 @@ function isIncluded(part, head) {
   if (!head.food || !part.food) return !part.food && (part.isProse || part.link === 'from');
   if (part.link === 'from' || part.link === 'is' || isInName(part, head)) return true;
   const [dish, { kind }] = [head.food, part.food];
+  if (/^Frozen .*dinner$/.test(dish.name) && part.isProse) return true;
   if (isServedApart(part, head)) return false;
   if (dish.kind === 'baby-food' || (isWeighed(head) && head.isWeigher && head.isProse)) return true;
   if (kind === 'bread') return breadedKinds.has(dish.kind);
   if (part.chain === 'fried') return /fried|scrambled|omelet|sauté/i.test(dish.name) || isDish(dish);
   if (DESCRIBING_LINKS.has(part.chain)) {
     return (
-      dish.kind !== 'bread' &&
+      (dish.kind !== 'bread' || BAKED_IN.has(kind)) &&
       !(drinkKinds.has(dish.kind) && dish.per100g.kcal < 5) &&
       !(part.link === 'in' && (toppingKinds.has(dish.kind) || dish.kind === 'milk' || isDish(part.food)))
     );
@@ -159,6 +166,8 @@ function isIncluded(part, head) {
     return (
       BAKED.has(dish.kind) &&
       (BAKED_IN.has(kind) ||
+        kind === 'grain' ||
+        (kind === 'sweetener' && dish.kind === 'pastry') ||
         /frosting|icing/i.test(part.food.name) ||
         (kind === 'fruit' && part.isProse && dish.kind !== 'bread'))
     );

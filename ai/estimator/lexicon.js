@@ -54,7 +54,7 @@ function indexNames(food) {
   const heads = new Set(known);
   if (isUncooked(food)) for (const word of uncookedWords) known.add(word);
   return namesOf(food).map((text, index) => {
-    const spoken = wordsOf(text);
+    const spoken = food.nameKeys[index].split(' ');
     const words = keywordsOf(spoken);
     const head = headOf(spoken);
     heads.add(head);

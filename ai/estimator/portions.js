@@ -86,6 +86,7 @@ function countedKey(food, words) {
     ...spoken.filter((word) => word !== usual && !isCalled(food, word)),
     ...spoken,
   ]);
+  if (spoken.includes('footlong') && food.portions.has('footlong')) return 'footlong';
   if (said || !HELPINGS.test(usual) || drinkKinds.has(food.kind)) return said ?? usual;
   return (
     firstOf(food, ['piece', ...food.name.toLowerCase().split(' ').reverse(), 'medium', 'patty', 'slice']) ??

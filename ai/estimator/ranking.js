@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { comesInFlavours, isUncooked } from './food-kinds.js';
 import { headOf, isDescribing, keywordsOf, loadLexicon } from './lexicon.js';
 import {
@@ -11,6 +12,7 @@ import {
 } from './word-kinds.js';
 
 const MOST_WORDS = 14;
+const rankings = new LRUCache({ max: 2000 });
 const RARE_WEIGHT = 1.25;
 
 /** Shares of a word's weight. */
@@ -93,7 +95,13 @@ function scoreName(name, query, weights) {
  * `absent` counts words of the name that were not said, and `unexplained` lists said words that the food lacks.
  * `parts` are the words of what came with it, and `hints` (a chain, a size) only help.
  */
-export function rankFoods(spoken, { parts = [], hints = [], isPlural = false, limit = 1 } = {}) {
+export function rankFoods(spoken, options = {}) {
+  const key = JSON.stringify([spoken, options]);
+  if (!rankings.has(key)) rankings.set(key, rank(spoken, options));
+  return rankings.get(key);
+}
+
+function rank(spoken, { parts = [], hints = [], isPlural = false, limit = 1 }) {
   const { namesWith, weights } = loadLexicon();
   const own = keywordsOf(spoken).slice(-MOST_WORDS);
   const all = [...own, ...parts.slice(0, MOST_WORDS)];
@@ -114,7 +122,8 @@ export function rankFoods(spoken, { parts = [], hints = [], isPlural = false, li
   const best = new Map();
   for (const name of new Set(sought.flatMap((word) => namesWith.get(word) ?? []))) {
     const match = scoreName(name, query, weights);
-    if (!(best.get(name.food)?.score >= match.score)) best.set(name.food, match);
+    const rival = limit === 1 ? null : name.food;
+    if (!(best.get(rival)?.score >= match.score)) best.set(rival, match);
   }
   return [...best.values()].sort((a, b) => b.score - a.score).slice(0, limit);
 }

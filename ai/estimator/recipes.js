@@ -63,7 +63,8 @@ function isRecipe(head, parts) {
   const measured = foods.filter(
     (part) => hasAmount(part) && !isDish(part.food) && !(hasArticleOnly(part) && part.link === 'on'),
   );
-  const isMade = foods[0].link === 'made' && !foods[0].links.includes('(');
+  const isMade =
+    head.terms.at(-1)?.value === 'of' || (foods[0].link === 'made' && !foods[0].links.includes('('));
   const isMixed = !head.food || isDish(head.food) || MIXED_KINDS.has(head.food.kind);
   const isListed =
     isMade || (isMixed && (foods[0].link === null || foods[0].links.some((link) => LISTING_LINKS.has(link))));

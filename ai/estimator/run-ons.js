@@ -26,9 +26,18 @@ function cutIntoNames(terms) {
       const food = run.some(({ role }) => role === 'word') && foodNamed(wordsIn(run));
       if (!food) continue;
       // A plural tends to end a name, and "chicken breast rice" should not reach for "breast rice".
-      const isStrained = run.slice(0, -1).some(({ isPlural }) => isPlural);
+      const isStrained = run
+        .slice(0, -1)
+        .some(
+          ({ isPlural, typed }) =>
+            isPlural && toppingKinds.has(food.kind) && !food.name.toLowerCase().includes(typed),
+        );
       const isOtherFood = run.length > 1 && !run.every(({ word }) => isCalled(food, word));
-      const cost = best[start].cost + 1 + (isStrained ? 0.3 : 0) + (isOtherFood ? 0.2 : 0);
+      const cost =
+        best[start].cost +
+        1 +
+        (isStrained ? 1.2 : run.slice(0, -1).some(({ isPlural }) => isPlural) * 0.3) +
+        (isOtherFood ? 0.2 : 0);
       if (cost < best[end].cost) best[end] = { cost, pieces: [...best[start].pieces, { end, food }] };
     }
   }
@@ -56,6 +65,13 @@ function belongTogether(first, second, isMeasuredOut) {
     !first.terms.at(-1).isPlural
   )
     return true;
+  // "Skyr yogurt", "Cornetto ice cream".
+  if (
+    first.food !== second.food &&
+    wordsIn(second.terms).join('-') === first.food.kind &&
+    ['yogurt', 'ice-cream'].includes(first.food.kind)
+  )
+    return true;
   const isBranded = [first, second].some(({ food }) => food.tags.includes('brand'));
   if (
     isBranded &&
@@ -73,6 +89,7 @@ function belongTogether(first, second, isMeasuredOut) {
     (isMeasuredOut || first.food.kind === 'ice-cream')
   )
     return true;
+  if (first.terms.at(-1).isPlural && toppingKinds.has(second.food.kind)) return false;
   const [{ food, name, absent }] = rankFoods(wordsIn(terms));
   // "Omelette mushroom" is one food. "Rice broccoli" is two, though "broccoli rice" is one.
   const isInOrder =

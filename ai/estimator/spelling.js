@@ -18,7 +18,10 @@ function build() {
     ...[...namesWith].map(([word, names]) => [word, names.length]),
   ]);
   const byInitial = new Map();
-  for (const word of uses.keys()) byInitial.set(word[0], [...(byInitial.get(word[0]) ?? []), word]);
+  for (const word of uses.keys()) {
+    if (!byInitial.has(word[0])) byInitial.set(word[0], []);
+    byInitial.get(word[0]).push(word);
+  }
   return { uses, byInitial };
 }
 

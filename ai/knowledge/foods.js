@@ -26,7 +26,9 @@ function readKnowledge() {
   const foods = readdirSync(FOLDER)
     .sort()
     .flatMap((file) => parseEntries(readFileSync(new URL(file, FOLDER), 'utf8'), file));
-  const byName = new Map(foods.flatMap((food) => namesOf(food).map((name) => [nameKey(name), food])));
+  for (const food of foods) food.nameKeys = namesOf(food).map(nameKey);
+  const byName = new Map();
+  for (const food of foods) for (const key of food.nameKeys) byName.set(key, food);
   const findFood = (name) => byName.get(nameKey(name));
   for (const food of foods) if (food.recipe) cookRecipe(food, findFood);
   return { foods, findFood };

@@ -25,14 +25,12 @@ const NOT_PLURAL = /(ss|us|^.?.s|^this|^thats|^was|^has|^its|^yes|^sans|^does)$/
 
 function singular(word) {
   if (!word.endsWith('s') || NOT_PLURAL.test(word)) return word;
+  if (/[^aeiou]s$/.test(word)) return word.slice(0, -1);
   return PLAIN_PLURAL.test(word) ? word.slice(0, -1) : pluralize.singular(word);
 }
 
 const plainLetters = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’`]/g, '')
-    .toLowerCase();
+  (/^[a-z]+$/i.test(text) ? text : text.normalize('NFD').replace(/[\u0300-\u036f'’`]/g, '')).toLowerCase();
 
 function readFraction(text) {
   const [above, below] = text.normalize('NFKC').match(/\d+/g).map(Number);
@@ -65,14 +63,15 @@ export function respell(tokens) {
   const respelled = [];
   for (let index = 0; index < tokens.length;) {
     const run = findSpelling(tokens, index);
+    if (!run) {
+      respelled.push(tokens[index]);
+      index += 1;
+      continue;
+    }
     const { start } = tokens[index];
-    const { end, isPlural } = tokens[index + (run?.length ?? 1) - 1];
-    respelled.push(
-      ...(run
-        ? run.value.map((word) => ({ word, isPlural, start, end, ...valueOf(word) }))
-        : [tokens[index]]),
-    );
-    index += run?.length ?? 1;
+    const { end, isPlural } = tokens[index + run.length - 1];
+    respelled.push(...run.value.map((word) => ({ word, isPlural, start, end, ...valueOf(word) })));
+    index += run.length;
   }
   return respelled;
 }

@@ -68,7 +68,8 @@ export const unitSpellings = {
 export const sizeSpellings = {
   mini: 'mini, miniature, tiny, bite size, bite sized, bitesize',
   'fun-size': 'fun size, fun sized, funsize, snack size, snack sized, treat size',
-  small: 'small, sm, sml, smallish, little, kid size, child size, wee, modest, scant',
+  small:
+    'small, sm, sml, smallish, little, kid size, kid sized, child size, child sized, kid meal, wee, modest, scant',
   medium: 'medium, med, mid size, medium size',
   regular: 'regular, reg, normal, standard, average',
   large: 'large, lg, lrg, big, generous, hefty',
