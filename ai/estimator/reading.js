@@ -34,6 +34,9 @@ function isReallyAList({ spoken, food, isMain }, tokens, index) {
 
 function findName(tokens, index) {
   const run = loadLexicon().findName(tokens, index);
+  // "Cooked green peas" does not start with "cooked greens".
+  const last = tokens[index + run?.length - 1];
+  if (run?.value.isPlural && isDescribing(last.word) && !last.isPlural) return undefined;
   if (!run || !isReallyAList(run.value, tokens, index)) return run;
   const firstPart = run.value.spoken.findIndex((word) => LINKS.has(word));
   return loadLexicon().findName(tokens.slice(index, index + firstPart), 0);

@@ -70,6 +70,8 @@ function isRecipe(head, parts) {
     isMade || (isMixed && (foods[0].link === null || foods[0].links.some((link) => LISTING_LINKS.has(link))));
   if (!head.food) return isListed || isBare(head);
   const { kind, name, per100g } = head.food;
+  // "A cup of pasta mixed with 2 oz of cheese" adds to the pasta.
+  if (head.amount.unit === 'cup' && !isBare(head) && !drinkKinds.has(kind)) return false;
   if (isBare(head)) {
     const isSide = ({ food }) =>
       toppingKinds.has(food.kind) ||
@@ -90,7 +92,7 @@ function isRecipe(head, parts) {
   }
   if (/omelet|scramble|frittata/i.test(name)) return has(measured, 'egg');
   if (kind === 'porridge') return measured.some(({ food }) => /oat/i.test(food.name) && food.kind !== 'milk');
-  if (kind === 'coffee' || kind === 'shake') {
+  if ((kind === 'coffee' || kind === 'shake') && !(isListed && measured.length > 1)) {
     const own = kcalOf({ ...head, amount: { ...head.amount, count: null } });
     return (
       per100g.kcal > 15 &&
@@ -108,10 +110,15 @@ function isRecipe(head, parts) {
     return true;
   if (isListed && breadedKinds.has(kind) && measured.length > 0 && has(foods, 'bread') && !head.isProse)
     return true;
+  // "Spinach salad with nuts" leaves the spinach out of its list.
+  const isNamedForMore = kind === 'salad' && !foods.some(({ words }) => words.includes(head.words.at(-2)));
   if (measured.length < 2 || !(isListed || isDish(head.food))) return false;
   if (breadedKinds.has(kind))
     return has(measured, 'bread', 'grain') || (isListed && !(head.isWeigher && head.isProse));
-  return isListed || (measured.length > 2 && !has(measured, 'bread') && !(head.isWeigher && head.isProse));
+  return (
+    isListed ||
+    (measured.length > 2 && !isNamedForMore && !has(measured, 'bread') && !(head.isWeigher && head.isProse))
+  );
 }
 
 function ingredientsOf(head, parts) {
@@ -173,6 +180,16 @@ function spreadEach(mentions) {
       !before.host
     ) {
       result[index] = { ...mention, amount: before.amount, terms: before.terms, isPerEach: true };
+      return;
+    }
+    if (
+      mention.isPerEach &&
+      mention.isWeighedAfter &&
+      mention.link === 'and' &&
+      !hasAmount(before) &&
+      !mention.amount.count
+    ) {
+      result[index - 1] = { ...before, amount: mention.amount };
       return;
     }
     const isAttached = ['with', 'made', 'on'].includes(mention.link);

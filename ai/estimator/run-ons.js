@@ -1,6 +1,6 @@
 import { setOf } from '../../core/text/word-lists.js';
 import { canHold, comesInFlavours, drinkKinds, isDish, toppingKinds } from './food-kinds.js';
-import { foodNamed, isCalled, loadLexicon } from './lexicon.js';
+import { foodNamed, isCalled, isDescribing, loadLexicon } from './lexicon.js';
 import { rankFoods } from './ranking.js';
 import { chains, nounsOfKind, vagueNouns } from './word-kinds.js';
 
@@ -19,7 +19,10 @@ export const wordsIn = (terms) => terms.map(({ word }) => word);
 function cutIntoNames(terms) {
   const best = [{ cost: 0, pieces: [] }];
   for (let end = 1; end <= terms.length; end += 1) {
-    const skip = terms[end - 1].role === 'detail' ? 0.4 : 1.5;
+    const skip =
+      terms[end - 1].role === 'detail' || (isDescribing(terms[end - 1].word) && !terms[end - 1].isPlural)
+        ? 0.4
+        : 1.5;
     best[end] = { cost: best[end - 1].cost + skip, pieces: best[end - 1].pieces };
     for (let start = Math.max(0, end - LONGEST_NAME); start < end; start += 1) {
       const run = terms.slice(start, end);
@@ -53,6 +56,7 @@ function belongTogether(first, second, isMeasuredOut) {
   const terms = [...first.terms, ...second.terms];
   if (terms.some(({ isEmoji }) => isEmoji)) return false;
   if (second.terms[0].word === 'and' || first.terms.at(-1).word === 'and') return true;
+  if (second.terms.at(-1).word === 'meat' && first.food.kind === second.food.kind) return true;
   if (second.terms.length === 1 && vagueNouns.has(second.terms[0].word) && second.food.kind !== 'fruit')
     return true;
   const nouns = wordsIn(terms.filter(({ role }) => role === 'word'));
@@ -93,7 +97,9 @@ function belongTogether(first, second, isMeasuredOut) {
   const [{ food, name, absent }] = rankFoods(wordsIn(terms));
   // "Omelette mushroom" is one food. "Rice broccoli" is two, though "broccoli rice" is one.
   const isInOrder =
-    name.head === lastWord || (food.kind === first.food.kind && isDish(food)) || first.food.kind === 'pasta';
+    name.head === lastWord ||
+    (food.kind === first.food.kind && isDish(food) && second.food.kind !== 'fruit') ||
+    first.food.kind === 'pasta';
   if (absent === 0 && isInOrder && nouns.every((word) => name.words.includes(word))) return true;
   if (first.terms.at(-1).isPlural || !canHold(second.food, first.food) || TOPPED.has(lastWord)) return false;
   if (isDish(second.food)) return true;

@@ -41,7 +41,10 @@ function settleShapes(terms) {
   return terms.map((term, index) => {
     if (term.role !== 'unit' || !shapeUnits.has(term.value)) return term;
     const [before, after] = [terms[index - 1], terms[index + 1]];
-    const isLeading = before?.role !== 'word' && ['word', 'detail'].includes(after?.role);
+    const isLeading =
+      before?.role !== 'word' &&
+      !(before?.role === 'detail' && !terms.slice(0, index).some(({ role }) => role === 'number')) &&
+      ['word', 'detail'].includes(after?.role);
     const isBare = !terms.some(isWord) && !['roll', 'nugget', 'wedge', 'bar', 'patty'].includes(term.value);
     const isAfterCount = before?.role === 'number' && !before.isArticle && !after && index > 1;
     const isPer = before?.value === 'per';
