@@ -9,14 +9,12 @@ export function FirstSteps() {
   const { storage } = useAccount();
   const [progress, setProgress] = useState(null);
   useEffect(() => {
-    storage
-      .read([PROGRESS_KEY])
-      .then(([kept]) =>
-        setProgress({
-          step: kept?.step ?? 0,
-          values: { ...goalFormValues(null, 'metric'), ...preferenceFormValues(null), ...kept?.values },
-        }),
-      );
+    storage.read([PROGRESS_KEY]).then(([kept]) =>
+      setProgress({
+        step: kept?.step ?? 0,
+        values: { ...goalFormValues(null, 'metric'), ...preferenceFormValues(null), ...kept?.values },
+      }),
+    );
   }, [storage]);
   return progress && <StepForm progress={progress} />;
 }
