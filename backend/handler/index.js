@@ -16,6 +16,9 @@ import { createSignIns } from './sign-ins.js';
 import { createSync } from './sync.js';
 import { createUpkeep } from './upkeep.js';
 
+// Loading the AI holds up every request, so a health check or page that was waiting for the port goes first.
+const WARM_DELAY_MS = 300;
+
 /** Wires the handlers to each other and to the services that they use. */
 export async function createHandlers(context) {
   const shared = {
@@ -34,6 +37,7 @@ export async function createHandlers(context) {
   const diaries = createDiarySnapshots(shared);
   const ai = createAi({ ...shared, billing, diaries });
   const upkeep = createUpkeep({ ...shared, media });
+  let warmTimer;
 
   return {
     accounts: createAccounts({ ...shared, signIns, diaries }),
@@ -48,11 +52,15 @@ export async function createHandlers(context) {
     upkeep,
 
     start() {
-      shared.background.run('load the estimator and the agent', ai.warm);
+      warmTimer = setTimeout(
+        () => shared.background.run('load the estimator and the agent', ai.warm),
+        WARM_DELAY_MS,
+      );
       upkeep.start();
     },
 
     async stop() {
+      clearTimeout(warmTimer);
       upkeep.stop();
       await shared.background.finish();
       await shared.labelPhotos.close();
