@@ -3,7 +3,7 @@ import { isDescribing } from './lexicon.js';
 import { chains, partWords, variantWords } from './word-kinds.js';
 
 // An estimate is as sure as its likely error is small, in kcal: a vague pinch of salt is still "high".
-const HIGH_UP_TO = { kcal: 22, share: 0.15 };
+const HIGH_UP_TO = { kcal: 24, share: 0.15 };
 const MEDIUM_UP_TO = { kcal: 70, share: 0.42 };
 
 /** The words that the matched food does not account for, leaving out those that hardly matter. */

@@ -55,6 +55,7 @@ function isPart(part, dish) {
   if (!hasAmount(part) || (head.food?.kind === 'burger' && part.words.includes('patty') && !isWeighed(part)))
     return true;
   if (weighsTheDish(part, dish)) return !isListed || !part.amount.count;
+  if (part.link === 'is' && part.amount.count < 1 && !part.amount.unit) return true;
   if (part.link === 'from') return part.amount.count === 1 && !isWeighed(part);
   const isComponent =
     isDish(head.food) && (['sauce', 'bread'].includes(part.food?.kind) || part.words.includes('patty'));
@@ -120,6 +121,9 @@ function nameWhole(head, parts, omitted) {
     isDish(match?.food) ||
     match?.food.kind === 'baby-food';
   if (!match?.hasHead || !isSameSort || match.absent > (head.match?.absent ?? 0) || losesOwnWord) return head;
+  const isForAPart =
+    parts.some((part) => isInName(part, { match }) || part.details.length > 0) || without.length > 0;
+  if (head.food && !isForAPart && match.food.kind !== 'baby-food') return head;
   return {
     ...head,
     food: match.food,

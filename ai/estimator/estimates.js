@@ -16,6 +16,7 @@ function portionNote({ quantity, unit, each, isWeighed, isGuess }, size) {
     return unit === 'g'
       ? 'Your weight'
       : `${formatNumber(quantity, 2)} ${unit} is ${gramsText(quantity * each)}`;
+  if (unit === 'g') return 'Read as grams';
   const what = [size?.replace('-', ' '), size && unit === 'piece' ? null : unit].filter(Boolean).join(' ');
   const plural =
     quantity > 1 && !(size && unit === 'piece') && !/^(tsp|tbsp)$/.test(unit)

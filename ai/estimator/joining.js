@@ -116,6 +116,12 @@ function joinFillings(earlier, dish) {
 /** "Left half the fries" and "…, 105 g bagel" speak again of a food already named. Gives what it becomes. */
 function restate(before, mention) {
   const { count, unit } = mention.amount;
+  // "Both pizzas are thin crust" adds no pizza.
+  const isSummary =
+    mention.isProse &&
+    mention.isPlural &&
+    mention.terms.some(({ word }) => word === 'both' || word === 'all');
+  if (isSummary && !before.negation && nounsOf(before).includes(nounsOf(mention)[0])) return before;
   const isSameNoun =
     !before.words.includes('and') || (isDish(before.food) && before.words.length > 3)
       ? nounsOf(mention).at(-1) === nounsOf(before).at(-1)

@@ -21,6 +21,22 @@ export const times = (mention, factor) => ({
   amount: { ...mention.amount, fraction: mention.amount.fraction * factor },
 });
 
+// Beside these, "chips" are fried potatoes and not crisps.
+const SERVED_WITH_FRIES = new Set([
+  'sausage',
+  'burger',
+  'steak',
+  'fish',
+  'cod',
+  'pie',
+  'gravy',
+  'egg',
+  'nugget',
+  'kebab',
+]);
+const isBareChips = ({ words, amount, negation }) =>
+  words.join() === 'chip' && !negation && !['bag', 'packet', 'handful', 'g', 'oz'].includes(amount.unit);
+
 const isTelling = ({ word }) => isDescribing(word) || partWords.has(word) || babyWords.has(word);
 
 /** The terms that name the food. An ordinary word counts only when it stands next to them. */
@@ -70,7 +86,7 @@ function mentionsOf(phrase, chainHints) {
       details: isLast
         ? keywordsOf(wordsIn(phrase.remarks.filter((term) => term.role === 'detail' && isTelling(term))))
         : [],
-      hints: [...chainHints, ...(index === ownerAt ? [size, container] : [])],
+      hints: [...chainHints, ...(index === ownerAt ? [size, container !== 'cup' && container] : [])],
       isPlural: Boolean(run.findLast(({ role }) => role === 'word')?.isPlural),
       isChatty: fillers.length > 0 || (phrase.isProse && !hasAmount(phrase)),
       notes: [],
@@ -94,12 +110,23 @@ function isTalk({ food, stated, amount, naming, negation, isChatty, isProse, lin
 
 /** The foods that the phrases name, each with its best match in the knowledge. */
 export function findMentions(phrases, text) {
-  const chainHints = phrases.flatMap(({ words }) => words.filter((word) => chains.has(word)));
+  const named = new Set(phrases.flatMap(({ words }) => words.filter((word) => chains.has(word))));
+  const chainHints = named.size === 1 ? [...named] : [];
+  const isForBaby = phrases.some(({ words }) => words.some((word) => babyWords.has(word)));
+  const isHotMeal = phrases.some(({ words }) => words.some((word) => SERVED_WITH_FRIES.has(word)));
   const isPlace = ({ words, link, amount }) =>
     words.every((word) => chains.has(word)) &&
     (link === 'from' || (phrases.length > 1 && !amount.quantity && words[0] !== 'chipotle'));
   return phrases
     .flatMap((phrase) => mentionsOf(phrase, chainHints))
+    .map((mention) =>
+      isHotMeal && isBareChips(mention) ? { ...mention, words: ['french', 'fry'] } : mention,
+    )
+    .map((mention) =>
+      isForBaby && mention.amount.container === 'jar'
+        ? { ...mention, words: [...mention.words, 'babyfood'] }
+        : mention,
+    )
     .map((mention) => (isPlace(mention) ? mention : identify(mention)))
     .filter((mention) => !isTalk(mention, text));
 }

@@ -56,7 +56,15 @@ export const householdUnits = {
   can: {
     same: ['tin'],
     drinkMl: 355,
-    byKind: { fish: 120, shellfish: 120, legume: 250, vegetable: 250, poultry: 140 },
+    byKind: {
+      'savoury-snack': 160,
+      nut: 250,
+      fish: 120,
+      shellfish: 120,
+      legume: 250,
+      vegetable: 250,
+      poultry: 140,
+    },
     grams: 400,
   },
   bottle: { like: ['container', 'carton', 'can'], drinkMl: 500, share: 1 },
@@ -76,7 +84,7 @@ export const householdUnits = {
   bag: { same: PACKS, like: ['small-bag', 'pouch'], share: 1.3 },
   packet: {
     same: [...PACKS, 'bag'],
-    like: ['pouch', 'small-bag', 'box', 'bar', 'container'],
+    like: ['pouch', 'small-bag', 'bar', 'container'],
     byKind: { sauce: 10, sweetener: 4, spread: 14, dressing: 40, cookie: 55, cracker: 40, nut: 40 },
     share: 1,
   },

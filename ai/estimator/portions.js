@@ -1,8 +1,9 @@
 import { isMeasure, toGrams } from '../../core/text/units.js';
-import { drinkKinds, toppingKinds } from './food-kinds.js';
+import { drinkKinds, isDish, toppingKinds } from './food-kinds.js';
 import { isCalled } from './lexicon.js';
 import { addonGrams, householdUnits, sizeFactors, sizeFallbacks } from './portion-tables.js';
 
+const MOST_COUNTED_GRAMS = 1500;
 const NOT_A_COUNT = new Set(['ml', 'addon']);
 const HELPINGS =
   /^(serving|cup|bowl|plate|handful|glass|mug|bag|packet|package|tablespoon|tbsp|teaspoon|tsp|small-bag|scoop|box|pot|container|can|bottle)$/;
@@ -109,7 +110,13 @@ function countPieces({ food, words, amount, isPlural, isAddon, servedWith }) {
   // "An almond" is one, and "a fries" or "a salad" is an order.
   const isOneOfFew =
     !isPlural && food.name.endsWith('s') && food.portions.get(counted) * 3 > usualGrams(food) && !isAddon;
-  const isOrder = (count === null && !isOneOfFew) || (count <= 1 && isPlural);
+  const isOrdered =
+    count === 1 &&
+    !amount.isCounted &&
+    food.portions.get(counted) * 12 < usualGrams(food) &&
+    (isDish(food) || !food.name.endsWith('s')) &&
+    food.kind !== 'candy';
+  const isOrder = isOrdered || (count === null && !isOneOfFew) || (count <= 1 && isPlural);
   const key = isWholeOne && !size ? 'whole' : isOrder && !saysPortion ? usualKey(food) : counted;
   const sized = firstOf(
     food,
@@ -180,7 +187,12 @@ export function findPortion(mention) {
     const density = food.portions.has('ml') || food.portions.has('cup') ? densityOf(food) : 1;
     return { quantity, unit: amount.unit, each: toGrams(1, unit, density), isWeighed: true };
   }
-  if (!unit) return countPieces(mention);
+  if (!unit) {
+    const pieces = countPieces(mention);
+    // "200 rice" left out its grams.
+    const isGrams = quantity >= 20 && quantity * pieces.each > MOST_COUNTED_GRAMS;
+    return isGrams ? { quantity, unit: 'g', each: 1, isGuess: true } : pieces;
+  }
   const { grams, isKnown } = weighUnit(food, unit, isSizedByName(food, size) ? null : size);
   return { quantity, unit: ['little', 'side'].includes(unit) ? 'serving' : unit, each: grams, isKnown };
 }

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { comesInFlavours, isUncooked } from './food-kinds.js';
-import { headOf, isDescribing, keywordsOf, loadLexicon } from './lexicon.js';
+import { foodNamed, headOf, isDescribing, keywordsOf, loadLexicon } from './lexicon.js';
 import {
   babyWords,
   chains,
@@ -26,7 +26,7 @@ const BONUS = {
   brand: 1,
   babyFood: 2.5,
 };
-const HEAD_BONUS = { same: 1.8, implied: 1.4, elsewhere: 1, mentioned: 0.4 };
+const HEAD_BONUS = { same: 1.8, implied: 1.4, elsewhere: 1, mentioned: 0.4, missing: -1.2 };
 
 function absenceCost(word) {
   if (mildWords.has(word)) return 0.35;
@@ -79,6 +79,7 @@ function scoreName(name, query, weights) {
   if (isSameHead || leadsFlavour) score += HEAD_BONUS.same + (leadsFlavour ? BONUS.brand : 0);
   else if (name.words.includes(head)) score += HEAD_BONUS.elsewhere;
   else if (known.has(head)) score += name.heads.has(head) ? HEAD_BONUS.implied : HEAD_BONUS.mentioned;
+  else if (query.isHeadAFood && !isBabyFood) score += HEAD_BONUS.missing;
 
   return {
     food,
@@ -114,6 +115,7 @@ function rank(spoken, { parts = [], hints = [], isPlural = false, limit = 1 }) {
     ),
     following: new Map(all.map((word, index) => [word, all[index + 1]])),
     isForBaby: all.some((word) => babyWords.has(word)),
+    isHeadAFood: Boolean(foodNamed([headOf(spoken)])),
     first: own[0],
     isPlural,
   };

@@ -21,6 +21,7 @@ const MIXED_KINDS = new Set([
   'dessert',
   'pancake',
 ]);
+const AFTERS = new Set(['cookie', 'cake', 'bar', 'candy', 'pastry', 'ice-cream', 'dessert']);
 const MAIN_FILLINGS = ['meat', 'poultry', 'cured-meat', 'fish', 'shellfish', 'egg', 'meat-substitute'];
 
 const has = (mentions, ...kinds) => mentions.some(({ food }) => kinds.includes(food?.kind));
@@ -40,6 +41,7 @@ function partsAfter(mentions, index) {
       OPENING_LINKS.has(part.link) ||
       (part.link === null && (head.terms.at(-1)?.value === 'of' || isBare(head)));
     const isOwnCourse =
+      (isDish(head.food) && AFTERS.has(part.food?.kind) && hasArticleOnly(part)) ||
       (isDish(part.food) && part.food.kind !== 'salad') ||
       (drinkKinds.has(part.food?.kind) && breadedKinds.has(head.food?.kind));
     const ends =
@@ -71,6 +73,7 @@ function isRecipe(head, parts) {
   if (!head.food) return isListed || isBare(head);
   const { kind, name, per100g } = head.food;
   // "A cup of pasta mixed with 2 oz of cheese" adds to the pasta.
+  if (kind === 'bread' || kind === 'potato') return false;
   if (head.amount.unit === 'cup' && !isBare(head) && !drinkKinds.has(kind)) return false;
   if (isBare(head)) {
     const isSide = ({ food }) =>

@@ -1,5 +1,5 @@
 import { setOf } from '../../core/text/word-lists.js';
-import { canHold, comesInFlavours, drinkKinds, isDish, toppingKinds } from './food-kinds.js';
+import { canHold, comesInFlavours, drinkKinds, fleshKinds, isDish, toppingKinds } from './food-kinds.js';
 import { foodNamed, isCalled, isDescribing, loadLexicon } from './lexicon.js';
 import { rankFoods } from './ranking.js';
 import { chains, nounsOfKind, vagueNouns } from './word-kinds.js';
@@ -101,8 +101,10 @@ function belongTogether(first, second, isMeasuredOut) {
     (food.kind === first.food.kind && isDish(food) && second.food.kind !== 'fruit') ||
     first.food.kind === 'pasta';
   if (absent === 0 && isInOrder && nouns.every((word) => name.words.includes(word))) return true;
+  if (first.food.kind === 'bread' && second.food.kind === 'sandwich') return true;
   if (first.terms.at(-1).isPlural || !canHold(second.food, first.food) || TOPPED.has(lastWord)) return false;
-  if (isDish(second.food)) return true;
+  // A plain salad's entry has no fish in it.
+  if (isDish(second.food)) return !(second.food.kind === 'salad' && fleshKinds.has(first.food.kind));
   if (
     toppingKinds.has(second.food.kind) &&
     toppingKinds.has(first.food.kind) &&

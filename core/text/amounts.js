@@ -74,7 +74,11 @@ export function readAmount(allTerms) {
       if (!amount.container || ['serving', 'side', 'little'].includes(amount.container))
         amount.container = term.value;
     } else if (term.role === 'number' && !(after?.role === 'unit' && isMeasure(after.value))) {
-      if ((isAfterFood && term.isArticle) || (amount.measure && before?.value === 'of')) return;
+      if (
+        (isAfterFood && term.isArticle) ||
+        (amount.measure && before?.value !== 'times' && after?.value !== 'times')
+      )
+        return;
       // "A pack of two tarts" counts tarts.
       if (amount.container && before?.value === 'of' && isFigure(term) && term.value > 1)
         amount.container = null;

@@ -56,7 +56,7 @@ function settleShapes(terms) {
 
 // "A Capri Sun pouch of juice".
 const isAwaitingUnit = (run) =>
-  run.some(({ isArticle }) => isArticle) && !run.some(({ role }) => role === 'unit');
+  run.some(({ isArticle, word }) => isArticle || word === 'one') && !run.some(({ role }) => role === 'unit');
 
 /** Where run-on text such as "banana 2 rice cakes" or "rice 100g chicken 150g" starts a new food. */
 function cutRunOn(terms) {

@@ -14,7 +14,7 @@ export const grammar = {
       breakfast with, lunch with, dinner with, snack with, brunch with, went with, had, ate, eat, eaten, eating, have,
       having, drank, drinking, drunk, grabbed, got, enjoyed, enjoying, sipping, snacking, snacked, munching, finished,
       ill drink, i drink, to drink, also drink, will drink, and drink, ordered, bought, tried, took, log, include, included, consist of, consisted of`,
-    with: `with, topped with, topped it with, topped off with, covered in, covered with, smothered in, dipped in,
+    with: `with, con, topped with, topped it with, topped off with, covered in, covered with, smothered in, dipped in,
       added, adding, add, sprinkled with, drizzled with, seasoned with, sweetened with, sweetened it with,
       flavored with, garnished with, spread with, dressed with, dressed in, coated in, coated with`,
     made: `made with, made of, made from, made out of, made up of, made using, prepared with, using, consisting of,

@@ -108,6 +108,7 @@ function foldRemarks(drafts) {
         terms.some(({ value }) => value === 'of'));
     if (isNewEnergy || (eaten.length === 0 && amount.stated)) return phrases.push(each);
     // A second weight cannot be the same food's: "146 g of fried food".
+    if (amount.container && hasCue(terms, 'of') && isNaming(terms.at(-1))) return phrases.push(each);
     if (amount.measure && isNaming(terms.at(-1)) && (eaten.length === 0 || eaten.at(-1).amount.measure))
       return phrases.push(each);
     each.isFirstOfTwo = amount.measure && next?.link === 'and' && next.amount.measure && !next.hasFood;

@@ -1,7 +1,7 @@
 // The one spelling that stands for each list. Names and typed text both pass through it, in the singular.
 export const spellings = {
   and: '&, n, nd',
-  with: 'w /, w, wth, wit, wiht, con',
+  with: 'w /, w, wth, wit, wiht',
   without: 'w / o, w / out, wo, with out, with no, sans',
   x: '×, *',
   floz: 'fl oz, fl . oz, fl . oz ., fluid ounce, fluid oz, fl ounce',
@@ -89,7 +89,7 @@ export const spellings = {
   avocado: 'avo',
   chicken: 'chx, chkn, chix',
   mayonnaise: 'mayo',
-  'cup of tea': 'cuppa',
+  footlong: 'foot long',
   fillet: 'filet',
   savory: 'savoury',
   fiber: 'fibre',
