@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import * as base from '../../backend/testing/records.js';
 
 const stamp = () => new Date(Date.now() - 60_000).toISOString();
 
@@ -41,16 +42,4 @@ export const aMeal = (date, changes) => ({
   ...changes,
 });
 
-export const aFood = (changes) => ({
-  id: randomUUID(),
-  name: 'Greek yogurt',
-  servingQty: 150,
-  servingUnit: 'g',
-  kcal: 140,
-  proteinG: 14,
-  carbG: 6,
-  fatG: 7,
-  source: 'manual',
-  updatedAt: stamp(),
-  ...changes,
-});
+export const aFood = (changes) => base.aFood({ proteinG: 14, fatG: 7, updatedAt: stamp(), ...changes });
