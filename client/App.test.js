@@ -1,8 +1,7 @@
-import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import App from './App';
+import { fill, press } from './testing/app';
 import { startServer } from './testing/server';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 let stopServer;
 beforeAll(async () => {
@@ -11,9 +10,6 @@ beforeAll(async () => {
 afterAll(() => stopServer());
 
 test('a newcomer signs up, onboards, logs a meal, corrects it and sees the day change', async () => {
-  const user = userEvent.setup();
-  const press = async (name, role = 'button') => user.press(await screen.findByRole(role, { name }));
-  const fill = async (label, text) => user.paste(await screen.findByLabelText(label), text);
   render(<App />);
 
   await fill('Email', 'newcomer@example.test');

@@ -28,7 +28,7 @@ module.exports = {
     phoneProject('android'),
     {
       displayName: 'node',
-      testMatch: ['<rootDir>/src/**/*.node.test.js'],
+      testMatch: ['<rootDir>/{src,plugins}/**/*.node.test.js'],
       moduleNameMapper,
       transformIgnorePatterns: [`node_modules/(?!(${publishedUncompiled}))`],
     },

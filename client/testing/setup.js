@@ -31,6 +31,7 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@kingstinct/react-native-healthkit', () => require('./phone/healthkit'));
 jest.mock('react-native-health-connect', () => require('./phone/health-connect'));
 jest.mock('expo-notifications', () => require('./phone/notifications'));

@@ -1,5 +1,6 @@
 import { Fragment, useState } from 'react';
 import { AppText, Heading } from '../common/AppText';
+import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 
@@ -27,7 +28,7 @@ export function Disclaimer() {
         icon="shield-checkmark"
         tone="blue"
         title={TITLE}
-        detail="Not a medical device. What is stored where."
+        detail="Not a medical device"
         onPress={() => setOpen(true)}
       />
       {isOpen && (
@@ -40,6 +41,7 @@ export function Disclaimer() {
               <AppText>{text}</AppText>
             </Fragment>
           ))}
+          <Button label="Done" onPress={() => setOpen(false)} />
         </Sheet>
       )}
     </>

@@ -1,0 +1,56 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const client = join(__dirname, '..');
+let copy;
+const generated = (path) => readFileSync(join(copy, path), 'utf8');
+
+// In a copy, since prebuild writes ios/ and android/ and edits package.json.
+beforeAll(() => {
+  copy = mkdtempSync(join(tmpdir(), 'nutrition-diary-'));
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
+    cpSync(join(client, name), join(copy, name), { recursive: true });
+  symlinkSync(join(client, '../node_modules'), join(copy, 'node_modules'), 'junction');
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
+    cwd: copy,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: 'pipe',
+  });
+});
+afterAll(() => rmSync(copy, { recursive: true }));
+
+test('iOS has the HealthKit entitlement, without background delivery', () => {
+  const entitlements = generated('ios/NutritionDiary/NutritionDiary.entitlements');
+  expect(entitlements).toMatch(/<key>com\.apple\.developer\.healthkit<\/key>\s*<true\/>/);
+  expect(entitlements).not.toContain('healthkit.background-delivery');
+});
+
+test('iOS explains each permission, and has none for the microphone', () => {
+  const usages = generated('ios/NutritionDiary/Info.plist').matchAll(
+    /<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*)<\/string>/g,
+  );
+  expect(Object.fromEntries([...usages].map(([, name, text]) => [name, text]))).toEqual({
+    Camera: expect.stringContaining('nutrition label'),
+    PhotoLibrary: expect.stringContaining('nutrition label'),
+    HealthUpdate: expect.stringContaining('energy, protein, carbs and fat'),
+    // The App Store wants this key even from an app that reads nothing.
+    HealthShare: expect.stringContaining('never reads'),
+  });
+});
+
+test('Android may write nutrition, and may neither read health data nor record sound', () => {
+  const manifest = generated('android/app/src/main/AndroidManifest.xml');
+  expect(manifest.match(/android\.permission\.health\.\w+/g)).toEqual([
+    'android.permission.health.WRITE_NUTRITION',
+  ]);
+  expect(manifest.match(/RECORD_AUDIO[^>]*/g)).toEqual([expect.stringContaining('tools:node="remove"')]);
+  expect(manifest).toContain('androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE');
+});
+
+test("Android has Health Connect's minimum version and room for years of meals", () => {
+  expect(generated('android/gradle.properties').split('\n')).toEqual(
+    expect.arrayContaining(['android.minSdkVersion=26', 'AsyncStorage_db_size_in_MB=200']),
+  );
+});
