@@ -1,12 +1,13 @@
 import { isMeasure } from '../../core/text/units.js';
 import { isEnglish } from './english.js';
-import { isDescribing, keywordsOf } from './lexicon.js';
+import { foodNamed, isDescribing, keywordsOf } from './lexicon.js';
 import { rankFoods } from './ranking.js';
 import { cutIntoFoods, wordsIn } from './run-ons.js';
 import { babyWords, chains, partWords } from './word-kinds.js';
 
 // A mention is one food as the text names it: a phrase, or part of a phrase that runs several foods together.
 
+const VENUES = new Set(['bar', 'cafe', 'deli', 'club']);
 const NO_AMOUNT = { quantity: null, unit: null, size: null, count: null, container: null };
 
 export const hasAmount = ({ amount }) => amount.quantity !== null;
@@ -54,9 +55,13 @@ export function identify(mention, parts = mention.details) {
   const { words, hints, isPlural, amount, isChatty, link } = mention;
   const [match] = rankFoods(words, { parts, hints, isPlural });
   const isClear = match?.absent === 0 && match.hasHead;
-  const isSetOut = Boolean(amount.unit) || (hasAmount(mention) && link !== 'from') || !isChatty;
-  const isLikely = isSetOut && (match?.score > 0 || (match?.hasHead && amount.unit));
-  return isClear || isLikely
+  const namesFood = mention.naming.some(({ role, word }) => role === 'word' && foodNamed([word]));
+  const isSetOut = namesFood || Boolean(amount.unit) || (hasAmount(mention) && link !== 'from') || !isChatty;
+  const isVenue =
+    words.at(-1) === 'restaurant' || (VENUES.has(words.join()) && says(mention, 'the') && !mention.stated);
+  const isLikely =
+    isSetOut && !isVenue && ((match && namesFood) || match?.score > 0 || (match?.hasHead && amount.unit));
+  return (isClear && !isVenue) || isLikely
     ? { ...mention, match, food: match.food }
     : { ...mention, match: undefined, food: undefined };
 }

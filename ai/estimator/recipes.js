@@ -117,7 +117,11 @@ function isRecipe(head, parts) {
   const isNamedForMore = kind === 'salad' && !foods.some(({ words }) => words.includes(head.words.at(-2)));
   if (measured.length < 2 || !(isListed || isDish(head.food))) return false;
   if (breadedKinds.has(kind))
-    return has(measured, 'bread', 'grain') || (isListed && !(head.isWeigher && head.isProse));
+    return (
+      has(measured, 'bread') ||
+      (head.words.includes('bowl') && has(measured, 'grain')) ||
+      (isListed && !(head.isWeigher && head.isProse))
+    );
   return (
     isListed ||
     (measured.length > 2 && !isNamedForMore && !has(measured, 'bread') && !(head.isWeigher && head.isProse))
@@ -148,7 +152,7 @@ function ingredientsOf(head, parts) {
       notes: [`Part of the ${dishName}`],
     };
   });
-  if (!isWrapped || has(listed, 'bread')) return listed;
+  if (!isWrapped || has(listed, 'bread', 'pastry')) return listed;
   const isWrap = head.food.kind === 'wrap';
   const amount = {
     ...head.amount,
