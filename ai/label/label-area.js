@@ -1,8 +1,9 @@
-import { boxAround, median } from './geometry.js';
+import { boxAround, median, offsetFrom } from './geometry.js';
 import { isAmount, placeLine } from './table/tokens.js';
 import { energyRows, macroRows } from './table/vocabulary.js';
 
 const HEAD_TERMS = ['title', 'servingSize'];
+const HEAD_LINES = 7;
 const TABLE_TERMS = [
   ...HEAD_TERMS,
   ...energyRows,
@@ -35,6 +36,19 @@ function areaOf(boxes, angle, marginAlong, marginDown) {
   const lineHeight = median(boxes.map(({ height }) => height));
   const tilt = median(boxes.filter((box) => box.width > 2 * box.height).map((box) => box.angle)) ?? angle;
   return { ...boxAround(boxes, tilt, marginAlong * lineHeight, marginDown * lineHeight), lineHeight };
+}
+
+/** Returns a test for boxes that lie within a reading's table, or above it where its headings would be. */
+export function isBesideTable({ sources }, angle) {
+  const area = areaOf(boxesOf(sources), angle, 2, 1);
+  return (box) => {
+    const { along, down } = offsetFrom(area, box);
+    return (
+      Math.abs(along) < (area.width + box.width) / 2 - 2 * area.lineHeight &&
+      down < area.height / 2 &&
+      down > -area.height / 2 - HEAD_LINES * area.lineHeight
+    );
+  };
 }
 
 /**

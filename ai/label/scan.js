@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { bendAt, cheapest, pointIn, sum, upsideDown } from './geometry.js';
-import { findLabelArea, isClue } from './label-area.js';
+import { findLabelArea, isBesideTable, isClue } from './label-area.js';
 import { readTable } from './table/read-table.js';
 
 const MAX_LINES = 220;
+// In line heights.
+const SHORT_LINE = 9;
 const OVERVIEW_PIXELS = 800_000;
 const MAX_PIXELS = 1_000_000;
 const MIN_PIXELS = 350_000;
@@ -20,6 +22,7 @@ const CLOSE_UPS = [
   { lineHeight: 42, widen: 1 },
 ];
 
+const lengthOf = (box) => box.width / box.height;
 const legibility = (line) => sum(line.certainties.map((certainty) => certainty ** 4));
 
 /** The detector cannot tell up from down, but the recogniser is much less certain of inverted text. */
@@ -35,7 +38,10 @@ async function turnUpright(ocr, photo, { boxes, angle }) {
     }));
   let lead = 0;
   for (const box of samples.slice(0, 8)) {
-    lead += legibility(await ocr.readBox(photo, box)) - legibility(await ocr.readBox(photo, upsideDown(box)));
+    const [asFound, turned] = await Promise.all(
+      [box, upsideDown(box)].map((each) => ocr.readBox(photo, each)),
+    );
+    lead += legibility(asFound) - legibility(turned);
     if (Math.abs(lead) > 10) break;
   }
   return lead >= 0 ? { boxes, angle } : { boxes: boxes.map(upsideDown), angle: angle + Math.PI };
@@ -50,29 +56,45 @@ async function readLine(ocr, photo, box) {
   return cheapest([line, await ocr.readBox(photo, box, WIDE_LOOK)], (each) => -legibility(each));
 }
 
-/** One pass over the boxes, then more over the lines that the values came from. */
-async function readPages(ocr, photo, { boxes, angle }) {
-  const lines = [];
+/** The longest go first, so that the recognisers finish together. */
+async function readLines(ocr, photo, boxes) {
+  const lines = await Promise.all(boxes.toReversed().map((box) => readLine(ocr, photo, box)));
+  return lines.filter(({ text }) => text.trim() !== '').reverse();
+}
+
+/**
+ * Long lines take the most time and are mostly ingredients and footnotes. So the short ones go first,
+ * and once they show where the table is, the long ones elsewhere are read only if it needs them.
+ */
+async function readFirstPage(ocr, photo, { boxes, angle }) {
   // Table cells are short, so it is the longest lines that a crowded photo loses.
-  for (const box of boxes.toSorted((a, b) => a.width / a.height - b.width / b.height).slice(0, MAX_LINES)) {
-    const line = await readLine(ocr, photo, box);
-    if (line.text.trim() !== '') lines.push(line);
+  let unread = boxes.toSorted((a, b) => lengthOf(a) - lengthOf(b)).slice(0, MAX_LINES);
+  const lines = [];
+  let reading = null;
+  async function readMore(isWanted) {
+    const wanted = unread.filter(isWanted);
+    if (wanted.length === 0) return;
+    unread = unread.filter((box) => !wanted.includes(box));
+    lines.push(...(await readLines(ocr, photo, wanted)));
+    reading = readTable([lines], angle);
   }
-  const sources = readTable([lines], angle)?.sources;
-  const pages = [lines];
-  for (const { zoom, ...look } of sources ? SECOND_LOOKS : []) {
-    const page = [];
-    for (const line of lines) {
-      const box = {
-        ...line.box,
-        width: line.box.width + 0.3 * line.box.height,
-        height: line.box.height / zoom,
-      };
-      page.push(sources.includes(line) ? await ocr.readBox(photo, box, look) : line);
-    }
-    pages.push(page);
-  }
-  return pages;
+  await readMore((box) => lengthOf(box) < SHORT_LINE);
+  if (reading) await readMore(isBesideTable(reading, angle));
+  if (!reading?.addsUp || reading.lacksAmount) await readMore(() => true);
+  return { lines, reading };
+}
+
+/** One pass over the boxes, then more over the lines that the values came from, unless the label confirms them. */
+async function readPages(ocr, photo, found) {
+  const { lines, reading } = await readFirstPage(ocr, photo, found);
+  if (!reading || reading.isConfirmed) return [lines];
+  const doubted = reading.addsUp ? reading.valueSources : reading.sources;
+  const readAgain = ({ box }, { zoom, ...look }) =>
+    ocr.readBox(photo, { ...box, width: box.width + 0.3 * box.height, height: box.height / zoom }, look);
+  const pages = SECOND_LOOKS.map((look) =>
+    Promise.all(lines.map((line) => (doubted.includes(line) ? readAgain(line, look) : line))),
+  );
+  return [lines, ...(await Promise.all(pages))];
 }
 
 /** Reads the text that runs in one direction, looking closer for as long as the reading is in doubt. */

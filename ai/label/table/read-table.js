@@ -1,7 +1,7 @@
 import { cheapest } from '../geometry.js';
 import { withBases } from './basis.js';
 import { createWitness } from './candidates.js';
-import { energyGap } from './checks.js';
+import { energyGap, proportionOf } from './checks.js';
 import { draftsOf } from './drafts.js';
 import { entriesByFlow, entriesByHeading } from './flow.js';
 import { entriesByGrid } from './grid.js';
@@ -44,6 +44,16 @@ function isSettled(item, table) {
   );
 }
 
+/** Whether the first two columns give every value, clearly read, in the same proportion. */
+function isPrintedTwice({ columns: [first, second] }) {
+  if (!second) return false;
+  const { agreeing, disagreeing } = proportionOf(first.values, second.values);
+  const isClear = (key) => [first, second].every(({ values }) => values[key].agreement > 0.9);
+  return disagreeing.length === 0 && agreeing.length >= 4 && agreeing.every(isClear);
+}
+
+const linesOf = (tokens) => [...new Set(tokens.map(({ line }) => line))];
+
 function readPage(lines, allLines) {
   const readingsOf = createWitness(allLines);
   const dropBetween = createDropGauge(lines);
@@ -63,7 +73,10 @@ function readPage(lines, allLines) {
       cost: table.cost + amountCost,
       addsUp: addsUp(table),
       isSettled: isSettled(item, table),
-      sources: [...new Set([...cells, ...table.rows.map(({ name }) => name)].map(({ line }) => line))],
+      isConfirmed: item.confidence === 'high' && isPrintedTwice(table),
+      lacksAmount: table.columns.some(({ basis }) => basis.kind === 'serving' && basis.unit === 'piece'),
+      valueSources: linesOf(cells),
+      sources: linesOf([...cells, ...table.rows.map(({ name }) => name)]),
     },
   ];
 }
@@ -71,7 +84,8 @@ function readPage(lines, allLines) {
 /**
  * Reads a label from `pages`: one or more OCR passes over the same photo, each a list of lines
  * `{box, text, places, certainties}`, with text running along `angle`. Every pass votes on the digits.
- * Returns `{item, addsUp, isSettled, sources}`, where `sources` are the lines that the item came from, or null.
+ * Returns null, or the `item` with how sound it is and the lines that it came from: `sources`, of which
+ * `valueSources` hold its numbers.
  */
 export function readTable(pages, angle = 0) {
   const placed = new Map([...new Set(pages.flat())].map((line) => [line, placeLine(line, angle)]));

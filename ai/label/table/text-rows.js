@@ -2,13 +2,23 @@
 export function createDropGauge(lines) {
   const guides = lines
     .flatMap((line) => line.stretches)
-    .filter((line) => line.right - line.left > 2 * line.height && Math.abs(line.slope) < 0.7);
+    .filter((line) => line.right - line.left > 2 * line.height && Math.abs(line.slope) < 0.7)
+    .map(({ left, right, x, y, height, slope }) => ({
+      left,
+      right,
+      x,
+      y,
+      height,
+      slope,
+      weight: Math.min(10, (right - left) / height) ** 2,
+    }));
   function slopeAt(x, y) {
     let [total, weights] = [0, 1e-9];
     for (const line of guides) {
       const aside = Math.max(0, line.left - x, x - line.right) + Math.abs(line.x - x) / 3;
-      const distance = Math.hypot(aside, line.y - y) / line.height;
-      const weight = Math.min(10, (line.right - line.left) / line.height) ** 2 / (2 + distance) ** 3;
+      // This runs for every pair of lines, where Math.hypot and ** cost several times as much.
+      const distance = 2 + Math.sqrt(aside * aside + (line.y - y) * (line.y - y)) / line.height;
+      const weight = line.weight / (distance * distance * distance);
       total += weight * line.slope;
       weights += weight;
     }

@@ -15,7 +15,7 @@ const INKS = [
 function toSvg({ width, height, texts, rules }, { font, ink, paper }) {
   const type = texts.map(
     ({ text, x, y, anchor, size, bold }) =>
-      `<text x="${x}" y="${y}" font-size="${size}" text-anchor="${anchor}" font-weight="${bold ? 700 : 400}">${text.replaceAll('<', '&lt;')}</text>`,
+      `<text x="${x}" y="${y}" font-size="${size}" text-anchor="${anchor}" font-weight="${bold ? 700 : 400}">${text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')}</text>`,
   );
   const lines = rules.map(
     ({ y, thickness }) => `<rect x="10" y="${y}" width="${width - 20}" height="${thickness}"/>`,
