@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import App from './App';
-import { fill, press } from './testing/app';
+import { fill, openTab, press } from './testing/app';
 import { startServer } from './testing/server';
 
 let stopServer;
@@ -31,6 +31,6 @@ test('a newcomer signs up, onboards, logs a meal, corrects it and sees the day c
   await press('Save');
 
   expect(await screen.findByText('250 of 1,920 kcal eaten')).toBeOnTheScreen();
-  await press('Diary');
+  await openTab('Diary');
   expect(await screen.findByTestId('day-kcal')).toHaveTextContent('250 / 1,920 kcal');
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import App from '../App';
 import { send } from '../src/services/server';
 import { saveProfile } from '../src/store/profile';
@@ -11,6 +12,7 @@ configure({ asyncUtilTimeout: 30_000 });
 
 export const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }));
+export const openTab = (name) => press(name, Platform.OS === 'ios' ? 'button' : 'tab');
 export const fill = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 
 /** Opens the app on Home, signed in to a new account on the running server. */

@@ -3,7 +3,7 @@ import { isRunningInExpoGo } from 'expo';
 import { Linking, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
-import { fill, openApp, press } from '../../testing/app';
+import { fill, openApp, openTab, press } from '../../testing/app';
 import { wakeApp } from '../../testing/phone/app-state';
 import { openHealthConnectSettings } from '../../testing/phone/health-connect';
 import { healthTotals, phoneHealth, resetHealth } from '../../testing/phone/health-samples';
@@ -103,7 +103,7 @@ test('acceptance 12 and R19: a swipe removes the samples, and undo restores one 
   await openHomeWithExport();
   await logBanana({ Calories: '110', Protein: '1', Carbs: '26', Fat: '0,5' });
   await expectHealth(samples);
-  await press('Diary');
+  await openTab('Diary');
   expect(await screen.findByTestId('day-kcal')).toHaveTextContent(/^110 /);
 
   swipeMealAway();

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { memoryStore } from '../../../testing/devices';
 import { anItem, editMeal, logMeal, openOffline } from '../../../testing/offline-account';
 import { wakeApp } from '../../../testing/phone/app-state';
