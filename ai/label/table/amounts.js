@@ -3,7 +3,7 @@ const UNITS = {
   kcal: 'k ?[ceo]a[l1i]?|kkal|kcl|ca[l1i]s?(?![a-z])|千卡|大卡',
   kj: 'k ?j|k[\\]li1d)u]?(?![a-z])|千焦',
   mg: 'm[gq9]|mcg|[uμ]g|毫克',
-  ml: 'm[l1i](?![a-z]{2})|毫升',
+  ml: 'm[l1](?![a-z]{2})|mi(?![a-z])|毫升',
   g: 'gram(?:me)?s?|gms?(?![a-z])|gr(?![a-z])|g|q(?![a-z])|公?克',
   oz: '(?:fl\\.? ?)?[o0]z',
   '%': '%',

@@ -28,7 +28,13 @@ const servingInProportion = (servings, { holds, ratio, error }) =>
 function findHundredColumn({ columns, rows }, { hundreds, servings, tokens, isAmerican }) {
   const top = cheapest(rows, ({ name }) => name.y).amounts[0];
   const heads = (token) => token.y < top.y + top.height && top.y - token.y < 7 * top.height;
-  const head = cheapest(hundreds.filter(heads), (token) => Math.abs(token.y - top.y));
+  // In lines. A badge beside the table may say "per 100 g" too.
+  const asideOf = (token) => Math.min(...columns.map(({ x }) => Math.abs(x - token.x))) / top.height;
+  const head = cheapest(
+    hundreds.filter(heads),
+    (token) => Math.abs(token.y - top.y) / top.height + asideOf(token),
+  );
+  const isHeadOverColumn = head && (columns.length === 1 || asideOf(head) < 4);
   const servingHead = cheapest(
     tokens.filter(
       (token) =>
@@ -56,7 +62,7 @@ function findHundredColumn({ columns, rows }, { hundreds, servings, tokens, isAm
       servings.some((serving) => serving.qty !== 100 && canHold(serving, column));
     return (
       (match ? (match.leadCost < UNLED_COST ? 4 : 2.5) : 0) +
-      (head && nearest(head) === column && !isUnderServingHead ? 2 : 0) +
+      (head && nearest(head) === column && !isUnderServingHead ? (isHeadOverColumn ? 2 : 0.4) : 0) +
       (hundreds.length > 0 && !isUnderServingHead ? 1 : 0) +
       (column === columns.at(isProteinFirst ? -1 : 0) ? 0.5 : 0) +
       (isAmerican && stated && columns.length === 1

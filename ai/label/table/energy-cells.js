@@ -36,11 +36,13 @@ function unitOf(amount, amounts, columns) {
 export function withEnergyCells({ columns, energy }) {
   const amounts = energy?.amounts ?? [];
   const columnXs = columns.map(({ x }) => x);
+  // Running text wraps to the left of the name, and then the order of reading is that of the columns.
+  const isTabular = columns.length > 1 && amounts.every(({ x }) => x > energy.name.left);
   const [kj, kcal] = ['kj', 'kcal'].map((unit) =>
     spread(
       amounts
         .filter((amount) => unitOf(amount, amounts, columns) === unit)
-        .sort((a, b) => (columns.length > 1 ? a.x - b.x : 0)),
+        .sort((a, b) => (isTabular ? a.x - b.x : 0)),
       columnXs,
     ),
   );

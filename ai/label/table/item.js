@@ -55,9 +55,13 @@ function describeColumn(column, index, table) {
   ];
   // A value that the label prints only once must have been read beyond doubt every time.
   const isProven = (key) =>
-    proportions.some(({ agreeing }) => agreeing.includes(key)) || (values[key].agreement > 0.95 && gap < 0.6);
+    proportions.some(({ agreeing }) => agreeing.includes(key)) || values[key].agreement > 0.95;
   const isChecked =
-    doubtful.length === 0 && gap <= 1 && table.layoutCost < 2 && [energyKey, ...macroRows].every(isProven);
+    doubtful.length === 0 &&
+    gap < 0.6 &&
+    !table.hasRival &&
+    table.layoutCost < 2 &&
+    [energyKey, ...macroRows].every(isProven);
   const notes = [
     ...(kcalFromKj ? [`Calories converted from ${formatNumber(values.kj.value, 1)} kJ.`] : []),
     ...macroRows
@@ -90,6 +94,7 @@ export function describeTable(table) {
       const rank =
         (kind === 'serving' ? (unit === 'piece' ? 2 : 0) : kind === 'hundred' ? 0.9 : 12) +
         described.doubtful.length +
+        (described.doubtful.includes('qty') ? 0.5 : 0) +
         2 * unreadCount(described) +
         (described.confidence === 'low' ? 0.5 : 0) +
         0.15 * column.cost;

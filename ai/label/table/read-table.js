@@ -10,8 +10,18 @@ import { entriesByOrder } from './row-order.js';
 import { solveDraft } from './solve.js';
 import { createDropGauge, textRows } from './text-rows.js';
 import { placeLine } from './tokens.js';
+import { macroRows } from './vocabulary.js';
 
 const addsUp = (table) => table.columns.some(({ values }) => (energyGap(values) ?? Infinity) <= 1);
+
+/** Whether two tables give some macro no amount in common. */
+const pairsOtherwise = (a, b) =>
+  macroRows.some((key) => {
+    const [ours, theirs] = [a, b].map(({ columns }) =>
+      columns.flatMap(({ values }) => values[key]?.value ?? []),
+    );
+    return !ours.some((value) => theirs.includes(value));
+  });
 
 /** Tries each way of pairing names with amounts, and keeps the table that agrees with itself best. */
 function bestTable(lines, rows, dropBetween, readingsOf) {
@@ -33,7 +43,9 @@ function bestTable(lines, rows, dropBetween, readingsOf) {
     )
     .map((draft) => solveDraft(draft, readingsOf))
     .filter((table) => addsUp(table) || !table.rows.some((row) => row.isInferred));
-  return cheapest(tables, ({ cost }) => cost);
+  const best = cheapest(tables, ({ cost }) => cost);
+  const isRival = (table) => table.cost < best.cost + 0.5 && pairsOtherwise(table, best);
+  return best && { ...best, hasRival: tables.some(isRival) };
 }
 
 /** Whether a closer look has little to add. A counted serving has no weight to find. */

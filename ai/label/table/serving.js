@@ -16,7 +16,9 @@ function metricUnitOf(readings) {
   const [{ unit: own, digits, before, after }] = readings;
   return (
     unit ??
-    (own === null && /\d9$/.test(digits) && (/\( ?$/.test(before) || /^\W*$|^ ?\)/.test(after)) ? 'g' : null)
+    (own === null && /\d9$/.test(digits) && (/\( ?$/.test(before) || /^\W*$|^ ?[()]/.test(after))
+      ? 'g'
+      : null)
   );
 }
 

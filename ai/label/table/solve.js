@@ -29,7 +29,7 @@ function costOf(values, percents) {
     sum(MAIN_CELLS.map((key) => values[key]?.cost ?? 0)) +
     (kcalOf(values) === null ? 4 : 0) +
     4 * macroRows.filter((key) => !values[key]).length +
-    (gaps.length === 0 ? 3 : gap <= 1 ? 0.7 * gap : Math.min(6, 0.7 + 2.5 * Math.log(gap) + 0.5)) +
+    (gaps.length === 0 ? 3 : gap <= 1 ? 1.2 * gap : Math.min(6, 1.5 + 2.5 * Math.log(gap))) +
     (agree === null ? 0 : agree ? -1 : 2.5) +
     1.5 * (exceeds(values.saturates, values.fat) + exceeds(values.sugars, values.carb)) -
     0.7 * macroRows.filter((key) => values[key] && percentAgrees(key, values[key], percents[key])).length
