@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { isRunningInExpoGo } from 'expo';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Switch } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { fill, openApp, openTab, press } from '../../testing/app';
@@ -27,7 +27,8 @@ beforeEach(() => {
   resetAlerts();
 });
 
-const toggle = (name) => screen.getByRole('switch', { name });
+// The testing library does not know Android's native switch, so both are found by their component.
+const toggle = (name) => screen.UNSAFE_getAllByType(Switch).find(({ props }) => props['aria-label'] === name);
 const expectHealth = (totals) => waitFor(() => expect(healthTotals()).toEqual(totals));
 
 async function openSettings() {
@@ -37,8 +38,8 @@ async function openSettings() {
 }
 
 async function flip(name) {
-  fireEvent(toggle(name), 'valueChange', !toggle(name).props.value);
-  await waitFor(() => expect(toggle(name).parent.props.disabled).toBeFalsy());
+  const { value, onValueChange } = toggle(name).props;
+  await act(() => onValueChange(!value));
 }
 
 async function openHomeWithExport() {
@@ -130,7 +131,7 @@ test.each([
   arrange();
   await openSettings();
   expect(await screen.findByText(reason, { exact: false })).toBeOnTheScreen();
-  expect(toggle('Health export').parent.props.disabled).toBe(true);
+  expect(toggle('Health export').props.disabled).toBe(true);
 });
 
 test('a denied reminder returns to off and says how to allow it', async () => {
