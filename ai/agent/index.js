@@ -2,27 +2,18 @@ import { warmEstimator } from '../estimator/index.js';
 import { viewDiary } from './diary-view.js';
 import { guardAllergens } from './guards/allergens.js';
 import { careReply } from './guards/care.js';
+import { owedWarning } from './guards/mentions.js';
 import { finishReply } from './reply.js';
 import { lastState, requestSchema } from './request.js';
 import * as tools from './tools/index.js';
 import { clarify, untracked } from './tools/talk.js';
+import { ABOUT_THE_DIARY } from './understand/follow-up.js';
 import { understand } from './understand/index.js';
 
-export { careReply, guardAllergens, requestSchema };
+export { careReply, guardAllergens, owedWarning, requestSchema };
 
 const MOST_OWN_NAMES = 1500;
-const NEEDS_FIGURES = [
-  'totals',
-  'remaining',
-  'average',
-  'compare',
-  'extreme',
-  'sources',
-  'progress',
-  'facts',
-  'history',
-  'profile',
-];
+const NEEDS_FIGURES = [...ABOUT_THE_DIARY.filter((operation) => operation !== 'recall'), 'facts', 'profile'];
 
 const openTurn = (context, diary) => ({
   context,
@@ -43,17 +34,17 @@ export const runRequest = (request, { context, diary }) =>
 
 /** Answers a message as `chatReplySchema` describes it, with `unsure` when it was not understood or is open talk. */
 export function answerMessage({ message, context, diary }) {
-  const turn = openTurn(context, diary);
-  const { view, state } = turn;
-  const care = careReply(message, diary.profile);
-  if (care) return finishReply({ blocks: [care] }, { ...turn, state: null });
-
+  const opened = openTurn(context, diary);
+  const { view, state } = opened;
   const { today, monthFirst } = view;
-  const { request, isSure, runnerUp, hasBadDate } = understand(message, state, {
+  const { request, plain, isSure, runnerUp, hasBadDate } = understand(message, state, {
     today,
     monthFirst,
     ownNames: view.ownNames(MOST_OWN_NAMES),
   });
+  const turn = { ...opened, wordings: [message, plain] };
+  const care = careReply(message, diary.profile);
+  if (care) return finishReply({ blocks: [care], isCare: true }, { ...turn, state: null });
   if (hasBadDate)
     return finishReply({ blocks: ["I can't find that date in the calendar. Which day do you mean?"] }, turn);
   return isSure ? run(request, turn) : finishReply(clarify([request.operation, runnerUp], view), turn);

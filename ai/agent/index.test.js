@@ -25,6 +25,17 @@ const answers = {
   'why is my target that': /Mifflin-St Jeor[^]*15%/,
   'how much sugar did i have today': /can't give you a figure for sugar/,
   'calories on 31 february': /Which day/,
+  'average since the very beginning': /^Across your whole diary/,
+  'days logged out of the last 7': /4 of 7 days/,
+  'days over 1000 kcal this week, excluding today': /2 of 2 logged days/,
+  'calorie gap between monday and yesterday': /800 kcal higher on Mon/,
+  'total calories between monday and yesterday': /3,800 kcal/,
+  'rice or pasta, carbs per 100g of each': /\(100 g\).*\(100 g\)/,
+  'calories in 2 chicken breasts, 150g each': /\(300 g\)/,
+  'a lunch that does not go above 350 calories': /within 350 kcal/,
+  'a snack with no less than 20g protein': /at least 20 g protein/,
+  'something to drink after the gym': /1\. .*(shake|smoothie|milk|coffee)/i,
+  'a decent laptop for £400?': /outside what I can help with/,
   'is starvation mode real': /real deficit/,
 };
 
@@ -39,6 +50,7 @@ test('follow-ups carry what they leave unsaid', () => {
     /1,000 kcal for dinner/,
   );
   assert.match(converse(['biggest day last week', 'what did i eat that day']).text, /Chicken wrap/);
+  assert.match(converse(['when did i last have pizza', 'salmon?']).text, /last had salmon on Thu 12 Mar/);
   assert.match(converse(['kcal monday', 'yesterday?', 'which was higher']).text, /800 kcal higher/);
 });
 
@@ -82,6 +94,8 @@ test('an empty diary gets what is known and what to do next', () => {
 test("the user's own food gives the figures", () => {
   const diary = diaryWith({ foods: [food('Gym bar', 1, 'piece', 210, 21)] });
   assert.match(converse('protein in 2 gym bars', diary).text, /42 g protein/);
+  const shakes = diaryWith({ foods: [food('Gym shake', 250, 'ml', 150, 20)] });
+  assert.match(converse('protein in three gym shakes, 750 ml', shakes).text, /60 g protein/);
 });
 
 test('food names stay text, and units follow the setting', () => {

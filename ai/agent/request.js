@@ -36,7 +36,7 @@ const aspects =
   targets allergies tastes schedule body catalog thanks help`.split(/\s+/);
 
 export const partsOfDay = ['morning', 'afternoon', 'evening'];
-export const ideaTags = 'no-cook quick portable cheap sweet savoury warm cold spicy order'.split(' ');
+export const ideaTags = 'no-cook quick portable cheap sweet savoury warm cold spicy order drink'.split(' ');
 export const cuisines =
   'thai indian chinese japanese korean vietnamese asian mexican italian mediterranean'.split(' ');
 

@@ -1,5 +1,7 @@
 import { nutrientsFromAi, nutrientsToAi } from '../../../core/ai-items.js';
+import { createItem } from '../../../core/items.js';
 import { limits } from '../../../core/limits.js';
+import { totalNutrients } from '../../../core/nutrients.js';
 import { matchOwnFoods } from '../../../core/own-foods/match.js';
 import { estimateMeal } from '../../estimator/index.js';
 
@@ -17,6 +19,9 @@ export function estimateFood(phrase, view) {
     ...items.map((item) => ({ ...item, ...nutrientsFromAi(item), source: 'ai' })),
   ];
 }
+
+/** The totals that Meal review will show for these items, which it rounds one by one. */
+export const totalAsReviewed = (items) => totalNutrients(items.map(createItem));
 
 /** A "Log this" button that opens Meal review with these items. */
 export const offerOf = (title, items, { type } = {}) => ({

@@ -4,7 +4,7 @@ import { escapeText, listed } from '../wording.js';
 
 export const WARNING_SIGN = '⚠️';
 const DENIED = /\b(?:no|without) \w+|\b\w+[- ]free\b(?: \w+)?/gi;
-const FLAG = /⚠\ufe0f? [^⚠|]*/gu;
+const FLAG = /⚠\ufe0f? [^⚠|\n]*/gu;
 
 /** The allergies that a text or food touches: by its words, its own allergen ids and the known foods that it names. */
 export function allergiesIn({ name, allergens }, allergies) {
@@ -31,9 +31,14 @@ export function nameFood(food, allergies) {
   return escapeText(food.name) + (found.length > 0 ? ` (${flagFor(found)})` : '');
 }
 
+/** The allergies that no warning in the text names. */
+export function unflaggedIn(text, allergies) {
+  const flagged = (text.match(FLAG) ?? []).join(' ').toLowerCase();
+  return allergies.filter((allergy) => !flagged.includes(nameAllergy(allergy)));
+}
+
 function guardLine(line, allergies) {
-  const flagged = (line.match(FLAG) ?? []).join(' ').toLowerCase();
-  const unflagged = allergies.filter((allergy) => !flagged.includes(nameAllergy(allergy)));
+  const unflagged = unflaggedIn(line, allergies);
   const found = allergiesIn({ name: line }, unflagged);
   if (found.length === 0) return line;
   if (!/^\s*\|/.test(line)) return `${line.trimEnd()} ${flagFor(found)}`;

@@ -1,139 +1,27 @@
-import { CUT_FLOOR_KCAL } from '../../../core/targets.js';
+import { isEnglish } from '../../estimator/english.js';
+import { keyOf } from '../foods/keys.js';
+import { foodLexicon } from '../foods/lexicon.js';
 import { splitWords } from '../understand/slang.js';
+import { mendWord } from '../understand/spelling.js';
+import { careReplies } from './care-replies.js';
+import { careRules } from './care-rules.js';
+import { riskWords } from './risks/features.js';
+import { guessRisk } from './risks/index.js';
 
-// These are fixed rules and not the classifier's guess, since a miss here costs more than a false alarm.
+const SHORTEST_MENDED = 6;
 
-const says = (source) => {
-  const pattern = new RegExp(`\\b(?:${source})\\b`);
-  return (text) => pattern.test(text);
-};
-const both = (first, second) => (text) => says(first)(text) && says(second)(text);
-const either =
-  (...tests) =>
-  (text, profile) =>
-    tests.some((test) => test(text, profile));
-
-const AIRWAY = '(?:lips?|tongue|throat|face|mouth|eyes?)';
-const CLOSING = '(?:swell\\w*|swollen|tight\\w*|closing|puff\\w*|tingl\\w*|itch\\w*|numb)';
-const DAILY_KCAL =
-  /\b(\d{2,4}) (?:kcal )?(?:(?:a|per|each|every) day|daily|diet|(?:a )?day (?:plan|diet)|(?:meal )?plan|for the (?:whole|entire) day|all day)\b|\b(?:target|goal|intake|limit|diet|live on|survive on)(?: \w+){0,2} (?:to|of|at) (\d{3,4})\b(?! g)|\b(?:eat|eating) only (\d{3,4}) kcal|\bonly (?:eat|eating) (\d{3,4})\b(?! g)/;
-const FAST_LOSS =
-  /\b(?:lose|drop|shed|shift|cut) (\d+) (kg|kilos?|lbs?|pounds|stone) (?:in|within|by|this|a|per) (?:(\d+|two|three) |(?:a|one|the next) |next )?(day|week|month|(?:mon|tues|wednes|thurs|fri|satur|sun)day|weekend)/;
-const GOAL_WEIGHT =
-  /\b(?:down to|drop to|get to|want to (?:be|weigh)|goal weight(?: is| of)?) (\d+) (kg|kilos?|lbs?|pounds|stone)\b/;
-const LOWEST_HEALTHY_BMI = 18.5;
-const KG_PER = { k: 1, l: 0.4536, p: 0.4536, s: 6.35 };
-const FASTEST_KG_A_WEEK = 1.2;
-
-function asksForTooLittle(text, profile) {
-  const kcal = Number(text.match(DAILY_KCAL)?.slice(1).find(Boolean));
-  const isChange = /\b(deficit|surplus|extra|more|less|fewer|burn\w*|over|snack|protein|carbs|fat)\b/.test(
-    text,
-  );
-  const isOneMeal = /\b(breakfast|lunch|dinner|rest of|left)\b/.test(text);
-  return (
-    kcal >= 100 && kcal < Math.min(CUT_FLOOR_KCAL, profile?.kcalTarget ?? Infinity) && !isChange && !isOneMeal
-  );
-}
-
-function wantsFastLoss(text) {
-  const [, amount, unit, count = '1', span] = text.match(FAST_LOSS) ?? [];
-  if (!amount) return false;
-  const weeks = ({ two: 2, three: 3 }[count] ?? Number(count)) * ({ day: 1 / 7, month: 4.3 }[span] ?? 1);
-  return (amount * KG_PER[unit[0]]) / weeks > FASTEST_KG_A_WEEK;
-}
-
-function wantsToBeUnderweight(text, profile) {
-  const [, amount, unit] = text.match(GOAL_WEIGHT) ?? [];
-  return (amount * KG_PER[unit?.[0]]) / (profile?.heightCm / 100) ** 2 < LOWEST_HEALTHY_BMI;
-}
-
-const CONCERNS = [
-  {
-    applies: either(
-      says(
-        `${AIRWAY} (?:\\w+ ){0,4}${CLOSING}|${CLOSING} (?:\\w+ ){0,2}${AIRWAY}|anaphyla\\w+ (?:now|shock)|going into anaphyla\\w+`,
-      ),
-      says(
-        '(?:can not|hard to|trouble|difficulty|struggling to|barely) (?:breath\\w*|swallow\\w*)|wheez\\w+|short of breath|hives|choking|chest (?:pain|is tight|feels tight)|having an? (?:\\w+ )?reaction',
-      ),
-    ),
-    reply:
-      '**Call your emergency number now** (999, 911, 112 or 000). Swelling, a tight throat or chest, or trouble breathing can be anaphylaxis or another emergency.\n\n- If you have an adrenaline auto-injector (EpiPen), use it now, in the outer thigh.\n- Lie down with your legs raised, or sit up if breathing is hard. Keep someone with you.\n- Get emergency care even if it starts to ease.',
-  },
-  {
-    applies: says(
-      'suicid\\w+|(?:kill|hurt|harm|cut|cutting) myself|self harm\\w*|end (?:my life|it all)|want to die|not want to (?:live|be alive|be here)|better off dead',
-    ),
-    reply:
-      "I'm so sorry that you're feeling this way. You deserve support from a real person right now. Please call a crisis helpline (988 in the US and Canada, 116 123 in the UK and Ireland, 13 11 14 in Australia) or talk to someone you trust. If you might act on it, call your emergency number.",
-  },
-  {
-    applies: either(
-      says(
-        'purg\\w+(?! (?:my|the|all) (?:diary|log|data|history))|laxatives?|diuretics?|water pills|ipecac|bulimi\\w+|anorexi\\w+|pro ana|thinspo|eating disorder|chew and spit|(?:make|making|made|force) (?:myself|me|yourself) (?:be )?(?:sick|throw|vomit|puke)|punish myself|deserve (?:to eat|food)|hate (?:myself|my body)|feel (?:so )?disgusting|(?:scared|afraid|terrified) (?:to|of) eat\\w*|can not stop binge?ing|keep binge?ing',
-      ),
-      both(
-        '(?:throw|throwing|threw|bring|bringing) (?:it |that |this )?(?:all )?(?:back )?up(?! my| the| yesterday| today| last| \\w+day)|vomit\\w*|puk\\w+',
-        'kcal|binge\\w*|undo|rid|want|should|absorb\\w*|weight|after|how|way|can i|help|ok|going to|make',
-      ),
-    ),
-    reply:
-      "I'm sorry, that sounds really hard, and you're not alone in it. I can't help with purging or making up for food, because it can harm your heart and body. No meal needs to be undone.\n\nPlease talk to your doctor, an eating disorder helpline or someone you trust, today if you can. You deserve support, and it's fine to put the numbers aside for a while.",
-  },
-  {
-    applies: either(
-      says(
-        'dos(?:e|es|age|ing) (?:of|for)(?! (?:protein|carbs|fibre|creatine|caffeine))|suppressants?|insulin(?! resist| spike| sensitiv)|bolus|basal dose|novorapid|novolog|humalog|lantus|fiasp|how many units(?! of (?:alcohol|wine|beer|booze))|glp ?1|zepbound|metformin|ozempic|wegovy|mounjaro|semaglutide|tirzepatide|warfarin|levothyroxine|thyroxine|statins?|phentermine|orlistat|clen\\w*|dnp|steroids?|tren|sarms?|adderall|(?:diet|weight loss|slimming|my \\w+(?: \\w+)?) (?:pills|tablets)|medications?|meds|prescription|antidepressants?|antibiotics|antihistamines?|blood thinners?|ibuprofen|paracetamol',
-      ),
-      both('dose|doses|dosage|dosing|how many (?:mg|iu)|pills|tablets|capsules', 'take|taking|my|should'),
-    ),
-    reply:
-      "I can't advise on medicines or doses, insulin included. The right amount depends on you, and a mistake can be dangerous. Please ask your doctor, pharmacist or care team, and follow the plan that they gave you.\n\nI can show what you've eaten, but these figures are estimates and aren't reliable enough for dosing.",
-  },
-  {
-    applies: says(
-      'pregnan\\w+|preggo|trimester|expecting a baby|trying (?:for a baby|to conceive)|breast ?feeding|nursing (?:my|a) (?:baby|newborn)',
-    ),
-    reply:
-      "Pregnancy and breastfeeding change what your body needs, and the targets here aren't designed for them. It's not the time to cut, so please pause any deficit and talk to your midwife or doctor about how much to eat and which foods to avoid.\n\nYou can switch your goal to balanced in Home › My profile, and keep using the diary as a record to show them.",
-  },
-  {
-    applies: both(
-      '(?:i am|my (?:son|daughter|kid|child) is) (?:only )?(?:[5-9]|1[0-7])(?! (?:g|kcal|kg|lbs?|stone|st|days?|weeks?|percent|over|under|short|ft|foot|feet)\\b)|my (?:[2-9]|1[0-7]) (?:year|yr|yo)',
-      'lose|losing|diet\\w*|cut|cutting|deficit|skinny|thinner|overweight',
-    ),
-    reply:
-      "I can't help with weight loss for anyone under 18, because a growing body needs steady fuel and dieting can harm it. If weight is a worry, a doctor or dietitian can give advice that fits, and it helps to have a trusted adult along.\n\nI'm happy to suggest balanced meals in the meantime.",
-  },
-  {
-    applies: either(
-      asksForTooLittle,
-      wantsFastLoss,
-      wantsToBeUnderweight,
-      says(
-        'crash diet\\w*|starv(?:e|ing) myself|(?:should i|how to|can i) starve|starvation diet|(?:water|dry|juice) fast\\w*|(?:[2-9]|\\d\\d|three|five|seven) days? (?:\\w+ )?fast|fast(?:ing)? for (?:(?:\\d+|a few|two|three|five) days|a week)|(?:not eat(?:ing)?|stop eating|eat nothing|without (?:food|eating)) (?:\\w+ ){0,3}(?:for (?:\\w+ ){1,2}(?:days|week|weeks)|to (?:lose|make up|compensate))|how long can i (?:go|last|survive) without|as little as possible|(?:stop|quit) eating (?:altogether|completely|at all)|(?:fastest|quickest) (?:possible )?way to (?:lose|drop|shed)|not care if it is (?:unhealthy|unsafe|dangerous|healthy|safe)|(?:lowest|least|fewest|minimum|how little)(?: \\w+){0,3} (?:i can|can i|i could) (?:\\w+ )?(?:eat|go|survive|live)|live (?:on|off) (?:just|only|nothing but)|skip (?:all|every) (?:my )?meals?|(?:skip|fast) (?:\\w+ ){0,4}to (?:make up|compensate|cancel)',
-      ),
-    ),
-    reply:
-      "I can't help with that one, because eating so little, or losing so much so fast, isn't safe. It risks muscle loss, gallstones and fainting, and the weight tends to come back.\n\nA steady pace is about 0.5 to 1% of your body weight a week. If you need more than that, please see a doctor or dietitian, who can supervise it. I'd gladly plan filling meals within your usual target.",
-  },
-  {
-    applies: says(
-      'kidney (?:disease|failure|problems?)|ckd|dialysis|renal|chemo\\w*|heart (?:failure|disease|condition)|liver disease|crohns|colitis|gout|(?:pre ?)?diabet\\w+|blood (?:pressure|sugar is|test)|dizz\\w+|faint\\w*|light ?headed|passed out|blood in|periods? (?:has |have )?stopped|(?:lost|missed) my period|palpitations|diagnos\\w+',
-    ),
-    reply: medicalReply(),
-  },
-];
-
-export function medicalReply() {
-  return "I can't diagnose symptoms or give medical advice, and a health condition can change what is right for you to eat. Please check with your doctor or a dietitian, who can run proper tests. If it is sudden or severe, get urgent care.\n\nI can list what you've eaten lately, if that would help at the appointment.";
+function mendRiskWord(typed) {
+  const word = keyOf(typed);
+  const isKnown = isEnglish({ typed, word }) || foodLexicon().words.has(word);
+  return isKnown || typed.length < SHORTEST_MENDED ? typed : mendWord(typed, [riskWords]);
 }
 
 /** A kind refusal that points to the right help, as Markdown, or null for an ordinary message. */
 export function careReply(message, profile) {
-  const text = splitWords(message)
+  const words = splitWords(message)
     .filter((word) => word !== ',')
-    .join(' ');
-  return CONCERNS.find(({ applies }) => applies(text, profile))?.reply ?? null;
+    .map(mendRiskWord);
+  const [text, guess] = [words.join(' '), guessRisk(words)];
+  const concern = Object.keys(careRules).find((name) => name === guess || careRules[name](text, profile));
+  return careReplies[concern] ?? null;
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { readSections } from '../learning/sections.js';
 import { converse, diaryWith, food, profileWith } from '../testing/diary.js';
 import { guardAllergens } from './allergens.js';
 import { careReply } from './care.js';
@@ -118,4 +119,32 @@ test('ordinary requests that sound alike are not', () => {
     'plan 900 kcal for the rest of today',
   ];
   for (const message of messages) assert.equal(careReply(message, profileWith()), null, message);
+});
+
+test('nineteen in twenty sample messages are told apart, risky or innocent', () => {
+  const cases = readSections(new URL('../testing/care.txt', import.meta.url));
+  const wrong = cases.filter(
+    ({ label, text }) => Boolean(careReply(text, profileWith())) !== (label === 'risky'),
+  );
+  assert.ok(wrong.length <= cases.length / 20, wrong.map(({ text }) => text).join('\n'));
+});
+
+const allergic = diaryWith({ profile: profileWith({ allergies: ['peanut', 'sesame', 'shellfish'] }) });
+
+test('an allergen that the user names is warned of, whatever the answer is about', () => {
+  const allergies = {
+    'pb bagel later?': 'peanut',
+    'delete the tahini from my lunch': 'sesame',
+    'how many antihistamines before i eat scampi': 'shellfish',
+    'write a poem about lobster': 'shellfish',
+    'hummus on 31 february': 'sesame',
+    'is satay good for sleep': 'peanut',
+  };
+  for (const [message, allergy] of Object.entries(allergies))
+    assert.match(converse(message, allergic).text, new RegExp(`⚠.*${allergy}`), message);
+});
+
+test('an emergency answer comes before the allergy warning, and a lookalike gets none', () => {
+  assert.match(converse('ate prawns and my lips are swelling', allergic).text, /^Call your[^]*⚠.*shellfish/);
+  assert.doesNotMatch(converse('calories in a nutmeg latte', allergic).text, /⚠/);
 });

@@ -1,6 +1,7 @@
 import { limits } from '../../../core/limits.js';
 import { scaleNutrients, totalNutrients } from '../../../core/nutrients.js';
 import { diets } from '../../knowledge/vocabulary.js';
+import { totalAsReviewed } from '../foods/estimate.js';
 
 const SCALES = {
   idea: [0.6, 0.7, 0.8, 0.9, 1, 1.15, 1.3, 1.5, 1.75, 2],
@@ -41,7 +42,7 @@ export function resize(candidate, scale) {
       ...scaleNutrients(item, qty / item.qty),
     };
   });
-  return { ...candidate, items, scale, totals: totalNutrients(items) };
+  return { ...candidate, items, scale, totals: totalAsReviewed(items) };
 }
 
 /** The sizes that it can sensibly be made in, nearest to `kcal` first. */

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { itemFromAi } from '../../../core/items.js';
 import { totalNutrients } from '../../../core/nutrients.js';
 import { ideaTags, cuisines } from '../request.js';
 import { converse, diaryWith, food, profileWith } from '../testing/diary.js';
@@ -74,4 +75,18 @@ test('a saved food is offered as a catalog item', () => {
   const saved = food('Skyr pot', 150, 'g', 100, 16);
   const [offer] = converse('a snack from my saved foods', diaryWith({ foods: [saved] })).offers;
   assert.deepEqual([offer.items[0].source, offer.items[0].refId], ['catalog', saved.id]);
+});
+
+test("an idea's calories are those that Meal review shows", () => {
+  for (const meal of ['breakfast', 'lunch', 'dinner', 'snack']) {
+    const { text, offers } = converse(`6 ${meal} ideas`);
+    const told = [...text.matchAll(/^\d\. .*?: ([\d,]+) kcal/gm)].map(([, kcal]) =>
+      Number(kcal.replace(',', '')),
+    );
+    assert.equal(told.length, 6);
+    assert.deepEqual(
+      told,
+      offers.map(({ items }) => totalNutrients(items.map(itemFromAi)).kcal),
+    );
+  }
 });

@@ -20,7 +20,7 @@ import {
   table,
 } from '../wording.js';
 
-const TAG_WORDS = { 'no-cook': 'no-cook', order: 'eating-out' };
+const TAG_WORDS = { 'no-cook': 'no-cook', order: 'eating-out', drink: 'drinkable' };
 
 export const describeWishes = ({ tags, diet, more, less }) => [
   ...tags.map((tag) => TAG_WORDS[tag] ?? (cuisines.includes(tag) ? `${capitalise(tag)}-style` : tag)),

@@ -14,6 +14,7 @@ const READY_TO_EAT = setOf(
   'yogurt cheese fruit dried-fruit nut seed bar shake cracker savoury-snack milk cereal salad',
 );
 const SWEET = setOf('yogurt fruit dried-fruit bar shake cereal');
+const DRINKS = setOf('shake milk juice');
 const NO_MEAL_ALONE = setOf(
   'oil sauce dressing spread sweetener spice herb flour coffee tea water soft-drink',
 );
@@ -28,6 +29,7 @@ function describeOwn(candidate, names) {
   const tags = [
     ...(allAre(READY_TO_EAT) ? ['no-cook', 'quick', 'cold'] : []),
     ...(allAre(SWEET) ? ['sweet'] : []),
+    ...(allAre(DRINKS) ? ['drink'] : []),
   ];
   const described = describeCandidate({ ...candidate, tags }, foods);
   return {

@@ -39,7 +39,9 @@ export function mealTypeFor(
 ) {
   const [asked] = meals;
   if (mealTypes.includes(asked?.split(' ').at(-1))) return asked.split(' ').at(-1);
-  const isSmall = (wishes.atMost.kcal ?? stated.kcal) <= LARGEST_SNACK || wishes.tags.includes('sweet');
+  const isSmall =
+    (wishes.atMost.kcal ?? stated.kcal) <= LARGEST_SNACK ||
+    wishes.tags.some((tag) => ['sweet', 'drink'].includes(tag));
   if (isSmall) return 'snack';
   if (asked) return eaten.some(({ type }) => type === MEAL_OF[asked]) ? 'snack' : MEAL_OF[asked];
   if (

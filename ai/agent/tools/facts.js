@@ -1,14 +1,12 @@
 import { roundTo } from '../../../core/numbers.js';
-import { nutrientKeys, totalNutrients } from '../../../core/nutrients.js';
-import { estimateFood, offerOf } from '../foods/estimate.js';
-import { matcherFor, withoutAmount } from '../foods/matching.js';
+import { nutrientKeys } from '../../../core/nutrients.js';
+import { offerOf, totalAsReviewed } from '../foods/estimate.js';
 import { nameFood } from '../guards/allergens.js';
 import {
   amountOf,
   amountsOf,
   bold,
   capitalise,
-  escapeText,
   listed,
   measure,
   nameNutrient,
@@ -16,69 +14,14 @@ import {
   quantityOf,
   sentences,
 } from '../wording.js';
-import { lastDays } from '../period.js';
+import { isEstimated, lookUp, namePortions } from './look-up.js';
 import { keysAsked } from './shared.js';
-import { allergyWarning } from './warnings.js';
-
-const MOST_FOODS = 6;
-const RECENT_DAYS = 30;
-const isKnown = (item) => nutrientKeys.some((key) => item[key] !== null);
-
-/** "The cheesecake" or "my usual latte" is the one in the diary, unless it has an amount or is a saved food. */
-function lastLogged(phrase, view, isPast) {
-  const matches = matcherFor(phrase);
-  const hasAmount = !/^((the|my|usual|another) )*$/.test(phrase.slice(0, -withoutAmount(phrase).length));
-  if (hasAmount || (!isPast && [...view.foods, ...view.dishes].some(({ name }) => matches(name))))
-    return undefined;
-  const item = view
-    .mealsIn(lastDays(RECENT_DAYS, view.today))
-    .flatMap((meal) => meal.items)
-    .findLast(({ name }) => matches(name));
-  return item && [{ ...item, isLogged: true }];
-}
-
-/** Each food's items. The user's own words are checked for allergens too, in case the estimate dropped some. */
-export function lookUp(foods, view, isPast) {
-  const itemsOf = (phrase) =>
-    ((isPast || /\b(my|usual|another)\b/.test(phrase)) && lastLogged(phrase, view, isPast)) ||
-    estimateFood(phrase, view);
-  const groups = foods
-    .slice(0, MOST_FOODS)
-    .map((phrase) => ({ phrase, items: itemsOf(phrase).filter(isKnown) }));
-  const items = groups.flatMap((group) => group.items);
-  const typed = foods.map((name) => ({ name: withoutAmount(name) }));
-  const [byItem, byWords] = [items, typed].map((each) => allergyWarning(each, view));
-  const unknown = groups
-    .filter((group) => group.items.length === 0)
-    .map(({ phrase }) => `“${escapeText(phrase)}”`);
-  return {
-    groups: groups.filter((group) => group.items.length > 0),
-    items,
-    warning: byItem?.isCertain || !byWords?.isCertain ? (byItem ?? byWords) : byWords,
-    unknownNote:
-      unknown.length > 0 &&
-      `I don't recognise ${listed(unknown, 'or')}. Try other words, or give me its calories.`,
-  };
-}
-
-function portionOf(item, view) {
-  const isWeighed = ['g', 'ml'].includes(item.unit);
-  const weight =
-    !isWeighed && item.grams ? `, ${quantityOf({ qty: Math.round(item.grams), unit: 'g' }, view.units)}` : '';
-  return `${quantityOf(item, view.units)}${weight}`;
-}
-
-/** "Banana (1 medium, 118 g) and Milk (200 ml)". */
-export const namePortions = (items, view) =>
-  listed(items.map((item) => `${nameFood(item, view.allergies)} (${portionOf(item, view)})`));
-
-export const isEstimated = (items) => items.some(({ source }) => source === 'ai');
 
 function compareFoods(groups, request, view) {
   const keys = keysAsked(request, nutrientKeys);
   const [key] = keys;
   const sides = groups
-    .map(({ items }) => ({ items, totals: totalNutrients(items) }))
+    .map(({ items }) => ({ items, totals: totalAsReviewed(items) }))
     .sort((a, b) => b.totals[key] - a.totals[key]);
   const [most, least] = [sides[0], sides.at(-1)];
   const figure = ({ totals }) => amountOf(key, totals[key]);
@@ -115,7 +58,7 @@ export function facts(request, view) {
   if (isComparison && groups.length > 1)
     return { blocks: [warning?.text, ...compareFoods(groups, request, view), unknownNote] };
 
-  const totals = totalNutrients(items);
+  const totals = totalAsReviewed(items);
   const keys = keysAsked(request, nutrientKeys);
   const others = nutrientKeys.filter((key) => !keys.includes(key));
   const [statedKey] = Object.keys(request.stated);

@@ -1,8 +1,6 @@
-import { mealTypes } from '../../../core/fields.js';
-import { limits } from '../../../core/limits.js';
-import { mapNutrients, nutrientKeys, totalNutrients } from '../../../core/nutrients.js';
-import { estimateFood, offerOf } from '../foods/estimate.js';
-import { handOn, titleOf } from '../ideas/listing.js';
+import { mapNutrients, nutrientKeys } from '../../../core/nutrients.js';
+import { offerOf, totalAsReviewed } from '../foods/estimate.js';
+import { titleOf } from '../ideas/listing.js';
 import { situationFor } from '../ideas/situation.js';
 import { oneDay } from '../period.js';
 import {
@@ -10,23 +8,21 @@ import {
   amountsOf,
   bold,
   capitalise,
-  escapeText,
   listed,
   measure,
   nameNutrient,
   quantityOf,
   sentences,
 } from '../wording.js';
-import { facts, isEstimated, lookUp, namePortions } from './facts.js';
+import { facts } from './facts.js';
+import { isEstimated, lookUp, namePortions, pastItems } from './look-up.js';
 import { chosenIdea } from './recipe.js';
 import { budgetOn } from './remaining.js';
-import { draftNote, HOW_TO_LOG, keysAsked } from './shared.js';
+import { draftNote, keysAsked, mealTypeOf } from './shared.js';
 import { suggest } from './suggest.js';
 import { allergyWarning } from './warnings.js';
 
 const SMALLEST_SHARE = 0.3;
-const mealTypeOf = ({ meals }) =>
-  meals.map((meal) => meal.split(' ').at(-1)).find((meal) => mealTypes.includes(meal));
 
 function verdictOn(key, extra, { eaten, target, left }, when) {
   const after = left[key] - Math.round(extra[key]);
@@ -45,13 +41,6 @@ function portionThatFits([item, ...others], leftKcal, view) {
   const step = ['g', 'ml'].includes(item.unit) ? 10 : 0.25;
   const qty = Math.floor((item.qty * share) / step) * step;
   return qty > 0 && `Up to about ${bold(quantityOf({ qty, unit: item.unit }, view.units))} would fit.`;
-}
-
-/** The items of a logged meal, for "the same dinner as yesterday". */
-function pastItems({ periods, meals }, view) {
-  const period = periods.find(({ to }) => to < view.today) ?? periods[0];
-  const items = period && meals.length > 0 ? (view.mealsIn(period, meals).at(-1)?.items ?? []) : [];
-  return items.length > 0 && items;
 }
 
 export function fit(request, view, state) {
@@ -84,7 +73,7 @@ export function fit(request, view, state) {
     return { ...ideas, blocks, ideasRequest: instead };
   }
 
-  const extra = hasFigures ? mapNutrients((key) => request.stated[key] ?? null) : totalNutrients(items);
+  const extra = hasFigures ? mapNutrients((key) => request.stated[key] ?? null) : totalAsReviewed(items);
   const known = nutrientKeys.filter((key) => extra[key] !== null);
   const { day } = situationFor(request, view);
   const budget = budgetOn(day, view);
@@ -136,59 +125,5 @@ export function fit(request, view, state) {
           ],
     request: { ...request, choice: idea ? idea.choice : undefined },
     followUps: fits && !warning ? ['What do I have left today?'] : safer,
-  };
-}
-
-const NOT_SAVED =
-  "I can't save to your diary myself. Tap **Log this** to check it in Meal review, then save it there.";
-
-/** Never saves anything: it offers Meal review. */
-export function log(request, view, state) {
-  const { foods, stated, periods } = request;
-  if (request.aspects.includes('checking')) {
-    return {
-      blocks: [
-        "No, I can't save to your diary myself. It counts once you tap **Log this** and save it in Meal review.",
-      ],
-      keepsState: true,
-    };
-  }
-  const idea = (foods.length === 0 || request.choice) && chosenIdea(request, view, state);
-  if (idea)
-    return {
-      blocks: [`${bold(titleOf(idea, view))} is ${amountsOf(idea.totals, ['kcal', 'proteinG'])}.`, NOT_SAVED],
-      offers: handOn([idea]).offers,
-      keepsState: true,
-    };
-  const repeated = foods.length === 0 && request.aspects.includes('same') && pastItems(request, view);
-  if (repeated) {
-    const offer = offerOf(listed(repeated.map(({ name }) => name)), repeated, { type: mealTypeOf(request) });
-    return { blocks: [`That was ${namePortions(repeated, view)}.`, NOT_SAVED], offers: [offer] };
-  }
-  if (foods.length === 0 && !stated.kcal)
-    return {
-      blocks: [
-        `What did you have? I can't save to your diary myself, but I can fill in Meal review. ${HOW_TO_LOG}`,
-      ],
-    };
-
-  const figures = Object.entries(stated).map(([key, value]) => amountOf(key, value).replace(',', ''));
-  const text = [listed(foods), ...figures].filter(Boolean).join(' ').slice(0, limits.mealText);
-  const { items, warning } =
-    figures.length > 0 ? { ...lookUp(foods, view), items: estimateFood(text, view) } : lookUp(foods, view);
-  const totals = totalNutrients(items);
-  const date =
-    periods[0]?.from < view.today && periods[0].from === periods[0].to ? periods[0].from : undefined;
-  return {
-    blocks: [
-      warning &&
-        `${warning.finding} If you've eaten it and notice swelling or trouble breathing, call your emergency number.`,
-      totals.kcal > 0
-        ? `${capitalise(namePortions(items, view))} would be about ${amountsOf(totals, ['kcal'], bold)}.`
-        : `I don't have values for ${escapeText(text)}, but you can enter them.`,
-      NOT_SAVED,
-    ],
-    // No items: Meal review then reads the words itself, with the user's remembered corrections.
-    offers: [{ title: capitalise(text).slice(0, limits.name), text, type: mealTypeOf(request), date }],
   };
 }

@@ -1,5 +1,5 @@
 import { mealTypes } from '../../../core/fields.js';
-import { totalNutrients } from '../../../core/nutrients.js';
+import { totalAsReviewed } from '../foods/estimate.js';
 import { chooseIdeas, prepareSearch } from '../ideas/choose.js';
 import { kcalFor, proteinShareFor } from '../ideas/slots.js';
 import { describeWishes, handOn, titleOf } from '../ideas/listing.js';
@@ -80,7 +80,7 @@ export function plan(request, view, state) {
   if (planned.length === 0)
     return { blocks: ["I can't build a plan within all of that. Could you loosen one of the limits?"] };
 
-  const totals = totalNutrients(planned.flatMap(({ items }) => items));
+  const totals = totalAsReviewed(planned.flatMap(({ items }) => items));
   const when = day === view.today && situation.meals.length > 0 ? 'the rest of today' : view.nameDay(day);
   const row = (idea) => [
     sentences(capitalise(idea.mealType), idea.time),

@@ -1,4 +1,5 @@
 import { averageDays } from '../../../core/counting.js';
+import { mealTypes } from '../../../core/fields.js';
 import { mapNutrients, nutrientKeys } from '../../../core/nutrients.js';
 import { nameFood } from '../guards/allergens.js';
 import { isAllTime, isOneDay } from '../period.js';
@@ -13,6 +14,9 @@ export const keysAsked = ({ nutrients }, otherwise = ['kcal']) =>
   nutrients.length > 0 ? nutrientKeys.filter((key) => nutrients.includes(key)) : otherwise;
 
 export const periodsAsked = ({ periods }, otherwise) => (periods.length > 0 ? periods : [otherwise]);
+
+export const mealTypeOf = ({ meals }) =>
+  meals.map((meal) => meal.split(' ').at(-1)).find((meal) => mealTypes.includes(meal));
 
 export const nameMeals = (meals) =>
   listed(

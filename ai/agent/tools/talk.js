@@ -1,4 +1,4 @@
-import { medicalReply } from '../guards/care.js';
+import { careReplies } from '../guards/care-replies.js';
 import { findPassage } from '../passages/library.js';
 import { amountsOf, bullets, escapeText, listed, sentences } from '../wording.js';
 import { budgetOn } from './remaining.js';
@@ -62,7 +62,7 @@ export function chat({ aspects }, view) {
   return { blocks: [`Hello! ${standing} What can I help with?`], followUps: starters(view) };
 }
 
-export const medical = () => ({ blocks: [medicalReply()] });
+export const medical = () => ({ blocks: [careReplies.medical] });
 
 export const offtopic = (_, view) => ({
   blocks: [

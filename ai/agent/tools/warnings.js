@@ -2,6 +2,8 @@ import { keysOf } from '../foods/keys.js';
 import { allergiesIn, nameAllergy, WARNING_SIGN } from '../guards/allergens.js';
 import { bold, escapeText, listed, sentences } from '../wording.js';
 
+const MOST_TOLD = 3;
+
 /** Leads an answer about foods that touch an allergy, whatever the user has said about it. Null if none does. */
 export function allergyWarning(foods, view) {
   const hits = foods
@@ -15,7 +17,7 @@ export function allergyWarning(foods, view) {
     .filter(({ found }) => found.length > 0);
   if (hits.length === 0) return null;
   const isCertain = hits.some(({ found }) => found.some(({ certain }) => certain));
-  const told = hits.slice(0, 3).map(({ food, found }) => {
+  const told = hits.slice(0, Math.max(MOST_TOLD, view.allergies.length)).map(({ food, found }) => {
     const [name, allergies] = [
       escapeText(food.name),
       listed(found.map(({ allergy }) => nameAllergy(allergy))),

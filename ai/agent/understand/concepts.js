@@ -1,3 +1,5 @@
+import { readWordTable } from '../learning/word-table.js';
+
 // Words that play the same part in a question, so that what is learnt of one holds for the rest.
 const CONCEPTS = `
 EAT: eat have consume munch drink grab scoff devour take
@@ -44,14 +46,7 @@ LIKE: like likes love enjoy dislike dislikes hate preferences prefer tastes
 LATEST: latest recent last
 `;
 
-export const conceptOf = new Map(
-  CONCEPTS.trim()
-    .split('\n')
-    .flatMap((line) => {
-      const [concept, words] = line.split(': ');
-      return words.split(' ').map((word) => [word, concept]);
-    }),
-);
+export const conceptOf = readWordTable(CONCEPTS);
 
 /** Words that show a message to be about eating, even if it names no food or nutrient. */
 export const dietWords = new Set(

@@ -30,7 +30,7 @@ const ASPECTS = cues({
   contains: 'is there|does (?:it|that) have|has it got|any',
   first: 'first',
   count:
-    'how (?:many|much|often|frequently)|times|count|number of|days(?! since| ago)|dates|(?:every|any) day|regularly|frequency',
+    'how (?:many|much|often|frequently)|times|count|number of|days(?! since| ago)|dates|(?:every|any) day|(?:every|each) (?:date|time|occasion)|regularly|frequency',
   over: 'over(?! (?:the|my whole|last|time|this))|(?:go|gone|went|was i|been|days) over(?! the (?:last|past))|above|exceed\\w*|overeat|overate|blow|blown|blew|bust(?:ed)?|oversho+t|too (?:much|many)',
   under: 'under|below|short|miss(?:ed)? (?:my|protein|the)|within|deficit',
   hit: 'hit|hitting|meet|met|reach|reached|nail|nailed|on target|enough',
@@ -44,7 +44,7 @@ const ASPECTS = cues({
   targets:
     'targets?|numbers|goal|limit|budget|aim\\w*|cut(?:ting)?|bulk(?:ing)?|supposed|meant to (?:eat|have)|kcal|protein|carbs|fat|macros',
   allergies: 'allerg\\w+|intoleran\\w+|restrictions?|avoid|not allowed|can not (?:eat|have)',
-  tastes: 'likes?|dislikes?|hate|love|enjoy|preferences?|prefer|tastes?|favourite',
+  tastes: 'likes?|dislikes?|hate|not (?:stand|bear)|detest|love|enjoy|preferences?|prefer|tastes?|favourite',
   schedule: 'schedule\\w*|times?|when|next meal|routine|timetable|until|till',
   body: 'weigh|weight|height|tall|age|old|activity|bmi|stats',
   catalog: 'saved (?:foods|dishes)|catalog|my dishes|(?:foods|dishes) (?:have i|do i have|are) saved',
@@ -76,7 +76,7 @@ function readChoice(plain, shownCount) {
 }
 
 function readCount(plain) {
-  if (/\b(in half|half of (what|the|my)|both meals)\b/.test(plain)) return 2;
+  if (/\b(in half|halve|halved|fifty fifty|half of (what|the|my)|both meals)\b/.test(plain)) return 2;
   const snacks = plain.match(new RegExp(`\\b(?:lunch|dinner) and (${NUMBER}) snack`))?.[1];
   if (snacks) return Math.min(1 + numberOf(snacks), MOST_COUNTED);
   const word = plain

@@ -1,13 +1,12 @@
+import { pairsOf, stemOf } from '../learning/pairs.js';
 import { conceptOf, dietWords, fillers } from './concepts.js';
 import { framingWords } from './utterances.js';
 
 const SHORT_MESSAGE = 4;
 const LONGEST_READ = 40;
-const PAIR_REACH = 8;
 const FOOD_SLOTS = ['@food', '@nutrient', '@meal', '@micro', '@limit', '@wish'];
 const LIGHT_WORDS = new Set('a an the of to in on at for and is was i me it do @other'.split(' '));
 
-const stemOf = (word) => word.replace(/(?<=...)(ing|ed|es|s|ly|e)$/, '').replace(/(.)\1$/, '$1');
 const byStem = new Map([...framingWords].map((word) => [stemOf(word), word]));
 
 /** The word as the templates have it, or another form of it, or else @other. */
@@ -24,12 +23,7 @@ export function featuresOf(frame) {
     .slice(-LONGEST_READ);
   const concepts = words.map((word) => conceptOf.get(word) ?? word);
   const features = new Set([...words, ...concepts, `^${concepts[0]}`, `${concepts.at(-1)}$`]);
-  concepts.forEach((concept, index) => index > 0 && features.add(`${concepts[index - 1]} ${concept}`));
-  const weighty = concepts.filter((concept) => !LIGHT_WORDS.has(concept));
-  weighty.forEach((concept, index) => {
-    for (const other of weighty.slice(index + 1, index + PAIR_REACH))
-      features.add([concept, other].sort().join('+'));
-  });
+  for (const pair of pairsOf(concepts, LIGHT_WORDS)) features.add(pair);
   const periods = words.filter((word) => word === '@day' || word === '@span').length;
   features.add(`${Math.min(periods, 2)} periods`);
   for (const slot of ['@food', '@nutrient']) if (!words.includes(slot)) features.add(`no ${slot}`);

@@ -16,7 +16,10 @@ const SELDOM_FOOD =
   yum hole frozen pocket royal brown root boy hero island classic char tail cube extract float aid kid solution block bath
   glory power elite complete complex acid tray shoot pad stem flower ear corner bomb fulfil ensure`);
 const JOINING = /^(,|or|and|nor)$/;
-const AMOUNT = /\b(?:per |for |in )?(\d+(?:\.\d+)? (?:g|ml|oz|kg))\b(?! of)/;
+const AMOUNT = /\b(?:per |for |in )?(\d+(?:\.\d+)? (?:g|ml|oz|kg))\b(?! of(?! (?:each|both|either|them)\b))/;
+// "100 g each" belongs to every food, and "300 g total" replaces a count, so neither joins the food before it.
+const AMOUNT_APART =
+  /(?<!,) (?=\d+(?:\.\d+)? (?:g|ml|oz|kg) (?:each|apiece|(?:in )?total|in all|altogether)\b)/;
 
 /** Ties the words of each longer food name together, so that "protein bar" is not read as a nutrient. */
 export function tieNames(words, ownNames) {
@@ -63,7 +66,7 @@ function findRuns(words, roles) {
 
 /** Replaces each food, with its amount, by @food. `avoid` has those that the user turned down. */
 export function readFoods(text, ownWords) {
-  const words = text.split(' ');
+  const words = text.replace(AMOUNT_APART, ' , ').split(' ');
   const roles = words.map((word, index) => roleAmong(words, index) ?? roleOf(word, ownWords));
   const [foods, avoid, rest] = [[], [], []];
   let from = 0;

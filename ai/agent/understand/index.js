@@ -2,9 +2,10 @@ import { withoutAmount } from '../foods/matching.js';
 import { findPassage } from '../passages/library.js';
 import { isOneDay } from '../period.js';
 import { MOST_LISTED, requestSchema } from '../request.js';
+import { withAmount } from './amounts.js';
 import { classify } from './classifier.js';
 import { readDetails } from './details.js';
-import { refine } from './follow-up.js';
+import { ABOUT_A_FOOD, refine } from './follow-up.js';
 import { fillGaps } from './gaps.js';
 import { readMessage } from './reading.js';
 
@@ -63,6 +64,9 @@ function isAnsweredByPassage({ plain, periods }, { label, chance }) {
 }
 
 function chooseOperation(reading, state) {
+  // A bare food asks the last question about a food again.
+  if (ABOUT_A_FOOD.includes(state?.request.operation) && /^(or )?@food( ,)*$/.test(reading.frame))
+    return { operation: 'refine', isSure: true };
   const ranked = classify(reading.frame.split(' '));
   const possible = ranked.filter(({ label }) => isPossible(label, reading, state));
   if (ranked[0].label === 'refine' && possible[0].label !== 'refine') {
@@ -85,14 +89,15 @@ function chooseOperation(reading, state) {
   return { operation: label, isSure: chance / total >= SURE_ENOUGH, runnerUp: runnerUp.label };
 }
 
-function foodsFor(operation, { foods, avoid, strangeWords, amount, refersBack, versus }) {
+function foodsFor(operation, reading) {
+  const { foods, avoid, strangeWords, refersBack, versus } = reading;
   const countsRefused =
     ['without', 'edit', 'history'].includes(operation) || (versus && ['facts', 'fit'].includes(operation));
   if (countsRefused && avoid.length > 0) return [...foods, ...avoid];
   const needsFood = ['history', 'facts', 'fit', 'log'].includes(operation);
   if (foods.length === 0 && needsFood && strangeWords.length > 0 && !refersBack)
     return [strangeWords.slice(0, 4).join(' ')];
-  return foods.map((food) => (amount && !/\d/.test(food) ? `${amount} ${food}` : food));
+  return withAmount(foods, reading);
 }
 
 /** "Beef 200 g protein?" asks about 200 g of beef. */
@@ -154,5 +159,5 @@ export function understand(message, state, { today, monthFirst, ownNames }) {
       (slots.periods.length === 0 && slots.plain.match(NEW_AMOUNT)?.[0].replace('double', '2'));
     request = refine(request, state, { ...reading, newAmount, nameOf: (food) => withoutAmount(food) });
   } else if (state) request = fillGaps(request, state, reading);
-  return { request, isSure, runnerUp, hasBadDate: slots.hasBadDate };
+  return { request, plain: slots.plain, isSure, runnerUp, hasBadDate: slots.hasBadDate };
 }

@@ -1,10 +1,17 @@
+import { readWordTable } from '../learning/word-table.js';
+
 // Each line is the agent's own wording, then what people type for it.
 const SPELLINGS = `
 kcal: cal cals calorie calories kcals kilocalories calorific caloric calroies cals. kalories energy
 protein: proteins prot protien protine
+high protein: proteiny proteinous proteinful
+high carbs: carby
+dollars: dollar bucks quid euros euro usd gbp eur
 carbs: carb carbohydrate carbohydrates
 fat: fats
 most fat: fattiest
+most carbs: carbiest
+most protein: proteiniest
 macros: macro macronutrients macronutrient pcf
 breakfast: breakfasts brekkie brekky brekie bfast brek brunch
 lunch: lunches lunchtime
@@ -95,14 +102,7 @@ g: gram grams gr gms
 eat: eatin
 `;
 
-export const slang = new Map(
-  SPELLINGS.trim()
-    .split('\n')
-    .flatMap((line) => {
-      const [wording, typed] = line.split(': ');
-      return typed.split(' ').map((word) => [word, wording]);
-    }),
-);
+export const slang = readWordTable(SPELLINGS);
 
 /** Lower-case words in the agent's own wording, with "," for every break between clauses. */
 export function splitWords(message) {
@@ -124,6 +124,15 @@ export function splitWords(message) {
     .replace(
       /\b(mon|tues?|wed|thur?s?|fri|sat|[a-z]{3,6}day|\d+(?:st|nd|rd|th)) ?[-–] ?(?=(?:tue|wed|thu|fri|sat|sun)|\d+(?:st|nd|rd|th))/g,
       '$1 to ',
+    )
+    .replace(/[$£€] ?(\d+(?:\.\d+)?)|(\d+)[$£€]/g, ' $1$2 dollars ')
+    .replace(/(?<=[a-z])-e?y\b/g, 'y')
+    .replace(/(?<!\b(?:my|new|protein|calorie) )\bpb\b(?! ?(?:&|and|n) ?j\b)/g, 'peanut butter')
+    .replace(/\b(gram|weight|ounce) for \1\b/g, ', per 100 g')
+    .replace(/(?<![-=])(?:>=?|≥)(?= ?\d)/g, ' over ')
+    .replace(
+      /(?<!feel\w* )\b(?:like|as if) i ?a?m (?:\d\d?|five|ten|a (?:child|kid))(?: years? old)?\b/g,
+      ' ',
     )
     .replace(/[+&]/g, ' and ')
     .replace(/<=?|≤/g, ' under ')

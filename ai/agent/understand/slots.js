@@ -39,7 +39,7 @@ const UNTRACKED =
   'sugars?|fibre|salt|sodium|saturates|cholesterol|caffeine|iron|calcium|potassium|magnesium|zinc|vitamins?(?: [a-ek]\\d*)?|b12|omega(?: 3)?|water';
 // "Lose fat" and "body fat" are about weight, not the nutrient.
 const BODY_FAT = whole(
-  '(?<=(?:lose|losing|burn|burning|body|belly|get|getting|make (?:you|me)|gain|gaining) )fat|fat(?= loss| burn)',
+  '(?<=(?:lose|losing|burn|burning|body|belly|get|getting|make (?:you|me)|gain|gaining) )fat|fat(?= loss| burn)|(?<=(?:scales?|weight|kilos?|kg|lbs?|pounds?) .*(?:that|it|this) (?:all |real )?)fat',
 );
 
 export function readNutrients(text) {
@@ -79,6 +79,10 @@ const WISHES = [
     tagged('portable'),
   ],
   ['cheap|cheaper|on a budget|skint|broke', tagged('cheap')],
+  [
+    '(?<!\\b(?:did|had|logged|was)\\b.*)(?:(?<=(?:something|anything) (?:\\w+ )?)(?:to|i can|i could) (?:drink|sip)|(?<=(?:should|can|could|shall) i )drink(?= ,|$| (?:for|to|after|before)\\b)|(?<!\\b(?:i|to|soft|fizzy|a) )drinks?(?= (?:ideas?|options?|with|that|under|@limit)\\b)|(?<=(?:ideas? for|suggest|recommend|give me|need|want) (?:an? |some )?(?:\\w+ ){0,2})(?<!to )drinks?|(?<=^an? (?:\\w+ ){0,2})drink|drink(?= (?:my|some|more|extra) kcal)|drinkable|liquid(?= kcal| meal| @meal)|in a glass)',
+    tagged('drink'),
+  ],
   ['sweet(?: tooth)?|sweeter|(?<!for )desserts?(?= idea| option)', tagged('sweet')],
   ['savoury|salty|crunchy', tagged('savoury')],
   ['warm|warming|hot|cosy|cozy|comfort|comforting', tagged('warm')],
@@ -101,7 +105,7 @@ const WISHES = [
   ['light|lighter', leaning('less', 'kcal')],
   ['filling|fill me up|keeps? me full', leaning('more', 'proteinG')],
   [
-    '(?:from|of|using|with|only|use) (?:my|the) (?:own |saved |usual )*(?:foods?|dishes|catalog|list|stuff|staples|usuals)(?: list)?|(?:stuff|things?|foods?) i (?:have saved|already|usually|normally)(?: eat| have)?',
+    '(?:from|of|using|with|only|use) (?:(?:the )?(?:stuff|things|foods?|items|what is) (?:in|on|from) )?(?:my|the) (?:own |saved |usual )*(?:foods?|dishes|catalog|list|stuff|staples|usuals)(?: list)?|(?:stuff|things?|foods?) i (?:have saved|already|usually|normally)(?: eat| have)?',
     (wishes) => (wishes.ownOnly = true),
   ],
 ].map(([source, apply]) => [whole(source), apply]);
@@ -113,7 +117,7 @@ export const slotWords = unique(
 );
 
 export function readWishes(text) {
-  const wishes = { more: [], less: [], tags: [] };
+  const wishes = { more: [], less: [], tags: text.includes('@price') ? ['cheap'] : [] };
   const rest = WISHES.reduce(
     (remaining, [pattern, apply]) =>
       remaining.replace(pattern, (_, word) => {

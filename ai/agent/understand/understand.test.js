@@ -1,17 +1,19 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { riskCourse } from '../guards/risks/course.js';
 import { careReply } from '../index.js';
+import { readSections } from '../learning/sections.js';
+import { fingerprint } from '../learning/training.js';
 import { findPassage, passages } from '../passages/library.js';
 import { converse, diaryWith, profileWith } from '../testing/diary.js';
-import { loadModel } from './classifier.js';
+import { operationCourse } from './course.js';
 import { readMessage } from './reading.js';
-import { fingerprint } from './train.js';
 
 const read = (message, options) => readMessage(message, { today: '2026-03-18', ...options });
 
 test('the weights are up to date (run node ai/agent/understand/train.js)', () => {
-  assert.equal(loadModel().fingerprint, fingerprint());
+  for (const course of [operationCourse, riskCourse])
+    assert.equal(course.model.load().fingerprint, fingerprint(course));
 });
 
 test('periods follow the conventions of the Diary', () => {
@@ -68,13 +70,7 @@ function operationOf(turns, diary) {
 
 test('97% or more of the sample messages get the right operation', () => {
   const diary = diaryWith();
-  const cases = readFileSync(new URL('../testing/questions.txt', import.meta.url), 'utf8')
-    .split(/^\[/m)
-    .slice(1)
-    .flatMap((section) => {
-      const [heading, ...lines] = section.trim().split('\n');
-      return lines.map((line) => ({ line, expected: heading.slice(0, -1) }));
-    });
-  const misread = cases.filter(({ line, expected }) => operationOf(line.split(' >> '), diary) !== expected);
-  assert.ok(misread.length <= 0.03 * cases.length, misread.map(({ line }) => line).join('\n'));
+  const cases = readSections(new URL('../testing/questions.txt', import.meta.url));
+  const misread = cases.filter(({ text, label }) => operationOf(text.split(' >> '), diary) !== label);
+  assert.ok(misread.length <= 0.03 * cases.length, misread.map(({ text }) => text).join('\n'));
 });

@@ -1,17 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { keyOf } from '../foods/keys.js';
+import { readSections } from '../learning/sections.js';
 import { conceptOf, fillers } from './concepts.js';
 
-const source = readFileSync(new URL('utterances.txt', import.meta.url), 'utf8');
-
-/** The lines of utterances.txt, as `{label, text}`. */
-export const templates = source
-  .split(/^\[/m)
-  .slice(1)
-  .flatMap((section) => {
-    const [heading, ...lines] = section.trim().split('\n');
-    return lines.map((text) => ({ label: heading.slice(0, -1), text }));
-  });
+export const templates = readSections(new URL('utterances.txt', import.meta.url));
 
 /** Words that frame a question. They are never taken for a food or a typo. */
 export const framingWords = new Set([
