@@ -128,3 +128,12 @@ export function findAllergies({ name, allergens }, allergies) {
     return level === ABSENT ? [] : [{ allergy, certain: level === CERTAIN }];
   });
 }
+
+/** As `findAllergies`, over all the items of a meal. */
+export function findAllergiesIn(items, allergies) {
+  const found = items.flatMap((item) => findAllergies(item, allergies));
+  return allergies.flatMap((allergy) => {
+    const hits = found.filter((hit) => hit.allergy === allergy);
+    return hits.length > 0 ? [{ allergy, certain: hits.some(({ certain }) => certain) }] : [];
+  });
+}

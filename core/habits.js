@@ -1,8 +1,13 @@
+import { findAllergiesIn } from './allergens.js';
 import { daysBetween } from './days.js';
 
 const HALF_LIFE_DAYS = 14;
 
-export const nameMeal = (meal) => meal.items.map(({ name }) => name).join(', ') || meal.rawText || 'Meal';
+/** How many of the latest meals a habit is read from. */
+export const HABIT_MEALS = 150;
+
+export const nameMeal = (meal) =>
+  meal.title || meal.items.map(({ name }) => name).join(', ') || meal.rawText || 'Meal';
 
 const foodsOf = (meal) =>
   meal.items
@@ -21,17 +26,22 @@ export function distinctMeals(meals) {
   return [...groups.values()];
 }
 
-/** What the user tends to eat as `type`: often and lately first, and what they already had today last. */
-export function usualMeals(meals, type, today, count) {
+/**
+ * What the user tends to eat as `type`, as `{meal, dates}`: often and lately first, and what they already had today
+ * last. A meal that holds one of their allergens is never offered.
+ */
+export function usualMeals(meals, { type, today, allergies, count }) {
   const weigh = (date) => 0.5 ** (daysBetween(date, today) / HALF_LIFE_DAYS);
-  return distinctMeals(
+  const scoreOf = (dates) => (dates[0] === today ? 0 : dates.reduce((sum, date) => sum + weigh(date), 0));
+  const ranked = distinctMeals(
     meals.filter((meal) => meal.type === type && meal.date <= today && meal.items.length > 0),
   )
-    .map(({ meal, dates }) => ({
-      meal,
-      score: dates[0] === today ? 0 : dates.reduce((sum, date) => sum + weigh(date), 0),
-    }))
-    .sort((a, b) => b.score - a.score)
-    .slice(0, count)
-    .map(({ meal }) => meal);
+    .map((usual) => ({ ...usual, score: scoreOf(usual.dates) }))
+    .sort((a, b) => b.score - a.score);
+  const usuals = [];
+  for (const usual of ranked) {
+    if (usuals.length < count && !findAllergiesIn(usual.meal.items, allergies).some(({ certain }) => certain))
+      usuals.push(usual);
+  }
+  return usuals;
 }

@@ -16,9 +16,10 @@ test("usual meals are the frequent ones of that type, with today's last", () => 
     meal(16, 'breakfast', 'Oats', 'Banana'),
     meal(15, 'breakfast', 'Banana', 'Oats'),
   ];
-  assert.deepEqual(usualMeals(newestFirst, 'breakfast', '2026-03-18', 4).map(nameMeal), [
-    'Oats, Banana',
-    'Pancakes',
-    'Coffee',
-  ]);
+  const offered = (allergies) =>
+    usualMeals(newestFirst, { type: 'breakfast', today: '2026-03-18', allergies, count: 4 }).map(({ meal }) =>
+      nameMeal(meal),
+    );
+  assert.deepEqual(offered([]), ['Oats, Banana', 'Pancakes', 'Coffee']);
+  assert.deepEqual(offered(['banana']), ['Pancakes', 'Coffee']);
 });

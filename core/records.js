@@ -117,6 +117,8 @@ export const mealSchema = z.object({
   time: fields.time,
   type: fields.mealType,
   rawText: fields.text(limits.mealText).default(''),
+  // The name of the idea that the items make up.
+  title: fields.name.nullish(),
   status: z.enum(['draft', 'saved']),
   items: z
     .array(mealItemSchema)

@@ -20,6 +20,10 @@ const pattern = (source) => new RegExp(source, 'i');
 const SAME_AS = pattern(
   `\\b(?:the )?same (?:${MEAL} )?as (?:(?:on )?(${NEAR_DAY}|${WEEKDAY})${OWNED}(?: (?:for )?${MEAL})?|${MEAL}(?: (${NEAR_DAY}))?)\\b`,
 );
+// Only as a whole phrase: "my usual latte" names a food.
+const USUAL = pattern(
+  `(?<=^\\W*|[:,] ?|\\b(?:had|ate|just) )(?:my |the )?usual(?: (?:for )?${MEAL})?(?= *$| *[,+]| (?:and|plus|with|at|today|yesterday)\\b)`,
+);
 const DAY_AND_MEAL = pattern(
   `${NOT_ORIGIN}\\b(?:for )?(${NEAR_DAY}|${WEEKDAY})${OWNED} ${MEAL}\\b(?! (?:leftover|burrito|bar|roll))(?: was\\b)?`,
 );
@@ -58,7 +62,8 @@ function readDay(words, today) {
   return pattern(WEEKDAY).test(plain) ? shiftDay(day, -7) : `${Number(day.slice(0, 4)) - 1}${day.slice(4)}`;
 }
 
-/** Takes the day, time and meal out of a text, leaving `rest`. `sameAs` is the `{date, type}` to copy from. */
+/** Takes the day, time and meal out of a text, leaving `rest`. `sameAs` is the `{date, type}` to copy from;
+ * `isUsual` asks for the user's usual meal. */
 export function readWhenWords(text, now) {
   const today = dayOf(now);
   let rest = text
@@ -79,6 +84,7 @@ export function readWhenWords(text, now) {
     type: typeOfWord(before ?? after ?? alone) ?? typeOfDayWords(day),
     isNamedFirst: Boolean(before || day),
   }));
+  const usual = take(USUAL, ([, meal]) => ({ type: typeOfWord(meal) }));
   const named = take(DAY_AND_MEAL, ([, day, meal]) => ({
     date: readDay(day, today),
     type: typeOfWord(meal),
@@ -96,10 +102,14 @@ export function readWhenWords(text, now) {
   const isLastNight = moment && now.getHours() < 5 && moment - now > 12 * 3600_000;
   const momentDay = moment && (isLastNight ? shiftDay(today, -1) : dayOf(moment));
   return {
-    rest: rest.replace(/^(?:[\s:,;=+–-]|\.(?!\d)|(?:and|plus|with)\b)+|[\s:,;–-]+$/gi, ''),
+    rest: rest.replace(
+      /^(?:[\s:,;=+–-]|\.(?!\d)|(?:and|plus|with|(?:i )?(?:just )?(?:had|ate)(?=\W*$))\b)+|[\s:,;–-]+$/gi,
+      '',
+    ),
     date: dated?.date ?? (momentDay < today ? momentDay : undefined),
     time: moment ? timeOf(moment) : undefined,
-    type: type ?? dated?.hinted ?? (sameAs?.isNamedFirst ? sameAs.type : undefined),
+    type: type ?? usual?.type ?? dated?.hinted ?? (sameAs?.isNamedFirst ? sameAs.type : undefined),
+    isUsual: usual && true,
     sameAs: sameAs && { date: sameAs.date, type: sameAs.type },
   };
 }

@@ -36,6 +36,9 @@ const readings = {
     sameAs: { date: '2026-03-16', type: 'lunch' },
   },
   'dinner: same as lunch': { rest: '', type: 'dinner', sameAs: { date: '2026-03-18', type: 'lunch' } },
+  'my usual breakfast': { rest: '', type: 'breakfast', isUsual: true },
+  'the usual plus a pear': { rest: 'a pear', isUsual: true },
+  'my usual latte': { rest: 'my usual latte' },
   'same as yesterday': { rest: '', sameAs: { date: '2026-03-17' } },
 };
 for (const [text, expected] of Object.entries(readings))

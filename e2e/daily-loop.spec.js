@@ -89,3 +89,9 @@ test('the words set the day and the meal, or copy an earlier one', async ({ page
   await saveReview(page);
   await expect(ring(page)).toHaveAccessibleName(/300 of/);
 });
+
+test('"my usual breakfast" logs it', async ({ page, openApp }) => {
+  await openApp({ meals: [porridge()] });
+  await describeMeal(page, 'my usual breakfast');
+  await expect(field(page, 'Calories in Porridge')).toHaveValue('300');
+});

@@ -129,6 +129,8 @@ test('R20: an estimate that arrives while typing keeps the focus and the edit', 
   await field(page, 'Food in words, or calories').fill('Mystery stew');
   await button(page.getByRole('dialog'), 'Enter by hand').click();
   await field(page, 'Fat in Mystery stew').click();
+  // Focus selects the text a moment later, which no person types ahead of.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await page.keyboard.type('1');
   await (await held).continue();
   await expect(reviewItems(page)).toHaveCount(8);
@@ -187,6 +189,7 @@ test('an item can be switched, removed and restored, and an allergen is flagged'
   await openApp({ profile: aProfile({ allergies: ['Peanut'] }) });
   await describeMeal(page, 'chicken satay and a glass of milk');
   await expect(shown(reviewItems(page).first(), /contains? peanut/i)).toBeVisible();
+  await expect(shown(page, /^Allergy: .*peanut/).last()).toBeInViewport();
   const before = await total(page).innerText();
   await button(page, /^Remove .*satay/i).click();
   await expect(total(page)).not.toHaveText(before);
@@ -217,4 +220,12 @@ test('Back keeps a draft with its edits, Cancel discards it, and a saved meal as
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(ring(page)).toHaveAccessibleName(/500 of/);
+});
+
+test('a renamed item can be estimated under its new name', async ({ page, openApp }) => {
+  await openApp();
+  await describeMeal(page, 'banana');
+  await field(page, 'Item name').fill('croissant');
+  await button(page, 'Estimate “croissant”').click();
+  await expect(field(page, 'Fat in Croissant')).toHaveValue(/^\d\d/);
 });

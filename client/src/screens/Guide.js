@@ -13,6 +13,7 @@ export function Guide({ navigation, route }) {
       <Card>
         <Heading variant="title">{guide.title}</Heading>
         <MarkdownView markdown={guide.bodyMd} />
+        <Button kind="link" label="All guides" onPress={() => navigation.popTo('Guides')} />
       </Card>
     ) : (
       <EmptyState icon="reader" title="There is no such guide">

@@ -10,13 +10,13 @@ let lastId = 0;
 export const dismiss = (id) =>
   useFeedback.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
 
-/** Shows a toast. Those with `undo` stay longer and stack, so each deletion can be taken back. */
-export function notify(message, { tone = 'green', undo } = {}) {
+/** Shows a toast. `lasting` ones stay longer and stack, so that each deletion can be taken back. */
+export function notify(message, { tone = 'green', undo, lasting = Boolean(undo) } = {}) {
   const id = ++lastId;
   useFeedback.setState(({ toasts }) => ({
-    toasts: [...toasts.filter((toast) => toast.undo).slice(-3), { id, message, tone, undo }],
+    toasts: [...toasts.filter((toast) => toast.lasting).slice(-2), { id, message, tone, undo, lasting }],
   }));
-  setTimeout(() => dismiss(id), undo || tone === 'red' ? REACT_MS : GLANCE_MS);
+  setTimeout(() => dismiss(id), lasting || tone === 'red' ? REACT_MS : GLANCE_MS);
 }
 
 export const notifyFailure = (error) => notify(error.message, { tone: 'red' });

@@ -1,14 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { isSaved } from '../../../core/counting.js';
 import { dayOf, monthOf, nameDay } from '../../../core/days.js';
-import { nameMeal } from '../../../core/habits.js';
+import { HABIT_MEALS, nameMeal, usualMeals } from '../../../core/habits.js';
 import { mealTypeAt, scheduleOf } from '../../../core/schedule.js';
 import { placeMeal, readWhenWords } from '../../../core/when-words.js';
 import { readClock } from './clock';
 import { exportClaim } from './device-options';
 import { adoptItem, matchLocally } from './estimates';
 import { notify, notifyFailure } from './feedback';
-import { mealsOn } from './meal-queries';
+import { latestMeals, mealsOn } from './meal-queries';
 
 const scheduleIn = ({ replica }) => scheduleOf(replica.store.getState().profile);
 
@@ -43,17 +43,28 @@ async function itemsEatenAt(account, { date, type }) {
   return meals.flatMap(copyItems);
 }
 
+function usualItems({ replica }, type) {
+  const state = replica.store.getState();
+  const [usual] = usualMeals(latestMeals(state, HABIT_MEALS), {
+    type,
+    today: readClock().today,
+    allergies: state.profile.allergies,
+    count: 1,
+  });
+  if (!usual) throw new Error(`You have no usual ${type} yet. Type what you ate.`);
+  return copyItems(usual.meal);
+}
+
 /** A draft from words. What they say of the day and meal outranks `place`. */
 export async function draftFromWords(account, text, place = {}) {
-  const { rest, sameAs, ...said } = readWhenWords(text, new Date());
-  if (!rest && !sameAs) throw new Error('Add what you ate, like "lunch: tuna sandwich".');
+  const { rest, sameAs, isUsual, ...said } = readWhenWords(text, new Date());
+  if (!rest && !sameAs && !isUsual) throw new Error('Add what you ate, like "lunch: tuna sandwich".');
   const type = said.type ?? place.type;
-  const copied = sameAs
-    ? await itemsEatenAt(account, {
-        date: sameAs.date,
-        type: sameAs.type ?? type ?? mealTypeAt(readClock().time, scheduleIn(account)),
-      })
-    : [];
+  const copiedType = sameAs?.type ?? type ?? mealTypeAt(said.time ?? readClock().time, scheduleIn(account));
+  const copied = [
+    ...(sameAs ? await itemsEatenAt(account, { date: sameAs.date, type: copiedType }) : []),
+    ...(isUsual ? usualItems(account, copiedType) : []),
+  ];
   const local = rest ? matchLocally(account, rest) : { items: [] };
   return createDraft(
     account,
@@ -63,7 +74,7 @@ export async function draftFromWords(account, text, place = {}) {
 }
 
 export const draftFromMeal = (account, meal, place) =>
-  createDraft(account, { rawText: meal.rawText, items: copyItems(meal) }, place);
+  createDraft(account, { rawText: meal.rawText, title: meal.title, items: copyItems(meal) }, place);
 
 export async function saveMeal(account, meal, changes) {
   const claim = await exportClaim(account);
@@ -81,7 +92,7 @@ export async function deleteMeal({ replica }, meal) {
   try {
     await replica.remove('meals', meal.id);
     const undo = () => replica.put('meals', meal).catch(notifyFailure);
-    notify(`${isSaved(meal) ? 'Deleted' : 'Discarded'} ${nameMeal(meal)}`, { undo });
+    notify(`${isSaved(meal) ? 'Deleted' : 'Discarded'} ${nameMeal(meal)}`, { undo, lasting: isSaved(meal) });
   } catch (error) {
     notifyFailure(error);
   }

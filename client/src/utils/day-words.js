@@ -2,10 +2,10 @@ import { standing } from '../../../core/counting.js';
 import { formatNumber } from '../../../core/numbers.js';
 
 const looks = {
-  progress: { tone: 'orange', icon: 'time' },
+  progress: { tone: 'blue', icon: 'time' },
   good: { tone: 'green', icon: 'checkmark-circle' },
-  below: { tone: 'orange', icon: 'arrow-down-circle' },
-  above: { tone: 'red', icon: 'arrow-up-circle' },
+  below: { tone: 'blue', icon: 'arrow-down-circle' },
+  above: { tone: 'orange', icon: 'arrow-up-circle' },
   empty: { tone: 'grey', icon: 'ellipse-outline' },
 };
 
@@ -24,8 +24,7 @@ function statusOf(goal, place, gap, isToday) {
     const label = goal === 'balanced' ? 'In your range' : 'On target';
     return { ...looks.good, label: goal === 'cut' && gap < 0 ? 'Close to target' : label };
   }
-  if (place === 'over')
-    return { ...looks.above, label: 'Above target', ...(goal === 'bulk' && { tone: 'orange' }) };
+  if (place === 'over') return { ...looks.above, label: 'Above target' };
   if (!isToday) return { ...looks.below, label: 'Below target' };
   return { ...(goal === 'cut' ? looks.good : looks.progress), label: goalWords[goal].status };
 }

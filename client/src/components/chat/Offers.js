@@ -11,9 +11,12 @@ export function Offers({ offers }) {
   const review = useOpenReview();
   if (offers.length === 0) return null;
 
-  const open = ({ text, items, type, date }) =>
+  const open = ({ title, text, items, type, date }) =>
     items?.length
-      ? review.fromItems({ rawText: text, items: items.map(adoptEstimate) }, { type, date })
+      ? review.fromItems(
+          { rawText: text, title: items.length > 1 ? title : null, items: items.map(adoptEstimate) },
+          { type, date },
+        )
       : review.fromWords(text, { type, date }).catch(notifyFailure);
 
   return (

@@ -61,6 +61,9 @@ export function Plans({ onActive }) {
           <AppText variant="caption" tone="soft" centred>
             Test purchase, no charge
           </AppText>
+          <AppText variant="caption" tone="soft" centred>
+            A store plan renews by itself until you cancel it in your store account.
+          </AppText>
         </>
       ) : (
         <Notice text="Subscriptions are not available on this server." />

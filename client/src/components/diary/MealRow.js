@@ -5,6 +5,7 @@ import { totalNutrients } from '../../../../core/nutrients.js';
 import { mealLooks } from '../../constants/labels';
 import { useToday } from '../../store/clock';
 import { useEstimates } from '../../store/estimates';
+import { AllergyLine } from '../common/AllergyLine';
 import { AppText } from '../common/AppText';
 import { KcalFigure } from '../common/KcalFigure';
 import { ListRow } from '../common/ListRow';
@@ -40,6 +41,7 @@ export function MealRow({ meal, standalone, ...row }) {
       {...row}
     >
       {!isSaved(meal) ? <DraftState meal={meal} /> : !standalone && <MacroLine values={totals} />}
+      <AllergyLine items={meal.items} />
       <ExportNote meal={meal} />
     </ListRow>
   );

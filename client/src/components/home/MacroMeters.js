@@ -1,12 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatNumber } from '../../../../core/numbers.js';
 import { macroKeys, nutrientInfo } from '../../../../core/nutrients.js';
 import { corner, layout, nutrientTones, palette } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Meter } from '../common/Meter';
 
+// Narrower than this, some tiles would wrap and others not.
+const ONE_LINE_WIDTH = 380;
+
 /** Three tiles of eaten against target. A "+" marks a sum that lacks an unknown value. */
 export function MacroMeters({ totals, targets }) {
+  const { width, fontScale } = useWindowDimensions();
+  const gap = width / fontScale < ONE_LINE_WIDTH ? '\n' : ' ';
   return (
     <View style={styles.tiles}>
       {macroKeys.map((key) => {
@@ -19,9 +24,11 @@ export function MacroMeters({ totals, targets }) {
               {label}
             </AppText>
             <AppText variant="strong">
-              {formatNumber(eaten)}
+              {totals.logged ? formatNumber(eaten) : `${targets[targetKey]}\u00a0g`}
               {isPartial && '+'}
-              <AppText variant="caption" tone="soft">{` /\u00a0${targets[targetKey]}\u00a0g`}</AppText>
+              <AppText variant="caption" tone="soft">
+                {gap + (totals.logged ? `/\u00a0${targets[targetKey]}\u00a0g` : 'goal')}
+              </AppText>
             </AppText>
             <Meter
               share={(eaten ?? 0) / Math.max(1, targets[targetKey])}

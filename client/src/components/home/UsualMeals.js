@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { nameMeal, usualMeals } from '../../../../core/habits.js';
+import { HABIT_MEALS, nameMeal, usualMeals } from '../../../../core/habits.js';
 import { formatNumber } from '../../../../core/numbers.js';
 import { totalNutrients } from '../../../../core/nutrients.js';
 import { mealTypeAt, scheduleOf } from '../../../../core/schedule.js';
@@ -12,23 +12,26 @@ import { latestMeals } from '../../store/meal-queries';
 import { AppText } from '../common/AppText';
 import { Chip, ChipRail } from '../common/Chip';
 
-const MEALS_CONSIDERED = 150;
-
 /** The user's usual meals of `type`, or else for this time of day. */
 export function UsualMeals({ type, onPick }) {
-  const schedule = scheduleOf(useProfile());
+  const profile = useProfile();
+  const { allergies } = profile;
+  const schedule = scheduleOf(profile);
   const shownType = useClock(({ time }) => type ?? mealTypeAt(time, schedule));
   const today = useToday();
-  const meals = useRecords(useShallow((state) => latestMeals(state, MEALS_CONSIDERED)));
-  const usuals = useMemo(() => usualMeals(meals, shownType, today, 4), [meals, shownType, today]);
+  const meals = useRecords(useShallow((state) => latestMeals(state, HABIT_MEALS)));
+  const usuals = useMemo(
+    () => usualMeals(meals, { type: shownType, today, allergies, count: 4 }),
+    [meals, shownType, today, allergies],
+  );
   if (usuals.length === 0) return null;
   return (
     <View style={layout.stack}>
       <AppText variant="overline" tone="muted">
-        Your usual {shownType}
+        {usuals.some(({ dates }) => dates.length > 1) ? 'Your usual' : 'Repeat a recent'} {shownType}
       </AppText>
       <ChipRail>
-        {usuals.map((meal) => (
+        {usuals.map(({ meal }) => (
           <Chip
             key={meal.id}
             icon="repeat"

@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../../../core/numbers.js';
 import { energyOfMacros, macroKeys, mapNutrients, nutrientInfo } from '../../../../core/nutrients.js';
+import { CUT_FLOOR_KCAL } from '../../../../core/targets.js';
 import { layout, tones, typeface } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -20,6 +21,10 @@ export function TargetFields() {
   const targets = targetsOf(values);
   const fromMacros = energyOfMacros(mapNutrients((key) => targets[nutrientInfo[key].targetKey]));
   const mismatch = fromMacros !== null && targets.kcalTarget > 0 ? fromMacros - targets.kcalTarget : 0;
+  const isVeryLow =
+    !errors.kcalTarget &&
+    targets.kcalTarget > 0 &&
+    targets.kcalTarget < Math.min(CUT_FLOOR_KCAL, suggestion?.kcalTarget ?? Infinity);
   const isOffered = suggestion && targetKeys.some((key) => targets[key] !== suggestion[key]);
   const fieldFor = (key) => ({
     numeric: true,
@@ -53,6 +58,14 @@ export function TargetFields() {
           />
         ))}
       </View>
+      {isVeryLow && (
+        <Notice
+          tone="orange"
+          icon="warning"
+          title="That is very little to eat"
+          text={`Under ${formatNumber(CUT_FLOOR_KCAL)} kcal a day it is hard to get the nutrients you need. Please follow it only with a doctor or dietitian.`}
+        />
+      )}
       {Math.abs(mismatch) > ROUNDING_KCAL && (
         <Notice
           text={`These macros add up to ${formatNumber(fromMacros)} kcal, ${formatNumber(Math.abs(mismatch))} ${mismatch > 0 ? 'more' : 'less'} than your calories.`}

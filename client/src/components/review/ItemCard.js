@@ -57,6 +57,7 @@ export const ItemCard = memo(function ItemCard({
     errors,
     onType: (key, text) => onChange(id, (current) => typeInto(current, key, text)),
   };
+  const isRenamed = item.source === 'ai' && !['', item.name].includes(texts.name.trim());
   const isRemembered = item.refId === REMEMBERED;
   return (
     <Card role="group" aria-label={name} testID="review-item" style={styles.card}>
@@ -90,6 +91,15 @@ export const ItemCard = memo(function ItemCard({
       ) : (
         <ItemSummary item={item} onPress={() => setOpen(true)} />
       )}
+      {isRenamed && (
+        <Button
+          kind="link"
+          icon="refresh"
+          label={`Estimate “${texts.name.trim()}”`}
+          onPress={() => onRefresh(id, texts.name)}
+          style={styles.refresh}
+        />
+      )}
       <ItemNotes item={item} name={texts.name} />
       {open && <AmountStepper {...editing} />}
       {open && <NutrientStrip {...editing} />}
@@ -104,7 +114,7 @@ export const ItemCard = memo(function ItemCard({
           kind="link"
           icon="refresh"
           label="Use a fresh estimate"
-          onPress={() => onRefresh(row)}
+          onPress={() => onRefresh(id, item.phrase, { phrase: item.phrase, corrected: false })}
           style={styles.refresh}
         />
       )}

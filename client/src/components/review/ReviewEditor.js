@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { isSaved } from '../../../../core/counting.js';
 import { nameDay } from '../../../../core/days.js';
 import { splitPhrases } from '../../../../core/text/phrases.js';
@@ -21,12 +21,14 @@ import { Screen } from '../common/Screen';
 import { EstimateStatus } from './EstimateStatus';
 import { ItemCard } from './ItemCard';
 import { useReviewForm } from './review-form';
-import { ReviewFooter } from './ReviewFooter';
+import { MealTypeChoice, ReviewFooter } from './ReviewFooter';
 import { isValidRow, itemOf, keptRows, rowOf } from './rows';
 import { WordsSheet } from './WordsSheet';
 
 // Past this, items start folded, so that a whole meal can be checked at a glance.
 const ITEMS_SHOWN_OPEN = 2;
+// On a shorter screen the meal type scrolls with the items, to leave them room.
+const TALL_SCREEN = 700;
 
 export function ReviewEditor({ meal }) {
   const account = useAccount();
@@ -40,6 +42,8 @@ export function ReviewEditor({ meal }) {
   const rewording = values.rows.find(({ id }) => id === rewordingId);
   const [itemToSave, setItemToSave] = useState(null);
   const kept = keptRows(values.rows);
+  const isTall = useWindowDimensions().height >= TALL_SCREEN;
+  const foundNothing = !meal.pendingText && values.rows.length + meal.items.length === 0;
 
   async function save(changes) {
     try {
@@ -59,12 +63,12 @@ export function ReviewEditor({ meal }) {
   }
 
   const refresh = useCallback(
-    ({ id, item }) =>
-      estimateWords(account, item.phrase, { fresh: true }).then(
+    (id, words, changes) =>
+      estimateWords(account, words, { fresh: true }).then(
         (items) =>
-          changeRow(id, () =>
-            items.map((fresh) => rowOf({ ...fresh, phrase: item.phrase, corrected: false })),
-          ),
+          items.length > 0
+            ? changeRow(id, () => items.map((fresh) => rowOf({ ...fresh, ...changes })))
+            : notify('No food found in those words.', { tone: 'red' }),
         () => notify("Couldn't estimate. Check your connection.", { tone: 'red' }),
       ),
     [account, changeRow],
@@ -79,6 +83,7 @@ export function ReviewEditor({ meal }) {
       footer={
         <ReviewFooter
           form={form}
+          showsType={isTall}
           isPending={Boolean(meal.pendingText)}
           onCancel={isSaved(meal) ? leave : discard}
           onKeepDraft={leave}
@@ -102,6 +107,7 @@ export function ReviewEditor({ meal }) {
           style={{ flex: 2 }}
         />
       </View>
+      {!isTall && <MealTypeChoice form={form} />}
       {values.rows.map((row) => (
         <ItemCard
           key={row.id}
@@ -114,12 +120,18 @@ export function ReviewEditor({ meal }) {
         />
       ))}
       {meal.pendingText && <EstimateStatus draft={meal} />}
-      {!meal.pendingText && values.rows.length + meal.items.length === 0 && (
+      {foundNothing && (
         <Card>
           <EmptyState
             icon="search"
             title="No food found"
-            hint="Those words name nothing eaten. Add an item, or cancel and try other words."
+            hint="Those words don't seem to name anything eaten."
+          />
+          <Button
+            kind="secondary"
+            icon="create-outline"
+            label="Change the words"
+            onPress={() => setAdding(true)}
           />
         </Card>
       )}
@@ -130,6 +142,7 @@ export function ReviewEditor({ meal }) {
       {isAdding && (
         <WordsSheet
           title="Add item"
+          initialText={foundNothing ? meal.rawText : ''}
           onItems={(items) => changeRows((rows) => [...rows, ...items.map(rowOf)])}
           onClose={() => setAdding(false)}
         >
