@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { formatDay } from '../../../core/days.js';
@@ -25,15 +25,49 @@ import { describeDay } from '../utils/day-words';
 const greetingAt = ({ time }) =>
   time < '12:00' ? 'Good morning' : time < '18:00' ? 'Good afternoon' : 'Good evening';
 
+function MealsAndLinks({ navigation, onOpen }) {
+  const latest = useRecords(useShallow((state) => latestMeals(state, 3)));
+  return (
+    <>
+      <DraftsCard onOpen={onOpen} />
+      <Card title="Latest meals">
+        {latest.map((meal) => (
+          <MealRow key={meal.id} meal={meal} standalone onPress={() => onOpen(meal.id)} />
+        ))}
+        {latest.length === 0 && (
+          <AppText tone="soft">
+            Type a meal above as you would say it, like “two boiled eggs and toast”.
+          </AppText>
+        )}
+      </Card>
+      <Card>
+        <ListRow
+          icon="person"
+          title="My profile"
+          detail="Goal, foods, dishes and settings"
+          onPress={() => navigation.navigate('MyProfile')}
+        />
+        <ListRow
+          icon="library"
+          tone="blue"
+          title="Guides"
+          detail="Short reads on logging and eating well"
+          onPress={() => navigation.navigate('Guides')}
+        />
+      </Card>
+    </>
+  );
+}
+
 export function Home({ navigation }) {
   const { user } = useAccount();
   const today = useToday();
   const greeting = useClock(greetingAt);
   const [summary] = useDaySummaries(useMemo(() => [today], [today]));
-  const latest = useRecords(useShallow((state) => latestMeals(state, 3)));
+  // The field and the ring are painted first.
+  const isSettled = useDeferredValue(true, false);
   const review = useOpenReview();
   const words = describeDay(summary, today);
-  const openProfile = () => navigation.navigate('MyProfile');
 
   return (
     <Screen>
@@ -47,7 +81,7 @@ export function Home({ navigation }) {
           </Heading>
           <AppText tone="muted">{words.sentence}</AppText>
         </View>
-        <Tappable aria-label="Account" onPress={openProfile}>
+        <Tappable aria-label="Account" onPress={() => navigation.navigate('MyProfile')}>
           <Avatar email={user.email} size={44} />
         </Tappable>
       </View>
@@ -55,32 +89,7 @@ export function Home({ navigation }) {
       <SyncLine />
       <UsualMeals onPick={review.fromMeal} />
       <EnergyCard summary={summary} words={words} />
-      <DraftsCard onOpen={review.existing} />
-      <Card title="Latest meals">
-        {latest.map((meal) => (
-          <MealRow key={meal.id} meal={meal} standalone onPress={() => review.existing(meal.id)} />
-        ))}
-        {latest.length === 0 && (
-          <AppText tone="soft">
-            Type a meal above as you would say it, like “two boiled eggs and toast”.
-          </AppText>
-        )}
-      </Card>
-      <Card>
-        <ListRow
-          icon="person"
-          title="My profile"
-          detail="Goal, foods, dishes and settings"
-          onPress={openProfile}
-        />
-        <ListRow
-          icon="library"
-          tone="blue"
-          title="Guides"
-          detail="Short reads on logging and eating well"
-          onPress={() => navigation.navigate('Guides')}
-        />
-      </Card>
+      {isSettled && <MealsAndLinks navigation={navigation} onOpen={review.existing} />}
     </Screen>
   );
 }
