@@ -67,7 +67,7 @@ function trace(offsets, length, count) {
   const bend = count < 3 ? undefined : bins.map((downs) => sum(downs) / (downs.length || 1));
   const variance = mean(offsets, ({ along, down }) => (down - bendAt({ width: length, bend }, along)) ** 2);
   // An even band that is t thick has a variance of t² / 12.
-  return { bend, thickness: Math.sqrt(12 * variance) || 1 };
+  return { bend, thickness: Math.max(1, Math.sqrt(12 * variance)) };
 }
 
 function boxOf({ points, x, y }, angle) {

@@ -61,7 +61,7 @@ function findHundredColumn({ columns, rows }, { hundreds, servings, tokens, isAm
       Math.abs(servingHead.x - column.x) < Math.abs(head.x - column.x) &&
       servings.some((serving) => serving.qty !== 100 && canHold(serving, column));
     return (
-      (match ? (match.leadCost < UNLED_COST ? 4 : 2.5) : 0) +
+      (match ? (match.leadCost < UNLED_COST ? 4 : 2.8) : 0) +
       (head && nearest(head) === column && !isUnderServingHead ? (isHeadOverColumn ? 2 : 0.4) : 0) +
       (hundreds.length > 0 && !isUnderServingHead ? 1 : 0) +
       (column === columns.at(isProteinFirst ? -1 : 0) ? 0.5 : 0) +
@@ -116,6 +116,12 @@ function servingBasis(column, hundredColumn, { servings, rows }) {
   return { ...ONE_SERVING, ...findUnweighedServing(rows) };
 }
 
+/** Only American panels put sodium between fat and carbohydrate. */
+function hasSodiumAboveCarb({ rows }, tokens) {
+  const [fatY, carbY] = ['fat', 'carb'].map((macro) => rows.find(({ key }) => key === macro)?.name.y);
+  return tokens.some(({ key, y }) => key === 'sodium' && y > fatY && y < carbY);
+}
+
 /** The table's columns, each with its `basis`: `{kind, qty, unit, isSure, token}`. */
 export function withBases(table, rows, readingsOf) {
   const tokens = rows.flat();
@@ -129,10 +135,15 @@ export function withBases(table, rows, readingsOf) {
   const isAmerican =
     !printsKj &&
     (table.energy?.key === 'calories' ||
+      hasSodiumAboveCarb(table, tokens) ||
       (tokens.some(({ text }) => /nutrition ?facts/i.test(text)) && table.energy?.key !== 'energy'));
 
   const hundred = findHundredColumn(table, { hundreds, servings, tokens, isAmerican });
-  const serving = table.columns.find((column) => column !== hundred?.column);
+  const isPrepared = tokens.some(({ key }) => key === 'prepared');
+  // A serving "with milk" is in no proportion to 100 g, and its weight is not printed.
+  const isMixed = (column) =>
+    isPrepared && hundred && !proportionOf(hundred.column.values, column.values).holds;
+  const serving = table.columns.find((column) => column !== hundred?.column && !isMixed(column));
   return table.columns.map((column) => {
     if (column === hundred?.column) return { ...column, basis: hundred.basis };
     if (column === serving)
@@ -140,8 +151,7 @@ export function withBases(table, rows, readingsOf) {
         ...column,
         basis: { ...servingBasis(column, hundred?.column, { servings, rows }), kind: 'serving' },
       };
-    const { holds, ratio } = proportionOf(serving.values, column.values);
-    const isPrepared = tokens.some(({ key }) => key === 'prepared');
+    const { holds, ratio } = proportionOf(table.columns[0].values, column.values);
     return {
       ...column,
       basis: {

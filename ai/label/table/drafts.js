@@ -118,7 +118,12 @@ export function spread(amounts, columnXs) {
 function toDraft([energy, ...macros], entries) {
   const found = macros.filter(Boolean);
   if (found.length === 0) return [];
-  const printsUnits = found.flatMap(gramsOf).filter(({ unit }) => unit === 'g').length >= found.length / 2;
+  const grams = found.flatMap(gramsOf);
+  const withUnit = grams.filter(({ unit }) => unit === 'g');
+  // On a poor photo most of the units may have been read as 9.
+  const printsUnits =
+    withUnit.length >= found.length / 2 ||
+    grams.every(({ unit, digits }) => unit === 'g' || /.9$/.test(digits));
   const count = Math.min(MAX_COLUMNS, median(found.map((entry) => gramsOf(entry).length)));
   const fullRows = found.map(gramsOf).filter((amounts) => amounts.length >= count);
   const exactRows = fullRows.filter((amounts) => amounts.length === count);

@@ -6,7 +6,7 @@ import { draftsOf } from './drafts.js';
 import { entriesByFlow, entriesByHeading } from './flow.js';
 import { entriesByGrid } from './grid.js';
 import { describeTable } from './item.js';
-import { entriesByOrder } from './row-order.js';
+import { entriesByNeighbour, entriesByOrder } from './row-order.js';
 import { solveDraft } from './solve.js';
 import { createDropGauge, textRows } from './text-rows.js';
 import { placeLine } from './tokens.js';
@@ -31,7 +31,10 @@ function bestTable(lines, rows, dropBetween, readingsOf) {
     ...entriesByGrid(lines, dropBetween),
   ];
   const ordered = named.flatMap(({ entries, cost }) =>
-    entriesByOrder(entries).map((inferred) => ({ entries: inferred, cost })),
+    [...entriesByOrder(entries), ...entriesByNeighbour(entries)].map((inferred) => ({
+      entries: inferred,
+      cost,
+    })),
   );
   const tables = [...named, ...ordered]
     .flatMap(({ entries, cost }) =>
@@ -65,6 +68,14 @@ function isPrintedTwice({ columns: [first, second] }) {
 }
 
 const linesOf = (tokens) => [...new Set(tokens.map(({ line }) => line))];
+
+/** A column that holds only the unit "g" is often read as nines. */
+function withoutUnitColumn(lines) {
+  const nines = lines.filter(({ tokens }) => tokens.length === 1 && tokens[0].text === '9');
+  const isStacked = (line) =>
+    nines.filter((other) => Math.abs(other.x - line.x) < 1.5 * line.height).length >= 3;
+  return lines.filter((line) => !(nines.includes(line) && isStacked(line)));
+}
 
 function readPage(lines, allLines) {
   const readingsOf = createWitness(allLines);
@@ -102,10 +113,7 @@ function readPage(lines, allLines) {
 export function readTable(pages, angle = 0) {
   const placed = new Map([...new Set(pages.flat())].map((line) => [line, placeLine(line, angle)]));
   const readings = pages.flatMap((page) =>
-    readPage(
-      page.map((line) => placed.get(line)),
-      [...placed.values()],
-    ),
+    readPage(withoutUnitColumn(page.map((line) => placed.get(line))), [...placed.values()]),
   );
   return cheapest(readings, ({ cost }) => cost) ?? null;
 }

@@ -38,3 +38,28 @@ export function entriesByOrder(entries) {
     }),
   );
 }
+
+const CARB_PARTS = ['fibre', 'sugars', 'otherCarb', 'polyols'];
+// Where a macro's row stands, by the keys of the rows above and below it.
+const PLACES = {
+  fat: (above, below) => below === 'saturates',
+  carb: (above, below) => CARB_PARTS.includes(below) && !CARB_PARTS.includes(above),
+  protein: (above, below) =>
+    (CARB_PARTS.includes(above) && !CARB_PARTS.includes(below)) ||
+    (energyRows.includes(above) && below === 'fat'),
+};
+
+/** Bold names blur before the light ones beside them, so a macro's row is also known by its neighbours. */
+export function entriesByNeighbour(entries) {
+  const rows = entries.filter(({ key, amounts }) => key !== null || amounts.some(({ unit }) => unit === 'g'));
+  const lacking = macroRows.filter((key) => !rows.some((row) => row.key === key && row.amounts.length > 0));
+  const found = lacking.map((key) =>
+    rows.find((row, i) => row.key === null && PLACES[key](rows[i - 1]?.key, rows[i + 1]?.key)),
+  );
+  if (lacking.length === 0 || found.includes(undefined)) return [];
+  return [
+    entries.map((row) =>
+      found.includes(row) ? { ...row, key: lacking[found.indexOf(row)], isInferred: true } : row,
+    ),
+  ];
+}

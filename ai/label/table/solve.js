@@ -30,6 +30,8 @@ function costOf(values, percents) {
     (kcalOf(values) === null ? 4 : 0) +
     4 * macroRows.filter((key) => !values[key]).length +
     (gaps.length === 0 ? 3 : gap <= 1 ? 1.2 * gap : Math.min(6, 1.5 + 2.5 * Math.log(gap))) +
+    // Hardly any portion holds this much, so a decimal point was lost.
+    (values.protein?.value > 100 ? 3 : 0) +
     (agree === null ? 0 : agree ? -1 : 2.5) +
     1.5 * (exceeds(values.saturates, values.fat) + exceeds(values.sugars, values.carb)) -
     0.7 * macroRows.filter((key) => values[key] && percentAgrees(key, values[key], percents[key])).length

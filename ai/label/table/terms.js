@@ -72,17 +72,18 @@ export function findTerms(phrase) {
     /[a-z][A-Z]|[^ -~]/.test(phrase.slice(indexes[at - 1], indexes[at] + 1));
 
   const textMask = maskOf(letters);
-  const found = allTerms
-    .filter(({ mask, maxErrors }) => !lacksMoreThan(maxErrors, mask, textMask))
-    .flatMap(({ key, letters: term, maxErrors, isLatin }) =>
-      approximateMatches(term, letters, maxErrors).flatMap(({ start, end, errors }) => {
-        const edges = isEdge(start) + isEdge(end);
-        // A short term inside another word is chance: "sulfate" is not fat.
-        const edgesNeeded = term.length - 2 * errors < 5 ? 2 : term.length - 2 * errors < 7 ? 1 : 0;
-        if (isLatin && edges < edgesNeeded) return [];
-        return [{ key, start, end, strength: term.length - 2.5 * errors + 0.1 * edges }];
-      }),
-    );
+  const possible = allTerms.filter(({ mask, maxErrors }) => !lacksMoreThan(maxErrors, mask, textMask));
+  // A unit may run on from its row's name: "ENERGYKJ".
+  const startsUnit = (key, at) => /Unit$/.test(key) && /energ(y|ie|ia|i)$/.test(letters.slice(0, at));
+  const found = possible.flatMap(({ key, letters: term, maxErrors, isLatin }) =>
+    approximateMatches(term, letters, maxErrors).flatMap(({ start, end, errors }) => {
+      const edges = (isEdge(start) || startsUnit(key, start)) + isEdge(end);
+      // A short term inside another word is chance: "sulfate" is not fat.
+      const edgesNeeded = term.length - 2 * errors < 5 ? 2 : term.length - 2 * errors < 7 ? 1 : 0;
+      if (isLatin && edges < edgesNeeded) return [];
+      return [{ key, start, end, strength: term.length - 2.5 * errors + 0.1 * edges }];
+    }),
+  );
 
   const kept = [];
   for (const match of found.sort((a, b) => b.strength - a.strength)) {

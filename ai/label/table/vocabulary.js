@@ -53,7 +53,7 @@ export const vocabulary = {
   per: terms('per, pour, par, pro, por, je, each, pr, 每'),
   title: terms(`nutrition, nutrition facts, nutritional, nutritive, nutritionnelles, nahrwerte, nutricional,
     nutrizionali, voedingswaarde, odzywcza, naringsvarde, naeringsindhold, ravintosisalto, 营养成分, 營養`),
-  prepared: terms('prepared, with milk, skim milk, prepare, zubereitet'),
+  prepared: terms('prepared, with milk, skim milk, skimmed milk, prepare, zubereitet'),
   lessThan: terms('less than, moins de, weniger als, menos de'),
   nil: terms('nil, trace, traces, spuren, trazas, tracce'),
   kjUnit: terms('kj, kilojoules, 千焦'),
