@@ -1,9 +1,17 @@
+import { setOf } from '../../core/text/word-lists.js';
 import { estimateFood } from './estimates.js';
-import { headOf } from './lexicon.js';
+import { isUncooked } from './food-kinds.js';
+import { isDescribing, loadLexicon } from './lexicon.js';
+import { lookAlikesOf } from './look-alikes.js';
 import { findPortion, namedPortions } from './portions.js';
-import { rankFoods } from './ranking.js';
 
 const MOST_CHOICES = 3;
+const COMMON_VARIANTS = setOf(`
+  plain light lowfat reducedfat nonfat fullfat whole skim diet sugarfree sweetened unsweetened lean skinless wholewheat
+  wholegrain buttered double thincrust thickcrust vegetarian iced frosted glazed creamy
+`);
+const COOKING = setOf('fried grilled baked roast roasted boiled steamed breaded battered smoked canned');
+const COOKED_KINDS = setOf('meat poultry fish shellfish meat-substitute vegetable potato dumpling');
 
 const differs = (a, b) => Math.abs(a - b) > 0.07 * Math.max(a, b, 20);
 
@@ -21,19 +29,43 @@ function distinct(list, current, valueOf) {
   return kept;
 }
 
-/** Close foods at the same amount: skimmed for whole milk. Entries are in order of use, so earlier ones lead. */
+/** Whether `other` is the same food, plainer or made in another common way: "light mayonnaise", "fried shrimp". */
+function isVariantOf({ food, words }, other) {
+  const { mainNames } = loadLexicon();
+  const own = mainNames.get(food);
+  const name = mainNames.get(other);
+  const isSaid = (word) => own.words.includes(word) || words.includes(word);
+  const isCommon = (word) => COMMON_VARIANTS.has(word) || (COOKED_KINDS.has(food.kind) && COOKING.has(word));
+  return (
+    other.kind === food.kind &&
+    isUncooked(other) === isUncooked(food) &&
+    (food.tags.includes('brand') || !other.tags.includes('brand')) &&
+    own.words.every((word) => isDescribing(word) || name.words.includes(word)) &&
+    name.words.every((word) => isSaid(word) || isCommon(word))
+  );
+}
+
+function variantsOf(mention) {
+  const { mainNames, namesWith } = loadLexicon();
+  const own = mainNames.get(mention.food);
+  const shared = (food) => mainNames.get(food).words.filter((word) => own.words.includes(word)).length;
+  return (namesWith.get(own.head) ?? [])
+    .filter(({ food, isMain }) => isMain && food !== mention.food && isVariantOf(mention, food))
+    .map(({ food }) => food)
+    .sort((a, b) => shared(b) - shared(a));
+}
+
+/** What else the words may have meant, at the same amount: skimmed for whole milk. */
 export function findAlternatives(mention, portion) {
-  const { food, words, match } = mention;
-  const close = rankFoods(
-    [...new Set([...words, ...match.name.words])]
-      .filter((word) => word !== headOf(words))
-      .concat(headOf(words)),
-    { limit: 40 },
-  ).filter((other) => other.food !== food && other.food.kind === food.kind && other.hasHead);
-  return distinct(close, food.per100g.kcal, (other) => other.food.per100g.kcal).map((other) => {
-    const swapped = { ...mention, food: other.food, match: { ...other, unexplained: [] } };
+  const { food, match } = mention;
+  const close =
+    lookAlikesOf(food)?.slice(0, MOST_CHOICES) ??
+    distinct(variantsOf(mention), food.per100g.kcal, (other) => other.per100g.kcal);
+  return close.map((other) => {
+    const swapped = { ...mention, food: other, match: { ...match, food: other, unexplained: [] } };
     const own = findPortion(swapped);
-    return estimateFood(swapped, own.unit === portion.unit && !portion.isGuess ? own : portion);
+    const keepsWeight = portion.isWeighed || (portion.isGuess && other.kind === food.kind);
+    return estimateFood(swapped, keepsWeight ? portion : own);
   });
 }
 

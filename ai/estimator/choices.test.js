@@ -1,0 +1,24 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { estimateMeal } from './index.js';
+import { loadLexicon } from './lexicon.js';
+import { lookAlikeNames } from './look-alikes.js';
+
+const offered = (text) => estimateMeal({ text }).items[0].alternatives.map(({ name }) => name);
+
+test('the likeliest other meanings are offered first', () => {
+  assert.deepEqual(offered('a glass of milk').slice(0, 2), ['Whole milk', 'Skim milk']);
+  assert.deepEqual(offered('2 eggs').slice(0, 2), ['Fried egg', 'Scrambled eggs']);
+  assert.equal(offered('mayo')[0], 'Light mayonnaise');
+});
+
+test('a food with no common variant offers none', () => {
+  assert.deepEqual(offered('a banana'), []);
+});
+
+test('every look-alike is a known food', () => {
+  assert.deepEqual(
+    lookAlikeNames.flat().filter((name) => !loadLexicon().findFood(name)),
+    [],
+  );
+});
