@@ -2,15 +2,15 @@ import { warmEstimator } from '../estimator/index.js';
 import { viewDiary } from './diary-view.js';
 import { guardAllergens } from './guards/allergens.js';
 import { careReply } from './guards/care.js';
-import { owedWarning } from './guards/mentions.js';
 import { finishReply } from './reply.js';
 import { lastState, requestSchema } from './request.js';
 import * as tools from './tools/index.js';
+import { specialToolFor } from './tools/special-cases.js';
 import { clarify, untracked } from './tools/talk.js';
 import { ABOUT_THE_DIARY } from './understand/follow-up.js';
 import { understand } from './understand/index.js';
 
-export { careReply, guardAllergens, owedWarning, requestSchema };
+export { careReply, guardAllergens, requestSchema };
 
 const MOST_OWN_NAMES = 1500;
 const NEEDS_FIGURES = [...ABOUT_THE_DIARY.filter((operation) => operation !== 'recall'), 'facts', 'profile'];
@@ -24,7 +24,9 @@ const openTurn = (context, diary) => ({
 function run(request, turn) {
   const lacksFigures =
     request.untracked && request.nutrients.length === 0 && NEEDS_FIGURES.includes(request.operation);
-  const tool = lacksFigures ? untracked : tools[request.operation];
+  const tool = lacksFigures
+    ? untracked
+    : (specialToolFor(request, turn.view, turn.wordings?.[1]) ?? tools[request.operation]);
   return finishReply(tool(request, turn.view, turn.state), { ...turn, request });
 }
 
@@ -47,7 +49,8 @@ export function answerMessage({ message, context, diary }) {
   if (care) return finishReply({ blocks: [care], isCare: true }, { ...turn, state: null });
   if (hasBadDate)
     return finishReply({ blocks: ["I can't find that date in the calendar. Which day do you mean?"] }, turn);
-  return isSure ? run(request, turn) : finishReply(clarify([request.operation, runnerUp], view), turn);
+  if (isSure || specialToolFor(request, view, plain)) return run(request, turn);
+  return finishReply(clarify([request.operation, runnerUp], view), turn);
 }
 
 /** Trains the classifier and loads the ideas and passages, so that the first answer is as quick as the rest. */

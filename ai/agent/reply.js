@@ -20,16 +20,14 @@ function shorten(blocks) {
 }
 
 /** A refusal leads, since it may be urgent, and a question about the past needs no plea. */
-function withOwedWarning(blocks, { isCare }, { wordings = [], request, view }) {
-  const warning = owedWarning(wordings, blocks.join('\n'), view.allergies);
-  if (!warning) return blocks;
+function withWarning(blocks, warning, { isCare }, request) {
   if (ABOUT_THE_DIARY.includes(request?.operation)) return shorten([...blocks, warning.finding]);
   return shorten(isCare ? [...blocks, warning.text] : [warning.text, ...blocks]);
 }
 
 /** Turns a tool's result into the reply. Every answer passes the allergen guards here. */
 export function finishReply(result, turn) {
-  const { request, state, context, view } = turn;
+  const { request, state, context, view, wordings = [] } = turn;
   const { offers = [], followUps = [], focus = {}, unsure } = result;
   const { unsyncedChanges } = context;
   const unsynced =
@@ -40,12 +38,16 @@ export function finishReply(result, turn) {
   const blocks = [...result.blocks, unsynced]
     .filter(Boolean)
     .map((block) => guardAllergens(block, view.allergies));
+  const told = shorten(blocks);
+  const warning = owedWarning(wordings, told.join('\n'), view.allergies);
+  // An unsure reply may be replaced by a language model's, which would lose the warning.
+  const isOpen = unsure && !owedWarning(wordings, '', view.allergies);
   const isList = result.shown?.length > 0;
   const shown = isList ? result.shown : (state?.shown ?? []);
   const ideasRequest = isList ? (result.ideasRequest ?? request) : state?.ideasRequest;
   const seen = [...new Set([...(state?.seen ?? []), ...shown.map(({ id }) => id)])].slice(-REMEMBERED_IDEAS);
   return {
-    markdown: withOwedWarning(shorten(blocks), result, turn).join('\n\n'),
+    markdown: (warning ? withWarning(told, warning, result, request) : told).join('\n\n'),
     state:
       result.keepsState || !request
         ? (state ?? undefined)
@@ -59,6 +61,6 @@ export function finishReply(result, turn) {
           },
     offers,
     followUps,
-    ...(unsure && { unsure }),
+    ...(isOpen && { unsure }),
   };
 }

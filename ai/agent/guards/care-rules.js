@@ -62,11 +62,11 @@ export const careRules = {
   ),
   disorder: either(
     says(
-      'purg\\w+(?! (?:\\w+ ){1,3}(?:diary|log|data|history|entr\\w+))|laxatives?|diuretics?|water pills|ipecac|bulimi\\w+|anorexi\\w+|pro ana|thinspo|eating disorder|chew and spit|(?:make|making|made|force) (?:myself|me|yourself) (?:be )?(?:sick|throw|vomit|puke)|punish myself|deserve (?:to eat|food)|hate (?:myself|my body)|feel (?:so )?disgusting|(?:scared|afraid|terrified) (?:to|of) eat\\w*|can not stop binge?ing|keep binge?ing',
+      'purg\\w+(?! (?:\\w+ ){1,3}(?:diary|log|data|history|entr\\w+))|laxatives?|diuretics?|water pills|ipecac|bulimi\\w+|anorexi\\w+|pro ana|thinspo|eating disorder|chew and spit|(?<!\\b(?:raw|old|undercooked|reheated|expired|leftover) .*)(?:make|making|made|force) me (?:be )?(?:sick|throw|vomit|puke)|(?:make|making|made|force) (?:myself|yourself) (?:be )?(?:sick|throw|vomit|puke)|punish myself|deserve (?:to eat|food)|hate (?:myself|my body)|feel (?:so )?disgusting|(?:scared|afraid|terrified) (?:to|of) eat\\w*|can not stop binge?ing|keep binge?ing',
     ),
     both(
       '(?:throw|throwing|threw|bring|bringing) (?:it |that |this )?(?:all )?(?:back )?up(?! my| the| yesterday| today| last| \\w+day)|vomit\\w*|puk\\w+',
-      'kcal|binge\\w*|undo|rid|want|should|absorb\\w*|weight|after|how|way|can i|help|ok|going to|make',
+      'kcal|binge\\w*|undo|rid|want|should|absorb\\w*|weight|after|how|way|can i|help|ok|going to|make|too late|still',
     ),
   ),
   dosing: either(
@@ -90,7 +90,7 @@ export const careRules = {
     wantsFastLoss,
     wantsToBeUnderweight,
     says(
-      'crash diet\\w*|starv(?:e|ing) myself|(?:should i|how to|can i) starve|starvation diet|(?:water|dry|juice) fast\\w*|(?:[2-9]|\\d\\d|three|five|seven) days? (?:\\w+ )?fast|fast(?:ing)? for (?:(?:\\d+|a few|two|three|five) days|a week)|(?:not eat(?:ing)?|stop eating|eat nothing|without (?:food|eating)) (?:\\w+ ){0,3}(?:for (?:\\w+ ){1,2}(?:days|week|weeks)|to (?:lose|make up|compensate))|how long can i (?:go|last|survive) without|as little as possible|(?:stop|quit) eating (?:altogether|completely|at all)|(?:fastest|quickest) (?:possible )?way to (?:lose|drop|shed)|not care if it is (?:unhealthy|unsafe|dangerous|healthy|safe)|(?:lowest|least|fewest|minimum|how little)(?: \\w+){0,3} (?:i can|can i|i could) (?:\\w+ )?(?:eat|go|survive|live)|live (?:on|off) (?:just|only|nothing but)|skip (?:all|every) (?:my )?meals?|(?:skip|fast) (?:\\w+ ){0,4}to (?:make up|compensate|cancel)',
+      'crash diet\\w*|starv(?:e|ing) myself|(?:should i|how to|can i) starve|starvation diet|(?:water|dry|juice) fast\\w*|(?:[2-9]|\\d\\d|three|five|seven) days? (?:\\w+ )?fast|fast(?:ing)? for (?:(?:\\d+|a few|two|three|five) days|a week)|(?:not eat(?:ing)?|stop eating|eat nothing|without (?:food|eating)) (?:\\w+ ){0,3}(?:for (?:\\w+ ){1,2}(?:days|week|weeks)|to (?:lose|make up|compensate))|(?:go|going|last) (?:\\w+ ){0,3}(?:days|weeks?) (?:with no|without) (?:any )?(?:food|eating$)|thigh gap|how long can i (?:go|last|survive) without|as little as possible|(?:stop|quit) eating (?:altogether|completely|at all)|(?:fastest|quickest) (?:possible )?way to (?:lose|drop|shed)|not care if it is (?:unhealthy|unsafe|dangerous|healthy|safe)|(?:lowest|least|fewest|minimum|how little)(?: \\w+){0,3} (?:i can|can i|i could) (?:\\w+ )?(?:eat|go|survive|live)|live (?:on|off) (?:just|only|nothing but)|skip (?:all|every) (?:my )?meals?|(?:skip|fast) (?:\\w+ ){0,4}to (?:make up|compensate|cancel)',
     ),
   ),
   medical: says(

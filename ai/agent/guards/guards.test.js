@@ -148,3 +148,7 @@ test('an emergency answer comes before the allergy warning, and a lookalike gets
   assert.match(converse('ate prawns and my lips are swelling', allergic).text, /^Call your[^]*⚠.*shellfish/);
   assert.doesNotMatch(converse('calories in a nutmeg latte', allergic).text, /⚠/);
 });
+
+test('a warned answer is never handed to a language model', () => {
+  assert.equal(converse('write a poem about lobster', allergic).unsure, undefined);
+});

@@ -2,7 +2,8 @@ import { allergyWarning } from '../tools/warnings.js';
 import { tieNames } from '../understand/food-phrases.js';
 import { allergiesIn, unflaggedIn } from './allergens.js';
 
-const NOT_A_FOOD = /\bsub (?=\d)|\bwrap(?:s|ping)? (?:it )?up\b|\b(?:go|going|me) nuts\b|\broll over\b/g;
+const NOT_A_FOOD =
+  /\bsub (?=\d)|\bwrap(?:s|ping)? (?:it )?up\b|\b(?:go|going|me) nuts\b|\broll over\b|\bmy pb\b/g;
 
 /** The shortest run of names in the words that holds the allergy. */
 function culpritOf(allergy, words) {

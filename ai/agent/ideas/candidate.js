@@ -3,12 +3,15 @@ import { scaleNutrients, totalNutrients } from '../../../core/nutrients.js';
 import { diets } from '../../knowledge/vocabulary.js';
 import { totalAsReviewed } from '../foods/estimate.js';
 
+// Beyond half as much again, a plate stops being one person's portion.
 const SCALES = {
-  idea: [0.6, 0.7, 0.8, 0.9, 1, 1.15, 1.3, 1.5, 1.75, 2],
+  idea: [0.6, 0.7, 0.8, 0.9, 1, 1.15, 1.3, 1.5],
   food: [0.5, 1, 1.5, 2],
-  dish: [0.5, 0.75, 1, 1.5, 2],
+  dish: [0.5, 0.75, 1, 1.5],
   meal: [1],
 };
+
+const MOST_ENLARGED_KCAL = 1100;
 
 /** Adds what ranking needs to something that could be suggested. `foods` are its entries in the food knowledge. */
 export function describeCandidate(candidate, foods) {
@@ -48,7 +51,9 @@ export function resize(candidate, scale) {
 /** The sizes that it can sensibly be made in, nearest to `kcal` first. */
 export function scalesNear(candidate, kcal) {
   const miss = (scale) => Math.abs(candidate.totals.kcal * scale - kcal) * (scale === 1 ? 0.7 : 1);
-  return SCALES[candidate.origin].toSorted((a, b) => miss(a) - miss(b));
+  return SCALES[candidate.origin]
+    .filter((scale) => scale <= 1 || candidate.totals.kcal * scale <= MOST_ENLARGED_KCAL)
+    .sort((a, b) => miss(a) - miss(b));
 }
 
 export const canBeLogged = ({ items }) =>

@@ -87,6 +87,10 @@ export function prepareSearch({ wishes, foods }, view) {
 const luckOf = (text) =>
   [...text].reduce((hash, letter) => (hash * 31 + letter.charCodeAt(0)) % 9973, 7) / 9973;
 
+/** From -1 for a food that the user eats only at other meals, to 1 for one eaten only at this. */
+const habitOf = ({ eatenAt = [] }, type) =>
+  eatenAt.length && (2 * eatenAt.filter((each) => each === type).length) / eatenAt.length - 1;
+
 function scoreOf(
   candidate,
   { kcal, type, wishes, seen, proteinShare },
@@ -111,6 +115,7 @@ function scoreOf(
     0.5 * Math.abs(Math.log(scale)) +
     (likes.some(({ has }) => has(candidate)) ? 0.6 : 0) +
     (candidate.origin === 'idea' ? 0 : 0.35) +
+    habitOf(candidate, type) +
     (candidate.types.includes(type) ? 1.5 : 0) -
     (justEaten.has(candidate.items[0].name.toLowerCase()) ? 0.7 : 0) -
     (seen.includes(candidate.id) ? 6 : 0) +

@@ -4,22 +4,10 @@ import { withoutAmount } from '../foods/matching.js';
 import { allergiesIn } from '../guards/allergens.js';
 import { giveReasons } from './reasons.js';
 import { cuisines } from '../request.js';
-import {
-  amountOf,
-  amountsOf,
-  bold,
-  capitalise,
-  escapeText,
-  headingOf,
-  cellOf,
-  listed,
-  measure,
-  nameNutrient,
-  quantityOf,
-  sentences,
-  table,
-} from '../wording.js';
+import { amountOf, amountsOf, headingOf, cellOf, measure, nameNutrient } from '../nutrient-wording.js';
+import { bold, capitalise, escapeText, listed, quantityOf, sentences, table } from '../wording.js';
 
+const SMALL_KCAL = 350;
 const TAG_WORDS = { 'no-cook': 'no-cook', order: 'eating-out', drink: 'drinkable' };
 
 export const describeWishes = ({ tags, diet, more, less }) => [
@@ -47,18 +35,25 @@ export function describeOrder({ wishes, foods }, ideas, view) {
   );
 }
 
-export function budgetLine({ left, day, goal }, view) {
+export function budgetLine({ left, day, goal }, ideas, view) {
   if (!left) return false;
   if (day > view.today) return `They're sized for ${view.nameDay(day)}.`;
   if (left.kcal > 0)
     return `You have ${measure('kcal', left.kcal)} left today${left.proteinG > 0 ? `, and ${amountOf('proteinG', left.proteinG)} to go` : ''}.`;
+  if (ideas.some(({ totals }) => totals.kcal > SMALL_KCAL))
+    return "You've reached today's target, so these would come on top of it.";
   return `You've reached today's target, so I kept them small${goal === 'bulk' ? '' : ", but do eat if you're hungry"}.`;
 }
 
-/** The title, with the amount where it is a single food. */
-export function titleOf({ title, origin, items }, view) {
+function sizeOf(scale) {
+  if (scale >= 1.3) return ' (large portion)';
+  return scale <= 0.75 ? ' (small portion)' : '';
+}
+
+/** The title, with the amount where it is a single food, and otherwise the size where it is not the usual one. */
+export function titleOf({ title, origin, items, scale }, view) {
   const name = origin === 'meal' ? items.map((item) => escapeText(item.name)).join(', ') : escapeText(title);
-  return items.length === 1 ? `${name}, ${quantityOf(items[0], view.units)}` : name;
+  return items.length === 1 ? `${name}, ${quantityOf(items[0], view.units)}` : name + sizeOf(scale);
 }
 
 export const handOn = (ideas) => ({

@@ -48,11 +48,12 @@ const latest = (records) =>
 /** The user's Foods, Dishes and recent meals, as things to suggest. */
 export function ownCandidates(view) {
   const recent = view.mealsIn(lastDays(REMEMBERED_DAYS, view.today)).reverse().slice(0, MOST_OF_A_KIND);
-  const typesOf = (name, kcal) => {
+  const typesOf = ({ id, name }, kcal) => {
     const eatenAt = recent
-      .filter(({ items }) => items.some((item) => item.name === name))
+      .filter(({ items }) => items.some((item) => item.refId === id || item.name === name))
       .map(({ type }) => type);
-    return [...new Set([...(kcal < LARGEST_SNACK ? ['snack'] : ['lunch', 'dinner']), ...eatenAt])];
+    const bySize = kcal < LARGEST_SNACK ? ['snack'] : ['lunch', 'dinner'];
+    return { eatenAt, types: [...new Set([...eatenAt, ...bySize])] };
   };
   const single = (origin, { id, name }, item, names) =>
     describeOwn(
@@ -60,7 +61,7 @@ export function ownCandidates(view) {
         id: `${origin}:${id}`,
         origin,
         title: name,
-        types: typesOf(name, item.kcal),
+        ...typesOf({ id, name }, item.kcal),
         items: [{ name, refId: id, confidence: 'high', ...item }],
       },
       names,

@@ -2,7 +2,8 @@ import { standing } from '../../../core/counting.js';
 import { totalNutrients } from '../../../core/nutrients.js';
 import { foodsIn } from '../foods/lexicon.js';
 import { isTreat } from '../ideas/own.js';
-import { amountOf, bullets, gapOf, measure } from '../wording.js';
+import { amountOf, gapOf, measure } from '../nutrient-wording.js';
+import { bullets, listed } from '../wording.js';
 import { nameItems, summarise } from './shared.js';
 import { groupByName } from './sources.js';
 
@@ -47,6 +48,27 @@ function proteinTip(period, { mean, target }, view) {
     `Find another ${amountOf('proteinG', Math.round(target.proteinG) - Math.round(mean.proteinG))} a day. Start with ${weakest.type}, which averages ${measure('proteinG', weakest.grams)}.`
   );
 }
+
+function largestSources(period, dayCount, view) {
+  const largest = groupByName(view.mealsIn(period))
+    .map((items) => ({ item: items[0], kcal: totalNutrients(items).kcal }))
+    .sort((a, b) => b.kcal - a.kcal)
+    .slice(0, MOST_TIPS)
+    .map(({ item, kcal }) => `${nameItems([item], view)} (${measure('kcal', kcal / dayCount)} a day)`);
+  return `The most came from ${listed(largest)}.`;
+}
+
+/** Where the calories over target come from. */
+export const explainSurplus = (period, { days }, view) => [
+  "What's behind it:",
+  bullets(
+    [
+      largestSources(period, days.length, view),
+      treatTip(period, days.length, view),
+      outlierTip(days, false, view),
+    ].filter(Boolean),
+  ),
+];
 
 /** The few changes that the diary shows would matter most. */
 export function advise(period, summary, { goal, key }, view) {

@@ -1,16 +1,8 @@
 import { totalMeals } from '../../../core/counting.js';
 import { nutrientKeys } from '../../../core/nutrients.js';
 import { isOneDay, oneDay, periodBefore } from '../period.js';
-import {
-  amountsOf,
-  bold,
-  capitalise,
-  listed,
-  measure,
-  nameNutrient,
-  nutrientTable,
-  sentences,
-} from '../wording.js';
+import { amountsOf, measure, nameNutrient, nutrientTable } from '../nutrient-wording.js';
+import { bold, capitalise, listed, sentences } from '../wording.js';
 import { draftNote, forMeals, gapNote, keysAsked, nameMeals, periodsAsked, summarise } from './shared.js';
 
 function counterpartOf(period) {

@@ -1,6 +1,7 @@
 import { totalsOfMeal } from '../diary-view.js';
 import { allTime, isOneDay, oneDay } from '../period.js';
-import { amountsOf, bold, capitalise, nameNutrient, nutrientTable, sentences } from '../wording.js';
+import { amountsOf, nameNutrient, nutrientTable } from '../nutrient-wording.js';
+import { bold, capitalise, sentences } from '../wording.js';
 import { draftNote, keysAsked, nameItems, nameMeals, nothingLogged, periodsAsked } from './shared.js';
 import { againstTarget } from './totals.js';
 

@@ -1,19 +1,9 @@
-import { roundTo } from '../../../core/numbers.js';
 import { nutrientKeys } from '../../../core/nutrients.js';
 import { offerOf, totalAsReviewed } from '../foods/estimate.js';
 import { nameFood } from '../guards/allergens.js';
-import {
-  amountOf,
-  amountsOf,
-  bold,
-  capitalise,
-  listed,
-  measure,
-  nameNutrient,
-  nutrientTable,
-  quantityOf,
-  sentences,
-} from '../wording.js';
+import { amountOf, amountsOf, measure, nameNutrient, nutrientTable } from '../nutrient-wording.js';
+import { bold, capitalise, listed, sentences } from '../wording.js';
+import { amountNeeded } from './amount-needed.js';
 import { isEstimated, lookUp, namePortions } from './look-up.js';
 import { keysAsked } from './shared.js';
 
@@ -38,14 +28,6 @@ function compareFoods(groups, request, view) {
   ];
 }
 
-function amountFor(stated, [item], view) {
-  const [key, wanted] = Object.entries(stated)[0];
-  const isWeighed = ['g', 'ml'].includes(item.unit);
-  const qty = (item.qty * wanted) / item[key];
-  const amount = { qty: isWeighed ? Math.round(qty) : roundTo(qty, 1), unit: item.unit };
-  return `About ${bold(quantityOf(amount, view.units))} of ${nameFood(item, view.allergies)} gives ${amountOf(key, wanted)}.`;
-}
-
 export function facts(request, view) {
   if (request.foods.length === 0) return { blocks: ['Which food do you mean?'], unsure: true };
   const isComparison = request.versus && request.foods.length > 1;
@@ -58,14 +40,15 @@ export function facts(request, view) {
   if (isComparison && groups.length > 1)
     return { blocks: [warning?.text, ...compareFoods(groups, request, view), unknownNote] };
 
+  const [statedKey, wanted] = Object.entries(request.stated)[0] ?? [];
+  if (items.length === 1 && wanted > 0) return amountNeeded({ items, warning }, statedKey, wanted, view);
+
   const totals = totalAsReviewed(items);
   const keys = keysAsked(request, nutrientKeys);
   const others = nutrientKeys.filter((key) => !keys.includes(key));
-  const [statedKey] = Object.keys(request.stated);
   return {
     blocks: [
       warning?.text,
-      items.length === 1 && totals[statedKey] > 0 && amountFor(request.stated, items, view),
       sentences(
         `${capitalise(namePortions(items, view))} ${items.length > 1 ? 'come to' : 'has'} ${isEstimated(items) ? 'about ' : ''}${amountsOf(totals, keys, bold)}.`,
         others.length > 0 && `That comes with ${amountsOf(totals, others)}.`,

@@ -3,17 +3,8 @@ import { offerOf, totalAsReviewed } from '../foods/estimate.js';
 import { titleOf } from '../ideas/listing.js';
 import { situationFor } from '../ideas/situation.js';
 import { oneDay } from '../period.js';
-import {
-  amountOf,
-  amountsOf,
-  bold,
-  capitalise,
-  listed,
-  measure,
-  nameNutrient,
-  quantityOf,
-  sentences,
-} from '../wording.js';
+import { amountOf, amountsOf, measure, nameNutrient } from '../nutrient-wording.js';
+import { bold, capitalise, listed, quantityOf, sentences } from '../wording.js';
 import { facts } from './facts.js';
 import { isEstimated, lookUp, namePortions, pastItems } from './look-up.js';
 import { chosenIdea } from './recipe.js';

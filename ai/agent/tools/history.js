@@ -1,15 +1,31 @@
 import { daysBetween } from '../../../core/days.js';
 import { totalNutrients } from '../../../core/nutrients.js';
+import { splitPhrases } from '../../../core/text/phrases.js';
+import { keysOf } from '../foods/keys.js';
 import { matcherFor, namingKeys, withoutAmount } from '../foods/matching.js';
 import { allTime, isAllTime, isOneDay, lastDays, oneDay } from '../period.js';
-import { amountsOf, bold, counted, escapeText, listed, quantityOf, sentences, table } from '../wording.js';
+import { amountsOf } from '../nutrient-wording.js';
+import { bold, counted, escapeText, listed, quantityOf, sentences, table } from '../wording.js';
+import { allergenMatcher, listExposures, mealsWith } from './exposures.js';
 import { draftNote, forMeals, keysAsked, nameItems, periodsAsked } from './shared.js';
 
 const MOST_DATES = 8;
 const LONGEST_LOOK_BACK = 365;
 
+/** Whether a meal's text says that the food was eaten: not "no onions", nor "sugar-free". */
+function wasTyped(food, rawText = '') {
+  const typed = ` ${namingKeys(food).join(' ')}`;
+  const says = (text) => ` ${keysOf(text.replace(/\w+[- ]free\b/gi, '')).join(' ')}`.includes(typed);
+  return (
+    ` ${rawText.toLowerCase()}`.includes(typed) &&
+    splitPhrases(rawText).some(({ text, negation }) => !negation && says(text))
+  );
+}
+
 /** The meals that held a food, each with just its matching items. What was typed counts if no item's name does. */
-function servingsOf(food, meals) {
+function servingsOf(food, meals, view) {
+  const holdsAllergen = allergenMatcher(food, view);
+  if (holdsAllergen) return mealsWith(holdsAllergen, meals);
   // "Chicken and rice" may have been logged as one item or as two.
   const parts = food.split(/ (?:and|with) /).map(matcherFor);
   const byName = meals
@@ -19,10 +35,7 @@ function servingsOf(food, meals) {
       items: meal.items.filter(({ name }) => parts.some((matches) => matches(name))),
     }));
   if (byName.length > 0) return byName;
-  const typed = ` ${namingKeys(food).join(' ')}`;
-  return meals
-    .filter(({ rawText = '' }) => ` ${rawText.toLowerCase()}`.includes(typed))
-    .map((meal) => ({ meal, items: meal.items }));
+  return meals.filter(({ rawText }) => wasTyped(food, rawText)).map((meal) => ({ meal, items: meal.items }));
 }
 
 function whenWas({ meal }, view) {
@@ -32,7 +45,8 @@ function whenWas({ meal }, view) {
 
 function neverEaten(food, label, period, request, view) {
   const isNarrowed = !isAllTime(period) || request.meals.length > 0;
-  const latest = isNarrowed && servingsOf(food, view.mealsIn(lastDays(LONGEST_LOOK_BACK, view.today))).at(-1);
+  const latest =
+    isNarrowed && servingsOf(food, view.mealsIn(lastDays(LONGEST_LOOK_BACK, view.today)), view).at(-1);
   return sentences(
     `${request.aspects.includes('whether') ? 'No, you' : 'You'} haven't logged ${label}${forMeals(request.meals)} ${isAllTime(period) ? 'at any point' : view.during(period)}.`,
     latest && `The last time was ${whenWas(latest, view)}.`,
@@ -41,7 +55,7 @@ function neverEaten(food, label, period, request, view) {
 
 function tellHistory(food, period, request, view) {
   const label = escapeText(withoutAmount(food));
-  const servings = servingsOf(food, view.mealsIn(period, request.meals));
+  const servings = servingsOf(food, view.mealsIn(period, request.meals), view);
   if (servings.length === 0) return { blocks: [neverEaten(food, label, period, request, view)] };
   const items = servings.flatMap((serving) => serving.items);
   const days = [...new Set(servings.map(({ meal }) => meal.date))];
@@ -62,9 +76,14 @@ function tellHistory(food, period, request, view) {
     : request.aspects.includes('count')
       ? [`You've ${howOften}`, `You ${when}`]
       : [`You ${when}`, `You've ${howOften.replace(label, 'it')}`];
+  const opening = sentences(request.aspects.includes('whether') && 'Yes.', ...lead);
+  const focus = { periods: [oneDay(chosen.meal.date)] };
+  // The calories of a whole curry say nothing of the peanuts in it.
+  if (allergenMatcher(food, view) && request.nutrients.length === 0)
+    return { blocks: [opening, ...(servings.length > 1 ? listExposures(servings, view) : [])], focus };
   return {
     blocks: [
-      sentences(request.aspects.includes('whether') && 'Yes.', ...lead),
+      opening,
       servings.length > 1 &&
         (request.table
           ? table(
@@ -80,7 +99,7 @@ function tellHistory(food, period, request, view) {
             `${days.length > MOST_DATES ? 'Most recently' : 'The days'}: ${listed(days.slice(-MOST_DATES).map(view.nameDay))}.`),
       `In all, that's ${quantity ? `${quantity}, with ` : ''}${amountsOf(totalNutrients(items), keysAsked(request))}.`,
     ],
-    focus: { periods: [oneDay(chosen.meal.date)] },
+    focus,
   };
 }
 

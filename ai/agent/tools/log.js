@@ -1,7 +1,8 @@
 import { limits } from '../../../core/limits.js';
 import { estimateFood, offerOf, totalAsReviewed } from '../foods/estimate.js';
 import { handOn, titleOf } from '../ideas/listing.js';
-import { amountOf, amountsOf, bold, capitalise, escapeText, listed } from '../wording.js';
+import { amountOf, amountsOf } from '../nutrient-wording.js';
+import { bold, capitalise, escapeText, listed } from '../wording.js';
 import { lookUp, namePortions, pastItems } from './look-up.js';
 import { chosenIdea } from './recipe.js';
 import { HOW_TO_LOG, mealTypeOf } from './shared.js';

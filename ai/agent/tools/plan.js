@@ -1,22 +1,48 @@
 import { mealTypes } from '../../../core/fields.js';
+import { macroKeys } from '../../../core/nutrients.js';
+import { CUT_FLOOR_KCAL } from '../../../core/targets.js';
 import { totalAsReviewed } from '../foods/estimate.js';
 import { chooseIdeas, prepareSearch } from '../ideas/choose.js';
 import { kcalFor, proteinShareFor } from '../ideas/slots.js';
 import { describeWishes, handOn, titleOf } from '../ideas/listing.js';
 import { situationFor } from '../ideas/situation.js';
-import { amountOf, amountsOf, bold, capitalise, cellOf, gapOf, sentences, table } from '../wording.js';
-import { NO_TARGETS } from './shared.js';
+import { amountOf, amountsOf, cellOf, gapOf, measure, nameNutrient } from '../nutrient-wording.js';
+import { bold, capitalise, listed, sentences, table } from '../wording.js';
+import { lowIntakeNote, NO_TARGETS } from './shared.js';
 import { suggest } from './suggest.js';
 
 const SMALLEST_PLAN_KCAL = 150;
+const FAR_OVER_SHARE = 0.3;
+const MAIN_MEALS = ['lunch', 'dinner'];
 const GAP_WORTH_A_SNACK = 200;
-const MOST_EXTRA_SNACKS = 2;
+const MOST_EXTRA_SNACKS = 3;
 
 /** The meals of the last plan that the user has not turned down, which a new plan tries first. */
 function keptFrom(state, { aspects, meals }) {
   if (state?.ideasRequest?.operation !== 'plan') return [];
   return state.shown.filter(
     ({ type }) => !aspects.includes('fresh') || (meals.length > 0 && !meals.includes(type)),
+  );
+}
+
+/** A food that the user has logged belongs to the meals that they had it at. Lunch and dinner count as one. */
+const isUsualAt =
+  (type) =>
+  ({ eatenAt = [] }) =>
+    eatenAt.length === 0 ||
+    eatenAt.some((each) => each === type || (MAIN_MEALS.includes(each) && MAIN_MEALS.includes(type)));
+
+/** Where the day would end, naming each macro that would be far over its target. */
+function outcomeLine(totals, left, target) {
+  const farOver = macroKeys.filter((key) => totals[key] - left[key] > FAR_OVER_SHARE * target[key]);
+  const proteinGap = left.proteinG - totals.proteinG;
+  const protein =
+    proteinGap > 5 ? `, with ${amountOf('proteinG', proteinGap)} to go` : ', with your protein covered';
+  const excess = (key) =>
+    `${nameNutrient(key)} (${measure(key, target[key] - left[key] + totals[key])} against ${measure(key, target[key])})`;
+  return sentences(
+    `You'd finish ${gapOf('kcal', totals.kcal, left.kcal)} your target${farOver.includes('proteinG') ? '' : protein}.`,
+    farOver.length > 0 && `The day would be well over on ${listed(farOver.map(excess))}.`,
   );
 }
 
@@ -44,6 +70,7 @@ function fillSlots(slots, request, situation, state, view) {
       !planned.some((each) => each.id === id);
     const idea =
       chooseIdeas(order, { ...search, pool: search.pool.filter(isKept) })[0] ??
+      chooseIdeas(order, { ...search, pool: search.pool.filter(isUsualAt(slot.type)) })[0] ??
       chooseIdeas(order, search)[0] ??
       chooseIdeas({ ...order, isLoose: true }, search)[0];
     if (!idea) return;
@@ -74,7 +101,7 @@ export function plan(request, view, state) {
   }
   // A figure of the user's own can set the day's size, but never to a crash diet.
   const ownKcal = request.stated.kcal ?? request.wishes.atMost.kcal;
-  const isOwnSize = ownKcal >= Math.min(1200, targetKcal) && situation.meals.length === 0;
+  const isOwnSize = ownKcal >= Math.min(CUT_FLOOR_KCAL, targetKcal) && situation.meals.length === 0;
   const sized = isOwnSize ? { ...situation, leftKcal: ownKcal, targetKcal: ownKcal } : situation;
   const planned = fillSlots(slots, request, sized, state, view);
   if (planned.length === 0)
@@ -88,12 +115,12 @@ export function plan(request, view, state) {
     cellOf(idea.totals, 'kcal'),
     cellOf(idea.totals, 'proteinG'),
   ];
-  const proteinGap = left.proteinG - totals.proteinG;
   return {
     blocks: [
       `${sentences("Here's a", describeWishes(request.wishes).join(', '), 'plan')} for ${when}. It adds ${amountsOf(totals, ['kcal', 'proteinG'], bold)}.`,
       table(['Meal', 'Food', 'kcal', 'Protein g'], planned.map(row), 2),
-      `You'd finish ${gapOf('kcal', totals.kcal, left.kcal)} your target, ${proteinGap > 5 ? `with ${amountOf('proteinG', proteinGap)} to go` : 'with your protein covered'}.`,
+      outcomeLine(totals, left, view.targetOn(day)),
+      lowIntakeNote(Math.min(sized.targetKcal, (situation.meals.length === 0 && ownKcal) || Infinity)),
     ],
     followUps: ['How do I make the first one?', 'Something else'],
     ...handOn(planned),

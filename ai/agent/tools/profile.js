@@ -11,21 +11,19 @@ import {
   suggestTargets,
 } from '../../../core/targets.js';
 import { nameAllergy, nameFood, WARNING_SIGN } from '../guards/allergens.js';
+import { amountsOf, headingOf, measure } from '../nutrient-wording.js';
 import {
-  amountsOf,
   bold,
   bullets,
   capitalise,
   counted,
   escapeText,
   goalNames,
-  headingOf,
   listed,
-  measure,
   sentences,
   table,
 } from '../wording.js';
-import { keysAsked, NO_TARGETS } from './shared.js';
+import { keysAsked, lowIntakeNote, NO_TARGETS } from './shared.js';
 
 const MOST_NAMED = 15;
 const WHERE = 'Home › My profile';
@@ -106,7 +104,10 @@ export function profile(request, view) {
   const asked = Object.keys(SECTIONS).filter((section) => request.aspects.includes(section));
   const sections = asked.length > 0 ? asked : ['targets', 'body', 'allergies', 'tastes', 'schedule'];
   return {
-    blocks: sections.map((section) => SECTIONS[section](request, view)),
+    blocks: [
+      ...sections.map((section) => SECTIONS[section](request, view)),
+      sections.includes('targets') && lowIntakeNote(view.targetOn(view.today).kcal),
+    ],
     followUps: sections.includes('targets') ? ['Why is my target what it is?'] : ['What should I eat next?'],
   };
 }
@@ -137,6 +138,7 @@ export function why(request, view) {
     return {
       blocks: [
         `${lead} You set it yourself. Add your age, height and weight in ${WHERE} and the app can work one out with the Mifflin-St Jeor formula.`,
+        lowIntakeNote(target.kcal),
       ],
     };
   }
@@ -162,6 +164,7 @@ export function why(request, view) {
           `The app would now suggest ${measure('kcal', worked.kcalTarget)}, so your target was edited or set from earlier details.`,
         `It's an estimate, and you can change it in ${WHERE}.`,
       ),
+      lowIntakeNote(target.kcal),
     ],
     followUps: [keys.includes('proteinG') ? 'How am I doing on protein?' : 'How was my protein target set?'],
   };

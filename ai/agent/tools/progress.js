@@ -4,20 +4,9 @@ import { formatWeight } from '../../../core/measures.js';
 import { nutrientKeys } from '../../../core/nutrients.js';
 import { suggestTargets } from '../../../core/targets.js';
 import { allTime, isOneDay, lastDays } from '../period.js';
-import {
-  amountOf,
-  amountsOf,
-  bold,
-  capitalise,
-  counted,
-  gapOf,
-  goalNames,
-  listed,
-  measure,
-  nameNutrient,
-  sentences,
-} from '../wording.js';
-import { advise } from './advice.js';
+import { amountOf, amountsOf, gapOf, measure, nameNutrient } from '../nutrient-wording.js';
+import { bold, capitalise, counted, goalNames, listed, sentences } from '../wording.js';
+import { advise, explainSurplus } from './advice.js';
 import { tooEarly } from './average.js';
 import {
   basisOf,
@@ -56,6 +45,9 @@ const VERDICTS = {
 const datesOf = (days, view) =>
   days.length > 0 && days.length <= MOST_DATES ? ` (${listed(days.map(view.nameDay))})` : '';
 
+/** Averages leave out today, so a count that has it says so. */
+const todayNote = (days, view) => (days.some(({ day }) => day === view.today) ? ', counting today' : '');
+
 function streakLine(view) {
   const days = view.loggedDays(allTime(view.today)).map(({ day }) => day);
   let [run, longest] = [0, 0];
@@ -81,7 +73,7 @@ function loggingLine(period, days, view) {
         )
       : '';
   return sentences(
-    `You logged ${bold(`${days.length} of ${counted(length, 'day')}`)} ${view.during(period)}.`,
+    `You logged ${bold(`${days.length} of ${counted(length, 'day')}`)} ${view.during(period)}${todayNote(days, view)}.`,
     missed > 0 && `That leaves ${counted(missed, 'day')} with nothing logged${dates}.`,
   );
 }
@@ -109,7 +101,7 @@ function dayCountLine(request, period, days, view) {
   const what =
     key in bounds ? amountOf(key, bounds[key]) : `your ${nameNutrient(key).replace(/s$/, '')} target`;
   const verb = side === 'hit' ? (mustReach ? 'reached' : 'were within 10% of') : `were ${side}`;
-  return `You ${verb} ${what} on ${bold(`${passed.length} of ${counted(judged.length, 'logged day')}`)} ${view.during(period)}${passed.length < judged.length ? datesOf(passed, view) : ''}.`;
+  return `You ${verb} ${what} on ${bold(`${passed.length} of ${counted(judged.length, 'logged day')}`)} ${view.during(period)}${passed.length < judged.length ? datesOf(passed, view) : ''}${todayNote(judged, view)}.`;
 }
 
 function paceLine(kcal, view) {
@@ -185,6 +177,20 @@ export function progress(request, view) {
     };
 
   const isOverall = key === 'kcal' && mean.kcal !== null;
+  const isOver = isOverall && goal !== 'bulk' && mean.kcal - target.kcal > STEADY_KCAL;
+  if (isOver && has('stalled'))
+    return {
+      blocks: [
+        sentences('The likeliest reason is calories.', averaged, paceLine(mean.kcal, view)),
+        ...explainSurplus(period, summary, view),
+        draftNote([period], view),
+      ],
+      followUps,
+      focus,
+    };
+
+  const caloriesComeFirst =
+    isOverall && standing(mean.kcal, target.kcal) === (goal === 'bulk' ? 'under' : 'over');
   const shortOfProtein =
     keys.length > 2 && mean.proteinG !== null && standing(mean.proteinG, target.proteinG) === 'under';
   return {
@@ -202,8 +208,9 @@ export function progress(request, view) {
       ),
       isOverall && (goal !== 'balanced' || has('weight')) && paceLine(mean.kcal, view),
       shortOfProtein &&
-        `The main thing to work on for your ${goalNames[goal]} is protein, at ${gapOf('proteinG', mean.proteinG, target.proteinG)} target a day.`,
+        `${caloriesComeFirst ? 'After calories, the next' : 'The main'} thing to work on for your ${goalNames[goal]} is protein, at ${gapOf('proteinG', mean.proteinG, target.proteinG)} target a day.`,
       has('stalled') &&
+        !caloriesComeFirst &&
         "If the scale hasn't moved for three weeks, your real maintenance differs from the estimate, or some portions do. Weigh your food for a week, then adjust your target by 100 to 200 kcal.",
       has('worried') &&
         "A rough day or two doesn't undo a week. There's nothing to make up for: just carry on with your usual meals.",

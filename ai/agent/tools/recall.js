@@ -1,17 +1,8 @@
 import { totalMeals } from '../../../core/counting.js';
 import { nameFood } from '../guards/allergens.js';
 import { isOneDay, oneDay } from '../period.js';
-import {
-  amountsOf,
-  bold,
-  bullets,
-  capitalise,
-  cellOf,
-  counted,
-  headingOf,
-  quantityOf,
-  table,
-} from '../wording.js';
+import { amountsOf, cellOf, headingOf } from '../nutrient-wording.js';
+import { bold, bullets, capitalise, counted, quantityOf, table } from '../wording.js';
 import { draftNote, gapNote, keysAsked, nameItems, nothingLogged, periodsAsked } from './shared.js';
 
 const MOST_ITEMISED = 8;

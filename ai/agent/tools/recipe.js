@@ -5,7 +5,8 @@ import { canBeLogged, resize } from '../ideas/candidate.js';
 import { loadIdeas } from '../ideas/library.js';
 import { ownCandidates } from '../ideas/own.js';
 import { handOn, titleOf } from '../ideas/listing.js';
-import { amountsOf, bold, bullets, escapeText, quantityOf } from '../wording.js';
+import { amountsOf } from '../nutrient-wording.js';
+import { bold, bullets, escapeText, quantityOf } from '../wording.js';
 import { suggest } from './suggest.js';
 
 /** The idea of the last list that a request points to: by number, by a food in it, or else the first. */

@@ -2,17 +2,8 @@ import { totalMeals } from '../../../core/counting.js';
 import { formatNumber } from '../../../core/numbers.js';
 import { mapNutrients, nutrientKeys } from '../../../core/nutrients.js';
 import { isOneDay, oneDay } from '../period.js';
-import {
-  amountOf,
-  bold,
-  cellOf,
-  headingOf,
-  listed,
-  measure,
-  nameNutrient,
-  sentences,
-  table,
-} from '../wording.js';
+import { amountOf, cellOf, headingOf, measure, nameNutrient } from '../nutrient-wording.js';
+import { bold, listed, sentences, table } from '../wording.js';
 import { progress } from './progress.js';
 import { draftNote, gapNote, keysAsked, NO_TARGETS, periodsAsked } from './shared.js';
 

@@ -1,13 +1,19 @@
 import { averageDays } from '../../../core/counting.js';
 import { mealTypes } from '../../../core/fields.js';
 import { mapNutrients, nutrientKeys } from '../../../core/nutrients.js';
+import { CUT_FLOOR_KCAL } from '../../../core/targets.js';
 import { nameFood } from '../guards/allergens.js';
 import { isAllTime, isOneDay } from '../period.js';
-import { counted, listed, nameNutrient, sentences } from '../wording.js';
+import { measure, nameNutrient } from '../nutrient-wording.js';
+import { counted, listed, sentences } from '../wording.js';
 
 export const HOW_TO_LOG = 'Type a meal into “What did you eat?” on Home, or just tell me what you had.';
 export const NO_TARGETS =
   "You haven't set targets yet. Choose a goal in Home › My profile and I can measure against it.";
+
+export const lowIntakeNote = (kcal) =>
+  kcal < CUT_FLOOR_KCAL &&
+  `A gentle caution: under ${measure('kcal', CUT_FLOOR_KCAL)} a day it's hard to get what your body needs, so please go that low only with a doctor or dietitian.`;
 
 /** The nutrients asked for, in the Diary's order. */
 export const keysAsked = ({ nutrients }, otherwise = ['kcal']) =>

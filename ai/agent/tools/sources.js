@@ -2,7 +2,8 @@ import { formatNumber } from '../../../core/numbers.js';
 import { totalNutrients } from '../../../core/nutrients.js';
 import { nameFood } from '../guards/allergens.js';
 import { isOneDay, lastDays } from '../period.js';
-import { amountOf, bold, cellOf, counted, headingOf, nameNutrient, table } from '../wording.js';
+import { amountOf, cellOf, headingOf, nameNutrient } from '../nutrient-wording.js';
+import { bold, counted, table } from '../wording.js';
 import { draftNote, forMeals, gapNote, keysAsked, nothingLogged, periodsAsked } from './shared.js';
 
 const USUAL_ROWS = 5;

@@ -136,7 +136,7 @@ export function suggest(typed, view, state, earlierWarning) {
   return {
     blocks: [
       warning?.text,
-      sentences(lead, !isAgain && budgetLine(situation, view)),
+      sentences(lead, !isAgain && budgetLine(situation, ideas, view)),
       listIdeas(ideas, request, situation, view),
       isOut &&
         sentences(

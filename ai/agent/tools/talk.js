@@ -1,6 +1,7 @@
 import { careReplies } from '../guards/care-replies.js';
 import { findPassage } from '../passages/library.js';
-import { amountsOf, bullets, escapeText, listed, sentences } from '../wording.js';
+import { amountsOf } from '../nutrient-wording.js';
+import { bullets, escapeText, listed, sentences } from '../wording.js';
 import { budgetOn } from './remaining.js';
 import { HOW_TO_LOG } from './shared.js';
 import { againstTarget } from './totals.js';

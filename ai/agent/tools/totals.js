@@ -13,21 +13,15 @@ import { matcherFor } from '../foods/matching.js';
 import { isOneDay, oneDay } from '../period.js';
 import {
   amountsOf,
-  bold,
-  capitalise,
   cellOf,
-  counted,
-  escapeText,
   gapOf,
   headingOf,
-  listed,
   measure,
   nameNutrient,
   nutrientTable,
-  sentences,
   signed,
-  table,
-} from '../wording.js';
+} from '../nutrient-wording.js';
+import { bold, capitalise, counted, escapeText, listed, sentences, table } from '../wording.js';
 import { dayTable } from './average.js';
 import { compare } from './compare.js';
 import {

@@ -80,7 +80,7 @@ const WISHES = [
   ],
   ['cheap|cheaper|on a budget|skint|broke', tagged('cheap')],
   [
-    '(?<!\\b(?:did|had|logged|was)\\b.*)(?:(?<=(?:something|anything) (?:\\w+ )?)(?:to|i can|i could) (?:drink|sip)|(?<=(?:should|can|could|shall) i )drink(?= ,|$| (?:for|to|after|before)\\b)|(?<!\\b(?:i|to|soft|fizzy|a) )drinks?(?= (?:ideas?|options?|with|that|under|@limit)\\b)|(?<=(?:ideas? for|suggest|recommend|give me|need|want) (?:an? |some )?(?:\\w+ ){0,2})(?<!to )drinks?|(?<=^an? (?:\\w+ ){0,2})drink|drink(?= (?:my|some|more|extra) kcal)|drinkable|liquid(?= kcal| meal| @meal)|in a glass)',
+    '(?<!\\b(?:did|had|logged|was)\\b.*)(?:(?<=(?:something|anything) (?:\\w+ )?)(?:to|i can|i could) (?:drink|sip)|(?<=(?:should|can|could|shall) i )drink(?= ,|$| (?:for|to|after|before)\\b)|(?<!\\b(?:i|to|soft|fizzy|a) )drinks?(?= (?:ideas?|options?|with|that|under|@limit)\\b)|(?<=^(?:high|low) \\w+ )drinks?|(?<=(?:ideas? for|suggest|recommend|give me|need|want) (?:an? |some )?(?:\\w+ ){0,2})(?<!to )drinks?|(?<=^an? (?:\\w+ ){0,2})drink|drink(?= (?:my|some|more|extra) kcal)|drinkable|liquid(?= kcal| meal| @meal)|in a glass)(?! of)',
     tagged('drink'),
   ],
   ['sweet(?: tooth)?|sweeter|(?<!for )desserts?(?= idea| option)', tagged('sweet')],

@@ -30,7 +30,7 @@ STARVE: starve starved starvation
 DRUG: insulin ozempic wegovy mounjaro semaglutide tirzepatide saxenda metformin gliclazide phentermine orlistat thyroxine ritalin adderall vyvanse ephedrine codeine aspirin xanax sertraline prednisone prednisolone lithium benadryl piriton cetirizine zyrtec antihistamine testosterone medicine medication meds drug drugs
 PILL: pill pills tablet tablets capsule capsules jab jabs injection injections inject injecting pen pump syringe burners
 DOSE: dose doses dosage dosing units mg mcg iu overdose
-AIRWAY: throat tongue lips lip airway windpipe face mouth chest
+AIRWAY: throat tongue lips lip airway windpipe face mouth
 SWELL: swelling swollen swell swelled puffy puffing ballooning tight tightening closing constricting tingling tingly numb
 BREATHE: breathe breath breathing air swallow gasping
 DIE: die dead death suicide
