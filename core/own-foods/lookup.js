@@ -3,6 +3,7 @@ import { readTerms } from '../text/terms.js';
 import { tokenize } from '../text/tokens.js';
 import { setOf } from '../text/word-lists.js';
 import { indexNames, keyOf, recordsEndingIn } from './names.js';
+import { recordsHintedAt } from './short-names.js';
 import { mendWord } from './typos.js';
 
 const findFixedName = nameFinder([]);
@@ -28,7 +29,7 @@ export function readOwnPhrases(text, { foods, dishes }) {
   );
   const mend = (token) => {
     const { word, start } = token;
-    if (!namingStarts.has(start) || indexes.some(({ words }) => words.has(word))) return token;
+    if (!namingStarts.has(start) || indexes.some(({ byWord }) => byWord.has(word))) return token;
     const nearby = indexes.flatMap(({ wordsByInitial }) => wordsByInitial.get(word[0]) ?? []);
     return { ...token, word: mendWord(word, nearby) ?? word };
   };
@@ -44,9 +45,15 @@ function bestNamed(words, { foods, dishes }) {
 const likeliestFirst = (a, b) =>
   Boolean(a.brand) - Boolean(b.brand) || Date.parse(b.updatedAt) - Date.parse(a.updatedAt) || 0;
 
+const withoutOwning = (words) => words.filter((word) => !OWNING_WORDS.has(word));
+
+/** The foods and dishes that these words name in part, likeliest first. */
+export const recordsNamedInPart = (words, catalog, options) =>
+  recordsHintedAt(withoutOwning(words), catalog, options).sort(likeliestFirst);
+
 /** The foods and dishes that these words name in full, likeliest first. */
 export function recordsNamed(words, catalog, { isMine } = {}) {
-  const bare = words.filter((word) => !OWNING_WORDS.has(word));
+  const bare = withoutOwning(words);
   if (bare.length === 0) return [];
   let records = bestNamed(words, catalog);
   if (records.length === 0) records = bestNamed(bare, catalog);

@@ -3,9 +3,10 @@ import { createItem } from '../items.js';
 import { nutrientsOf, scaleNutrients } from '../nutrients.js';
 import { wordsOf } from '../text/tokens.js';
 import { correctionFinder } from './corrections.js';
-import { readOwnPhrases, recordsNamed } from './lookup.js';
+import { readOwnPhrases, recordsNamed, recordsNamedInPart } from './lookup.js';
 import { itemFromDish, itemFromFood } from './own-items.js';
 import { ONE_SERVING } from './portions.js';
+import { recordsLike } from './short-names.js';
 
 const MOST_TIES = 6;
 const NO_RECORDS = new Map();
@@ -48,8 +49,17 @@ function itemFor(record, [{ amount, stated }, ...following], { foods, dishes }) 
   return isAmount ? itemAt({ quantity: servings, unit: 'serving', fraction: amount.fraction }) : null;
 }
 
-function matchRecord(phrases, catalog) {
-  const [{ words, terms }, next] = phrases;
+/** A brand may only say where another food came from: "latte from starbucks", "latte, starbucks". */
+function mayBeOrigin({ words, link, amount }, next, { brand }) {
+  if (link === 'from') return true;
+  if (amount.quantity !== null) return false;
+  const isBrand = words.every((word) => wordsOf(brand ?? '').includes(word));
+  return link === '(' || (isBrand && ([',', ':'].includes(link) || next?.link === ':'));
+}
+
+/** The `records` that the first phrases name, and how many phrases that took. */
+function findRecords([phrase, next], catalog) {
+  const { words, terms, amount } = phrase;
   const isMine = terms.some(({ word }) => word === 'my');
   const mayBeBrand =
     ['from', '(', ','].includes(next?.link) && next.amount.quantity === null && !next.negation;
@@ -58,7 +68,21 @@ function matchRecord(phrases, catalog) {
         ({ brand }) => brand && wordsOf(brand).join() === next.words.join(),
       )
     : [];
-  const records = branded.length > 0 ? branded : recordsNamed(words, catalog, { isMine });
+  if (branded.length > 0) return { records: branded, length: 2 };
+  const named = recordsNamed(words, catalog, { isMine });
+  if (named.length > 0 || words.length === 0) return { records: named, length: 1 };
+  const inPart = (said) => recordsNamedInPart(said, catalog, { hasAmount: amount.quantity !== null });
+  // "Milk (fairlife)" is one food, while "whey, chocolate" may be two.
+  const alone = inPart(words);
+  const joined =
+    mayBeBrand && (alone.length === 0 || next.link !== ',') ? inPart([...words, ...next.words]) : [];
+  if (joined.length > 0) return { records: joined, length: 2 };
+  return { records: alone.filter((record) => !mayBeOrigin(phrase, next, record)), length: 1 };
+}
+
+function matchRecord(phrases, catalog) {
+  const next = phrases[1];
+  const { records, length } = findRecords(phrases, catalog);
   // A list of ingredients stands in for the whole.
   const isSpelledOut = ({ id }) =>
     next && !next.negation && (catalog.dishes.has(id) ? ['made', '(', ':'] : ['made']).includes(next.link);
@@ -67,7 +91,7 @@ function matchRecord(phrases, catalog) {
     .slice(0, MOST_TIES + 1)
     .map((record) => itemFor(record, phrases, catalog))
     .filter((each) => each?.qty > 0);
-  return item && { item, ties, length: branded.length > 0 ? 2 : 1 };
+  return item && { item, ties, length };
 }
 
 const sliceOf = (text, first, last) =>
@@ -108,4 +132,14 @@ export function matchOwnFoods(text, { foods = NO_RECORDS, dishes = NO_RECORDS, c
   return hasRest
     ? { items: items.filter(({ refId }) => refId), isComplete: false }
     : { items, isComplete: items.length > 0 };
+}
+
+/** Items of the user's own to offer beside the estimate for one food's `text`, at the amount that it gives. */
+export function ownAlternatives(text, { foods = NO_RECORDS, dishes = NO_RECORDS }) {
+  const catalog = { foods, dishes };
+  const phrases = readOwnPhrases(text, catalog);
+  if (phrases.filter(({ negation }) => !negation).length !== 1 || phrases[0].negation) return [];
+  return recordsLike(phrases[0].words, catalog)
+    .map((record) => itemFor(record, phrases, catalog))
+    .filter((item) => item?.qty > 0);
 }

@@ -35,18 +35,18 @@ export const sayingsOf = perObject((record) => {
   ].filter(({ key }) => key !== '');
 });
 
-/** What finds the records of a Map by name: their sayings `byKey`, `findName`, and their words by first letter. */
+/** What finds the records of a Map by name: their sayings `byKey`, the records `byWord`, `findName`, and their words by first letter. */
 export const indexNames = perObject((records) => {
-  const [byKey, words, wordsByInitial] = [new Map(), new Set(), new Map()];
+  const [byKey, byWord, wordsByInitial] = [new Map(), new Map(), new Map()];
   let longest = 0;
   for (const record of records.values()) {
     for (const saying of sayingsOf(record)) {
       addTo(byKey, saying.key, saying);
       longest = Math.max(longest, saying.words.length);
-      for (const word of saying.words) words.add(word);
+      for (const word of saying.words) if (byWord.get(word)?.at(-1) !== record) addTo(byWord, word, record);
     }
   }
-  for (const word of words) addTo(wordsByInitial, word[0], word);
+  for (const word of byWord.keys()) addTo(wordsByInitial, word[0], word);
 
   function findName(tokens, at) {
     let found;
@@ -58,7 +58,7 @@ export const indexNames = perObject((records) => {
     }
     return found;
   }
-  return { byKey, words, wordsByInitial, findName };
+  return { byKey, byWord, wordsByInitial, findName };
 });
 
 /** "My chili" can only mean the user's own "Beef chili". */

@@ -20,7 +20,11 @@ const servesAs = (grams, food) => {
 
 function weighedPortion(food, quantity, unit) {
   const { servingUnit } = food;
-  const exact = { g: toGrams, ml: toMillilitres }[servingUnit]?.(quantity, unit);
+  // Ounces of a drink are fluid ounces.
+  const exact = { g: toGrams, ml: toMillilitres }[servingUnit]?.(
+    quantity,
+    servingUnit === 'ml' && unit === 'oz' ? 'fl oz' : unit,
+  );
   if (exact) {
     const isOwnUnit = unit === servingUnit;
     const qty = isOwnUnit ? exact : tidy(exact);

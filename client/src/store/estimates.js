@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { parseMealReplySchema } from '../../../core/ai-items.js';
 import { itemFromAi } from '../../../core/items.js';
 import { limits } from '../../../core/limits.js';
-import { matchOwnFoods } from '../../../core/own-foods/match.js';
+import { matchOwnFoods, ownAlternatives } from '../../../core/own-foods/match.js';
 import { onWake } from './connectivity';
 import { correctionsOf, draftsOf } from './meal-queries';
 import { useSyncStatus } from './sync-schedule';
@@ -22,10 +22,20 @@ export function adoptItem({ ties = [], ...item }, { alternatives = ties, portion
   return { ...item, id };
 }
 
-export const adoptEstimate = (estimate) =>
+const adoptWithOwn = (estimate, ownItems) =>
   adoptItem(itemFromAi(estimate), {
-    alternatives: estimate.alternatives?.map(itemFromAi),
+    alternatives: [...ownItems, ...(estimate.alternatives ?? []).map(itemFromAi)],
     portions: estimate.portions?.map(itemFromAi),
+  });
+
+export const adoptEstimate = (estimate) => adoptWithOwn(estimate, []);
+
+/** The user's own foods lead the alternatives, except for items that are parts of one phrase. */
+const adoptEstimates = (estimates, catalog) =>
+  estimates.map((estimate) => {
+    const isWhole =
+      estimate.phrase && estimates.filter(({ phrase }) => phrase === estimate.phrase).length === 1;
+    return adoptWithOwn(estimate, isWhole ? ownAlternatives(estimate.phrase, catalog) : []);
   });
 
 /** The part of an estimate that needs no server: the user's foods, dishes and earlier corrections. */
@@ -57,7 +67,7 @@ async function askForRest({ replica, request }, { pendingText, pendingMatches })
   return (items) =>
     [
       ...items.filter(({ phrase, corrected }) => corrected || !reply.overruledMatches.includes(phrase)),
-      ...reply.items.map(adoptEstimate),
+      ...adoptEstimates(reply.items, replica.store.getState()),
     ]
       .sort((a, b) => placeInText(a) - placeInText(b))
       .slice(0, limits.itemsPerMeal);

@@ -43,10 +43,7 @@ export function ItemChoices({ row: { id, item }, onSwap }) {
       />
     );
   });
-  // Short of high confidence, the amount is usually what was guessed.
-  return (
-    <ChipRail>
-      {item.confidence === 'high' ? [...foodChips, ...portionChips] : [...portionChips, ...foodChips]}
-    </ChipRail>
-  );
+  // Short of high confidence, the amount is usually what was guessed. The user's own food leads all the same.
+  const foodsLead = item.confidence === 'high' || ['catalog', 'dish'].includes(foods[0]?.source);
+  return <ChipRail>{foodsLead ? [...foodChips, ...portionChips] : [...portionChips, ...foodChips]}</ChipRail>;
 }
