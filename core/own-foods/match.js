@@ -105,8 +105,8 @@ function spreadEach(phrase, at, phrases) {
 
 /**
  * Resolves what the phone can without the AI. `foods` and `dishes` are Maps by id, and `corrections`
- * are `{item, date}`, newest first. Each item has its `phrase`, and `ties` if other foods fit as well.
- * `isComplete` means that nothing is left to estimate.
+ * are `{item, date}`, newest first. Each item has its `phrase`, `ties` if other foods fit as well,
+ * and `portions` if its weight is a guess. `isComplete` means that nothing is left to estimate.
  */
 export function matchOwnFoods(text, { foods = NO_RECORDS, dishes = NO_RECORDS, corrections = [] } = {}) {
   const catalog = { foods, dishes };

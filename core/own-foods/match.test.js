@@ -100,15 +100,44 @@ test('R5, R8: amounts scale', () => {
 });
 
 test('R10: another unit gives the assumed weight, which can be edited', () => {
+  const guess = 'The weight is a guess, so check it · ';
   const notes = {
     '200 ml milk': '200 ml taken as 206 g',
-    '10 almonds': '10 pieces taken as 12 g',
-    '2 slices of rye bread': '2 slices taken as 70 g',
-    '100 g eggs': '100 g taken as 2 pieces, at about 50 g each',
-    'a glass of oat milk': 'One glass taken as your serving of 250 ml',
+    '10 almonds': `${guess}10 pieces taken as 12 g`,
+    '2 slices of rye bread': `${guess}2 slices taken as 70 g`,
+    '100 g eggs': `${guess}100 g taken as 2 pieces, at about 50 g each`,
+    'a glass of oat milk': `${guess}One glass taken as your serving of 250 ml`,
   };
   for (const [text, note] of Object.entries(notes)) assert.equal(match(text).items[0].note, note);
   assert.equal(withAmount(match('200 ml milk').items[0], 200).kcal, 120);
+});
+
+test('a guessed weight says so, and offers servings instead', () => {
+  const pantry = catalogOf([
+    food('Serious Mass', 340, 'g', 1250),
+    food('Jasmine rice', 45, 'g', 160),
+    food("Annie's mac", 71, 'g', 260),
+  ]);
+  const offered = {
+    '2 scoops serious mass': ['1 serving (340 g): 1250', '2 servings (680 g): 2500'],
+    '2 cups jasmine rice': ['1 serving (45 g): 160', '2 servings (90 g): 320'],
+    'a box of annies mac': ['2 servings (142 g): 520', '3 servings (213 g): 780'],
+    '4 oz jasmine rice': undefined,
+    '2 servings serious mass': undefined,
+  };
+  for (const [text, expected] of Object.entries(offered)) {
+    const [{ note, portions }] = matchOwnFoods(text, pantry).items;
+    assert.deepEqual(
+      portions?.map((each) => `${each.note}: ${each.kcal}`),
+      expected,
+      text,
+    );
+    assert.equal(note.includes('guess'), Boolean(expected), text);
+  }
+  assert.deepEqual(
+    match('2 cups of beef chili').items[0].portions.map(({ kcal }) => kcal),
+    [450, 900],
+  );
 });
 
 test('R14: a dish is logged by the serving, by cooked weight, or whole', () => {

@@ -1,10 +1,17 @@
 import { foodOfComponent } from '../dishes.js';
 import { formatAmount } from '../measures.js';
 import { roundTo } from '../numbers.js';
-import { toGrams, toMillilitres } from '../text/units.js';
-import { densityOfFood, gramsPerUnit, knownPieceGrams, pieceGrams, unitGrams } from './weights.js';
+import { isMeasure, toGrams, toMillilitres } from '../text/units.js';
+import {
+  densityOfFood,
+  gramsPerUnit,
+  isPourable,
+  knownPieceGrams,
+  pieceGrams,
+  unitGrams,
+} from './weights.js';
 
-// An `amount` is a phrase's `{quantity, unit, size, fraction}`. A portion is `{qty, unit, notes}`.
+// An `amount` is a phrase's `{quantity, unit, size, fraction}`. A portion is `{qty, unit, notes, isGuess}`.
 
 export const ONE_SERVING = { quantity: null, unit: null, fraction: 1 };
 
@@ -34,7 +41,11 @@ function weighedPortion(food, quantity, unit) {
   if (!grams) return null;
   const qty = tidy(grams / gramsPerUnit(food));
   const each = servingUnit === 'piece' ? `, at about ${formatAmount(pieceGrams(food), 'g')} each` : '';
-  return { qty, notes: [takenAs(quantity, unit, qty, servingUnit) + each] };
+  return {
+    qty,
+    notes: [takenAs(quantity, unit, qty, servingUnit) + each],
+    isGuess: servingUnit === 'piece' || !isPourable(food),
+  };
 }
 
 function countedPortion(food, count, { quantity, unit }) {
@@ -48,15 +59,15 @@ function countedPortion(food, count, { quantity, unit }) {
   const grams = isOne ? null : unitGrams(unit ?? 'piece', food);
   if (!servesAs(grams, food)) {
     const qty = tidy((count * grams) / gramsPerUnit(food));
-    return { qty, notes: [takenAs(count, unit ?? 'piece', qty, servingUnit)] };
+    return { qty, notes: [takenAs(count, unit ?? 'piece', qty, servingUnit)], isGuess: true };
   }
-  const note =
-    unit && !isServings
-      ? `One ${unit} taken as your serving of ${serving}`
-      : count === 1
-        ? 'Your serving'
-        : `${formatAmount(count, 'serving')} of ${serving}`;
-  return { qty: count * servingQty, notes: [note] };
+  const isGuess = Boolean(unit) && !isServings;
+  const note = isGuess
+    ? `One ${unit} taken as your serving of ${serving}`
+    : count === 1
+      ? 'Your serving'
+      : `${formatAmount(count, 'serving')} of ${serving}`;
+  return { qty: count * servingQty, notes: [note], isGuess };
 }
 
 const sizeNotes = ({ size }) =>
@@ -66,8 +77,8 @@ const sizeNotes = ({ size }) =>
 export function portionOfFood(food, amount) {
   const count = (amount.quantity ?? 1) * amount.fraction;
   const weighed = weighedPortion(food, count, amount.unit);
-  const { qty, notes } = weighed ?? countedPortion(food, count, amount);
-  return { qty, unit: food.servingUnit, notes: weighed ? notes : [...notes, ...sizeNotes(amount)] };
+  const { notes, ...portion } = weighed ?? countedPortion(food, count, amount);
+  return { ...portion, unit: food.servingUnit, notes: weighed ? notes : [...notes, ...sizeNotes(amount)] };
 }
 
 /** The pot's cooked weight, or else the weight of what went in. */
@@ -91,15 +102,25 @@ export function portionOfDish(dish, foods, amount) {
       qty,
       unit: 'g',
       share: qty / potGrams,
+      isGuess: !toGrams(count, unit) && !isPourable(dish),
       notes: unit === 'g' ? [pot] : [takenAs(count, unit, qty, 'g'), pot],
     };
   }
   const isPot = unit === 'pot' || unit === 'tray' || (amount.isWhole && !unit);
   const qty = grams ? 1 : count * (isPot ? servings : 1);
+  const isGuess = Boolean(unit) && unit !== 'serving' && !isPot;
   const notes = [
     servings !== 1 && `The dish makes ${formatAmount(servings, 'serving')}`,
-    unit && unit !== 'serving' && !isPot && takenAs(count, unit, qty, 'serving'),
+    isGuess && takenAs(count, unit, qty, 'serving'),
     ...sizeNotes(amount),
   ];
-  return { qty, unit: 'serving', share: qty / servings, notes: notes.filter(Boolean) };
+  return { qty, unit: 'serving', share: qty / servings, notes: notes.filter(Boolean), isGuess };
+}
+
+/** How many servings an amount may have meant, where its weight had to be guessed. */
+export function servingsMeant({ quantity, unit, fraction }) {
+  if (!unit || isMeasure(unit)) return [1];
+  const count = (quantity ?? 1) * fraction;
+  // A box or a bag often holds several.
+  return count === 1 ? [1, 2, 3] : [1, count];
 }

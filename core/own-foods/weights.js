@@ -27,8 +27,13 @@ const POURED_UNITS = table(`
 
 const lastKnown = (weights, { name }) => weights.get(wordsOf(name).findLast((word) => weights.has(word)));
 
+const knownDensity = ({ name }) => densityOf(wordsOf(name.split(/[,(]/)[0]));
+
 /** Grams per millilitre. */
-export const densityOfFood = ({ name }) => densityOf(wordsOf(name.split(/[,(]/)[0])) ?? 1;
+export const densityOfFood = (food) => knownDensity(food) ?? 1;
+
+/** A cup of milk has one weight. A cup of rice, or of something unfamiliar, has not. */
+export const isPourable = (food) => knownDensity(food) >= 0.9;
 
 export const knownPieceGrams = ({ name }) => PIECES.get(wordsOf(name.split(/[,(]/)[0]).at(-1));
 

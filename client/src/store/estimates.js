@@ -16,7 +16,10 @@ export const useEstimates = create(() => ({}));
 /** By item id: `{alternatives, portions}` to offer in review. They are not worth storing. */
 export const itemChoices = new Map();
 
-export function adoptItem({ ties = [], ...item }, { alternatives = ties, portions = [] } = {}) {
+export function adoptItem(
+  { ties = [], portions: servings = [], ...item },
+  { alternatives = ties, portions = servings } = {},
+) {
   const id = randomUUID();
   itemChoices.set(id, { alternatives, portions });
   return { ...item, id };
