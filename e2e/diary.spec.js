@@ -130,7 +130,7 @@ test('the strip marks each day, averages the past ones and jumps to any date', a
   await expect(page.getByRole('radio', { name: /Monday.*On target/ })).toBeVisible();
   await expect(page.getByRole('radio', { name: /Tuesday.*Nothing logged/ })).toBeVisible();
   await expect(page.getByRole('radio', { name: /Wednesday.*Above target/ })).toBeVisible();
-  await expect(shown(page, 'Week average 2,300 kcal over 2 logged days')).toBeVisible();
+  await expect(shown(page, 'Week average 2,300 kcal over 2 logged days before today')).toBeVisible();
 
   await page.getByLabel('Jump to date').fill('2021-06-01');
   await expect(dayKcal(page)).toHaveText(/^900 /);

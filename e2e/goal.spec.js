@@ -66,6 +66,8 @@ test('R13: a new target rebalances the macros and leaves past days alone', async
   await expect(field(page, 'Fat')).toHaveValue('67');
   await field(page, 'Protein').fill('200');
   await expect(shown(page, /add up to 2,271 kcal/)).toBeVisible();
+  await button(page, 'Adjust carbs to fit').click();
+  await expect(field(page, 'Carbs')).toHaveValue('149');
   await button(page, 'Save').click();
   await button(page, 'Back').click();
   await expect(shown(page, 'You have 2,000 kcal left today.')).toBeVisible();
@@ -79,7 +81,9 @@ test('a new weight offers a new suggestion, and never replaces an edited target'
   openApp,
 }) => {
   await openApp();
-  await page.goto('/app/profile/goal');
+  await page.goto('/app/profile');
+  await button(page, 'Update weight').click();
+  await expect(field(page, 'Weight')).toBeInViewport();
   await field(page, 'Weight').fill('70,5');
   await expect(shown(page, /The suggestion is 1,870 kcal/)).toBeVisible();
   await expect(calories(page)).toHaveValue('2000');

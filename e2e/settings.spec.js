@@ -63,10 +63,11 @@ test('guides render as Markdown, and stay readable without the server', async ({
 });
 
 test('guides that were never fetched offer a retry', async ({ page, openApp }) => {
+  await page.route('/guides', (route) => route.abort());
   await openApp();
-  await page.route('/guides', (route) => route.abort(), { times: 1 });
   await openGuides(page);
   await expect(page.getByRole('heading', { name: "Couldn't fetch the guides" })).toBeVisible();
+  await page.unroute('/guides');
   await button(page, 'Try again').click();
   await expect(button(page, FIRST_GUIDE)).toBeVisible();
 });

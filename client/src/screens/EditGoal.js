@@ -7,7 +7,19 @@ import { ProfileForm } from '../components/profile/ProfileForm';
 import { TargetFields } from '../components/profile/TargetFields';
 import { useProfile, useSettings } from '../hooks/account';
 
-export function EditGoal() {
+const goalCard = (
+  <Card title="Goal">
+    <GoalChoice />
+  </Card>
+);
+const bodyCard = (
+  <Card title="About you">
+    <BodyFields />
+  </Card>
+);
+
+export function EditGoal({ route }) {
+  const startsWithBody = route.params?.start === 'body';
   const initialValues = goalFormValues(useProfile(), useSettings().units);
   return (
     <ProfileForm
@@ -16,18 +28,14 @@ export function EditGoal() {
       validate={validateGoalForm}
       changesOf={goalChangesOf}
     >
-      <Card title="Goal">
-        <GoalChoice />
-      </Card>
+      {startsWithBody ? bodyCard : goalCard}
       <Card title="Targets">
         <TargetFields />
         <AppText variant="caption" tone="soft">
           New targets count from today. Past days keep the ones they had.
         </AppText>
       </Card>
-      <Card title="About you">
-        <BodyFields />
-      </Card>
+      {startsWithBody ? goalCard : bodyCard}
     </ProfileForm>
   );
 }

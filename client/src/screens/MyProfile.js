@@ -13,7 +13,7 @@ export function MyProfile({ navigation }) {
   const profile = useProfile();
   const foodCount = useRecords((state) => state.foods.size);
   const dishCount = useRecords((state) => state.dishes.size);
-  const open = (screen) => () => navigation.navigate(screen);
+  const open = (screen, params) => () => navigation.navigate(screen, params);
   return (
     <Screen title="My profile">
       <View style={[layout.centre, layout.stack]}>
@@ -38,7 +38,7 @@ export function MyProfile({ navigation }) {
         />
         <ListRow icon="settings" tone="grey" title="Settings" onPress={open('Settings')} />
       </Card>
-      <GoalCard profile={profile} onEdit={open('EditGoal')} />
+      <GoalCard profile={profile} onEdit={open('EditGoal')} onWeigh={open('EditGoal', { start: 'body' })} />
       <PreferencesCard profile={profile} onEdit={open('EditPreferences')} />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { followClock } from './clock';
 import { followConnectivity } from './connectivity';
 import { keepEstimatingDrafts } from './estimates';
 import { notifyFailure } from './feedback';
+import { loadGuides } from './guides';
 import { keepExportingMeals } from './health/export';
 import { keepUploadingPhotos } from './label-photos';
 import { keepReminding } from './reminder';
@@ -13,6 +14,12 @@ const HISTORY_DELAY_MS = 500;
 function loadHistorySoon({ replica }) {
   const timer = setTimeout(() => replica.loadHistory().catch(notifyFailure), HISTORY_DELAY_MS);
   return () => clearTimeout(timer);
+}
+
+/** So that they can be read offline without having been opened. */
+function cacheGuides() {
+  loadGuides();
+  return () => {};
 }
 
 /** What runs while an account is signed in. Each job takes the account and returns how to stop it. */
@@ -27,6 +34,7 @@ const jobs = [
   keepNamesIndexed,
   keepExportingMeals,
   keepReminding,
+  cacheGuides,
 ];
 
 export function startJobs(account) {

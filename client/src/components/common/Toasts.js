@@ -19,7 +19,7 @@ export function Toasts() {
           <Icon name={tone === 'red' ? 'alert-circle' : 'checkmark-circle'} tone={tone} />
           <AppText
             variant="label"
-            numberOfLines={undo ? 1 : 4}
+            numberOfLines={undo ? 2 : 4}
             onPress={() => dismiss(id)}
             style={styles.message}
           >

@@ -10,7 +10,7 @@ import { UsualMeals } from '../home/UsualMeals';
 export function AddMealSheet({ place, onClose }) {
   const review = useOpenReview();
   const today = useToday();
-  const repeat = (meal) => review.fromMeal(meal, place).then(onClose);
+  const repeat = (meal, usual) => review.fromMeal(meal, { ...usual, ...place }).then(onClose);
   return (
     <Sheet
       title={`${mealLooks[place.type]?.label ?? 'New meal'} · ${nameDay(place.date, today)}`}

@@ -41,7 +41,8 @@ function describeAverage(week, today) {
   const average = averageDays(week, today);
   if (!average) return 'The week’s average appears after one full logged day.';
   const days = `${average.dayCount} logged ${average.dayCount === 1 ? 'day' : 'days'}`;
-  return `Week average ${formatNumber(average.kcal)} kcal over ${days}${average.unknown.includes('kcal') ? ', incomplete' : ''}`;
+  const besidesToday = week.some(({ day, totals }) => day === today && totals.logged) ? ' before today' : '';
+  return `Week average ${formatNumber(average.kcal)} kcal over ${days}${besidesToday}${average.unknown.includes('kcal') ? ', incomplete' : ''}`;
 }
 
 /** Monday to Sunday, each day marked below, on or above its own target. */
@@ -68,7 +69,15 @@ export function DateStrip({ week, day, today, onChoose }) {
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row', marginHorizontal: -10 },
-  day: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 10, paddingBottom: 8, borderRadius: corner.card },
+  day: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    gap: 3,
+    paddingTop: 10,
+    paddingBottom: 8,
+    borderRadius: corner.card,
+  },
   chosenDay: { backgroundColor: palette.card, ...lift.card },
   number: { ...layout.centre, width: 34, height: 34, borderRadius: 17 },
   today: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: tones.green.text },

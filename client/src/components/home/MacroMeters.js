@@ -19,7 +19,7 @@ export function MacroMeters({ totals, targets }) {
         const eaten = totals.logged ? totals[key] : null;
         const isPartial = eaten !== null && totals.unknown.includes(key);
         return (
-          <View key={key} testID={`day-${key}`} style={styles.tile}>
+          <View key={key} testID={`day-${key}`} style={[styles.tile, { minWidth: 72 * fontScale }]}>
             <AppText variant="tag" style={{ color: nutrientTones[key].text }}>
               {label}
             </AppText>
@@ -42,7 +42,7 @@ export function MacroMeters({ totals, targets }) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: 8 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: {
     ...layout.grow,
     justifyContent: 'space-between',

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { HABIT_MEALS, nameMeal, usualMeals } from '../../../../core/habits.js';
@@ -12,18 +11,16 @@ import { latestMeals } from '../../store/meal-queries';
 import { AppText } from '../common/AppText';
 import { Chip, ChipRail } from '../common/Chip';
 
-/** The user's usual meals of `type`, or else for this time of day. */
+/** The user's usual meals of `type`, or else for this time of day. Once that meal is logged, snacks come first. */
 export function UsualMeals({ type, onPick }) {
   const profile = useProfile();
-  const { allergies } = profile;
-  const schedule = scheduleOf(profile);
-  const shownType = useClock(({ time }) => type ?? mealTypeAt(time, schedule));
+  const dueType = useClock(({ time }) => type ?? mealTypeAt(time, scheduleOf(profile)));
   const today = useToday();
   const meals = useRecords(useShallow((state) => latestMeals(state, HABIT_MEALS)));
-  const usuals = useMemo(
-    () => usualMeals(meals, { type: shownType, today, allergies, count: 4 }),
-    [meals, shownType, today, allergies],
-  );
+  const usualsOf = (each) => usualMeals(meals, { type: each, today, allergies: profile.allergies, count: 4 });
+  const isLogged = !type && meals.some((meal) => meal.date === today && meal.type === dueType);
+  const snacks = isLogged ? usualsOf('snack') : [];
+  const [shownType, usuals] = snacks.length > 0 ? ['snack', snacks] : [dueType, usualsOf(dueType)];
   if (usuals.length === 0) return null;
   return (
     <View style={layout.stack}>
@@ -38,7 +35,7 @@ export function UsualMeals({ type, onPick }) {
             label={nameMeal(meal)}
             aria-label={`Repeat ${nameMeal(meal)}`}
             detail={`${formatNumber(totalNutrients(meal.items).kcal)} kcal`}
-            onPress={() => onPick(meal)}
+            onPress={() => onPick(meal, { type: shownType })}
           />
         ))}
       </ChipRail>

@@ -27,7 +27,7 @@ const Tile = ({ label, value, colour = palette.soft }) => (
   </View>
 );
 
-export function GoalCard({ profile, onEdit }) {
+export function GoalCard({ profile, onEdit, onWeigh }) {
   const { units } = useSettings();
   const goal = goalLooks[profile.goal];
   return (
@@ -52,6 +52,7 @@ export function GoalCard({ profile, onEdit }) {
         <Tile label="Weight" value={formatWeight(profile.weightKg, units)} />
         <Tile label="Born" value={profile.birthYear ?? '—'} />
       </View>
+      <Button kind="secondary" icon="scale-outline" label="Update weight" onPress={onWeigh} />
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { TextField } from '../common/TextField';
-import { suggestionFor, targetKeys, targetsOf, targetTexts, typeTarget } from './goal-form';
+import { fitCarbs, suggestionFor, targetKeys, targetsOf, targetTexts, typeTarget } from './goal-form';
 import { TargetWorking } from './TargetWorking';
 
 // Rounding three macros to whole grams explains this much.
@@ -47,13 +47,13 @@ export function TargetFields() {
         inputStyle={styles.calories}
         {...fieldFor('kcalTarget')}
       />
-      <View style={layout.columns}>
+      <View style={[layout.columns, styles.macros]}>
         {macroKeys.map((key) => (
           <TextField
             key={key}
             label={nutrientInfo[key].label}
             trailing="g"
-            style={layout.grow}
+            style={styles.macro}
             {...fieldFor(nutrientInfo[key].targetKey)}
           />
         ))}
@@ -69,7 +69,13 @@ export function TargetFields() {
       {Math.abs(mismatch) > ROUNDING_KCAL && (
         <Notice
           text={`These macros add up to ${formatNumber(fromMacros)} kcal, ${formatNumber(Math.abs(mismatch))} ${mismatch > 0 ? 'more' : 'less'} than your calories.`}
-        />
+        >
+          <Button
+            kind="link"
+            label="Adjust carbs to fit"
+            onPress={() => setFieldValue('ownTargets', fitCarbs(values, targets.kcalTarget))}
+          />
+        </Notice>
       )}
       {isOffered && (
         <Notice
@@ -78,6 +84,13 @@ export function TargetFields() {
           text={`You have set your own target. The suggestion is ${formatNumber(suggestion.kcalTarget)} kcal, with ${suggestion.proteinTargetG} g of protein.`}
         >
           <Button kind="link" label="Use the suggestion" onPress={() => setFieldValue('ownTargets', null)} />
+          {suggestion.kcalTarget !== targets.kcalTarget && (
+            <Button
+              kind="link"
+              label="Take only its calories"
+              onPress={() => setFieldValue('ownTargets', fitCarbs(values, suggestion.kcalTarget))}
+            />
+          )}
         </Notice>
       )}
       {suggestion && <TargetWorking values={values} suggestion={suggestion} />}
@@ -86,5 +99,7 @@ export function TargetFields() {
 }
 
 const styles = StyleSheet.create({
+  macros: { flexWrap: 'wrap' },
+  macro: { flex: 1, minWidth: 78 },
   calories: { minHeight: 60, fontFamily: typeface.heavy, fontSize: 32, color: tones.green.text },
 });

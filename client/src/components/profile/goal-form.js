@@ -1,6 +1,6 @@
 import { CM_PER_INCH, feetAndInches, KG_PER_POUND } from '../../../../core/measures.js';
 import { readNumber, roundTo } from '../../../../core/numbers.js';
-import { nutrientInfo } from '../../../../core/nutrients.js';
+import { energyOfMacros, kcalPerGram, nutrientInfo } from '../../../../core/nutrients.js';
 import { profileSchema } from '../../../../core/records.js';
 import { splitMacros, suggestTargets } from '../../../../core/targets.js';
 import { errorsOf, numberText } from '../../utils/forms';
@@ -81,6 +81,15 @@ export function typeTarget(values, key, text) {
   return mapTargets((each) =>
     each === key ? text : each in macros ? numberText(macros[each]) : texts[each],
   );
+}
+
+/** The user's own targets at `kcalTarget`, with their protein and fat kept and carbs the rest. */
+export function fitCarbs(values, kcalTarget) {
+  const { proteinTargetG, fatTargetG } = targetsOf(values);
+  const rest =
+    kcalTarget - energyOfMacros({ proteinG: proteinTargetG ?? 0, carbG: 0, fatG: fatTargetG ?? 0 });
+  const carbTargetG = numberText(Math.max(0, rest / kcalPerGram.carbG), 0);
+  return { ...targetTexts(values), kcalTarget: numberText(kcalTarget), carbTargetG };
 }
 
 export const validateGoalForm = (values) => ({

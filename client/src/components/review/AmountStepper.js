@@ -33,9 +33,9 @@ export function AmountStepper({ name, texts, errors, onType }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 6 },
-  qty: { flex: 4, minWidth: 0 },
-  unit: { flex: 5, minWidth: 0 },
+  row: { flexWrap: 'wrap', gap: 6 },
+  qty: { flex: 4, minWidth: 56 },
+  unit: { flex: 5, minWidth: 80 },
   box: {
     minHeight: TOUCH_TARGET,
     height: TOUCH_TARGET,

@@ -35,8 +35,8 @@ export function NutrientStrip({ name, texts, errors, onType }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: 6 },
-  column: { ...layout.grow, gap: 2 },
+  strip: { flexWrap: 'wrap', gap: 6 },
+  column: { flex: 1, minWidth: 58, gap: 2 },
   box: {
     minHeight: TOUCH_TARGET,
     height: TOUCH_TARGET,
