@@ -3,7 +3,7 @@ import {
   button,
   describeMeal,
   field,
-  logMeal,
+  recordMeal,
   reviewItems,
   ring,
   saveReview,
@@ -73,6 +73,9 @@ test('R5, R11: the editor reads commas, keeps blanks unknown and explains mistak
     Fat: '2,5',
   });
   await expect(shown(page, /about 123 kcal, not 510. Could that figure be in kJ/)).toBeVisible();
+  await button(page, 'Save food').click();
+  await expect(button(page, 'Save anyway')).toBeVisible();
+  await button(page, 'Keep editing').click();
   await button(page, 'Cancel').click();
   await button(page, 'Keep editing').click();
   await fillIn(page, { Calories: '122', Carbs: '' });
@@ -135,7 +138,7 @@ test('R12: changing or deleting a food never shrinks a dish or rewrites a meal',
   openApp,
 }) => {
   await openApp(chiliCatalog());
-  await logMeal(page, 'beef chili');
+  await recordMeal(page, 'beef chili');
   await openCatalog(page, 'Foods');
   await button(page, /^Kidney beans/).click();
   await field(page, 'Calories').fill('270');

@@ -3,7 +3,7 @@ import {
   describeMeal,
   drag,
   field,
-  logMeal,
+  recordMeal,
   mealField,
   openTab,
   ring,
@@ -93,7 +93,7 @@ test('R2: today moves on while the app stays open', async ({ page, openApp }) =>
   await openApp({ meals: lunchAndDinner() });
   await page.clock.fastForward('11:00:00');
   await expect(shown(page, 'Friday 13 March')).toBeVisible();
-  await logMeal(page, '100 kcal');
+  await recordMeal(page, '100 kcal');
   await expect(ring(page)).toHaveAccessibleName(/ 100 of/);
 });
 
@@ -103,7 +103,7 @@ test.describe('in Berlin', () => {
   test('R1: a meal keeps its day and time in Los Angeles', async ({ page, openApp, browser, baseURL }) => {
     await page.clock.setSystemTime('2026-03-09T23:30Z');
     const account = await openApp();
-    await logMeal(page, 'banana');
+    await recordMeal(page, 'banana');
     await expect.poll(async () => (await account.call('GET', '/sync')).body.meals[0]?.status).toBe('saved');
 
     const abroad = await browser.newPage({ baseURL, timezoneId: 'America/Los_Angeles' });

@@ -8,7 +8,7 @@ import { dayOf } from '../core/days.js';
 import {
   button,
   describeMeal,
-  logMeal,
+  recordMeal,
   mealField,
   openTab,
   reviewItems,
@@ -86,7 +86,7 @@ test('a new browser process with no server opens the diary, logs a meal, and syn
     await page.goto(`${server.url}/app/foods`);
     await expect(shown(page, 'Greek yogurt')).toBeVisible();
     await button(page, 'Back').click();
-    await logMeal(page, 'greek yogurt');
+    await recordMeal(page, 'greek yogurt');
     await eaten(page, 140);
     await expect(shown(page, '1 change is waiting to sync.')).toBeVisible();
     expect(failedFiles).toEqual([]);
@@ -142,7 +142,7 @@ test("two tabs show each other's meals offline, and each meal uploads once", asy
   await otherTab.goto('/');
   await expect(mealField(otherTab)).toBeVisible();
   await context.setOffline(true);
-  await Promise.all([page, otherTab].map((tab) => logMeal(tab, 'greek yogurt')));
+  await Promise.all([page, otherTab].map((tab) => recordMeal(tab, 'greek yogurt')));
   for (const tab of [page, otherTab]) await eaten(tab, 280);
 
   // Both tabs now have to refresh the one token that they share.
@@ -161,7 +161,7 @@ test('a change that the server refuses is shown, and can be opened or discarded'
   await page.route('**/sync', (route) =>
     route.continue({ postData: route.request().postData()?.replace('"kcal":140', '"kcal":9000') }),
   );
-  await logMeal(page, 'greek yogurt');
+  await recordMeal(page, 'greek yogurt');
   await expect(shown(page, "“Greek yogurt” didn't sync")).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Open').click();
@@ -197,7 +197,7 @@ test('over plain HTTP the app works, in the newest tab', async ({ server }) => {
     await page.goto(address);
     expect(await page.evaluate(() => isSecureContext)).toBe(false);
     await signIn(page, account.login);
-    await logMeal(page, 'a banana');
+    await recordMeal(page, 'a banana');
     await expect.poll(() => savedOnServer(account)).toBe(2);
 
     const newerTab = await context.newPage();

@@ -22,5 +22,5 @@ export async function editMeal(account, id, changes) {
   return account.replica.find('meals', id);
 }
 
-export const logMeal = async (account, items, place) =>
+export const recordMeal = async (account, items, place) =>
   editMeal(account, await createDraft(account, {}, place), { items: items.map(anItem) });

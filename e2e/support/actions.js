@@ -37,7 +37,7 @@ export async function saveReview(page) {
   await expect(page.getByTestId('review-total')).toBeHidden();
 }
 
-export async function logMeal(page, text) {
+export async function recordMeal(page, text) {
   await describeMeal(page, text);
   await saveReview(page);
 }

@@ -3,7 +3,7 @@ import { createCamera, distortions } from './camera.js';
 import { createRandom } from './random.js';
 
 const SHARPNESS = 2;
-const FONTS = ['Liberation Sans', 'Liberation Sans Narrow', 'DejaVu Sans Condensed'];
+const TYPEFACES = ['Liberation Sans', 'Liberation Sans Narrow', 'DejaVu Sans Condensed'];
 const INKS = [
   { ink: '#111', paper: '#fff' },
   { ink: '#222', paper: '#e9dfc6' },
@@ -29,7 +29,7 @@ function toSvg({ width, height, texts, rules }, { font, ink, paper }) {
 /** A JPEG "photo" of a label from `makeLabel`, with one of the `distortions` and a seeded font and ink. */
 export async function renderLabel({ sheet }, distortion = 'flat', seed = 0) {
   const random = createRandom(seed);
-  const svg = toSvg(sheet, { font: random.pick(FONTS), ...random.pick(INKS) });
+  const svg = toSvg(sheet, { font: random.pick(TYPEFACES), ...random.pick(INKS) });
   const { data: print, info } = await sharp(Buffer.from(svg), { density: 72 * SHARPNESS })
     .removeAlpha()
     .raw()

@@ -30,10 +30,10 @@ function FirstSync() {
 
 function SignedIn() {
   const account = useAccount();
-  const hasProfile = useRecords((state) => state.profile !== null);
+  const isOnboarded = useRecords((state) => state.profile !== null);
   const caughtUp = useRecords((state) => state.manifest.caughtUp);
   useEffect(() => startJobs(account), [account]);
-  if (hasProfile) return <Routes />;
+  if (isOnboarded) return <Routes />;
   // Only the server knows whether this is a new user or a new phone.
   return caughtUp ? <FirstSteps /> : <FirstSync />;
 }

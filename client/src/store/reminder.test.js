@@ -2,7 +2,7 @@ import { runInThisContext } from 'node:vm';
 import { Platform } from 'react-native';
 import { dayOf, timeOf } from '../../../core/days.js';
 import { memoryStore } from '../../testing/devices';
-import { logMeal, openOffline } from '../../testing/offline-account';
+import { recordMeal, openOffline } from '../../testing/offline-account';
 import { wakeApp } from '../../testing/phone/app-state';
 import { alertDates, phoneAlerts, resetAlerts } from '../../testing/phone/notifications';
 import { switchFeature } from './device-features';
@@ -59,7 +59,7 @@ test.each([
 ])('after a save at %s, the next %s reminder is %s, even with the app closed', async (now, time, next) => {
   await switchOnAt(now);
   await saveSettings(account, { reminderTime: time });
-  await logMeal(account, [{ kcal: 100 }], { time: '07:00' });
+  await recordMeal(account, [{ kcal: 100 }], { time: '07:00' });
   await settle();
   stop();
   await settle();

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { memoryStore } from '../../../testing/devices';
-import { anItem, editMeal, logMeal, openOffline } from '../../../testing/offline-account';
+import { anItem, editMeal, recordMeal, openOffline } from '../../../testing/offline-account';
 import { wakeApp } from '../../../testing/phone/app-state';
 import { healthTotals, phoneHealth, resetHealth } from '../../../testing/phone/health-samples';
 import { switchFeature } from '../device-features';
@@ -31,7 +31,7 @@ async function startAfresh() {
 }
 
 async function logged(items, place) {
-  const meal = await logMeal(account, items, place);
+  const meal = await recordMeal(account, items, place);
   await pass();
   return meal;
 }

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { aMeal, phonesOfOneUser } from '../../../testing/devices';
-import { anItem, editMeal, logMeal } from '../../../testing/offline-account';
+import { anItem, editMeal, recordMeal } from '../../../testing/offline-account';
 import { healthTotals, phoneHealth, resetHealth } from '../../../testing/phone/health-samples';
 import { serverAddress, startServer } from '../../../testing/server';
 import { switchFeature } from '../device-features';
@@ -32,7 +32,7 @@ async function syncBoth() {
 }
 
 test('an edit or a deletion on another phone is carried out by the one that wrote the meal', async () => {
-  const { id } = await logMeal(first, [{ kcal: 500 }], pastNoon);
+  const { id } = await recordMeal(first, [{ kcal: 500 }], pastNoon);
   await expectEnergy(500);
   await syncBoth();
   await editMeal(second, id, withKcal(400));
