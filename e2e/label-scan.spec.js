@@ -72,7 +72,8 @@ test('acceptance 4: a scan fills editable fields, and nothing is saved until it 
     Carbs: '37',
     Fat: '8',
   });
-  await expect(button(page, 'Enlarge label photo')).toBeVisible();
+  for (const part of [button(page, 'Enlarge label photo'), field(page, 'Serving size'), field(page, 'Fat')])
+    await expect(part).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
   await field(page, 'Protein').fill('3,5');
   expect(uploads).toEqual([]);
@@ -109,6 +110,8 @@ test('R7: every value comes from the named column, which can be switched', async
   await expect(shown(page, 'Read from the label: Per 100 g')).toBeVisible();
   await expectFields(page, { 'Serving size': '100', Calories: '400', Protein: '10', Carbs: '67', Fat: '10' });
   await expectAccessible(page);
+  await button(page, 'Save food').click();
+  await expect(shown(page, 'Enter a name')).toBeInViewport();
   await field(page, 'Name').fill('Muesli');
   await button(page, 'Save food').click();
   await expect(button(page, /^Muesli/)).toBeVisible();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useFoodForm } from '../components/catalog/food-form';
 import { FoodFields } from '../components/catalog/FoodFields';
 import { GoneScreen } from '../components/catalog/GoneScreen';
@@ -12,6 +12,7 @@ import { deleteFood } from '../store/catalog';
 
 function Editor({ food, onCancel }) {
   const account = useAccount();
+  const scrollRef = useRef();
   const form = useFoodForm(food, close);
   const leave = useLeaveGuard(form.dirty);
   const remove = async () => (await deleteFood(account, food.id)) && leave();
@@ -24,9 +25,10 @@ function Editor({ food, onCancel }) {
     <Screen
       title={food.id ? 'Edit food' : 'New food'}
       action={food.id && <IconButton icon="trash-outline" tone="red" label="Delete food" onPress={remove} />}
+      scrollRef={scrollRef}
       footer={<SaveButtons form={form} label="Save food" onCancel={onCancel} />}
     >
-      <FoodFields form={form} foodId={food.id} Group={Card} />
+      <FoodFields form={form} foodId={food.id} Group={Card} scrollRef={scrollRef} />
     </Screen>
   );
 }

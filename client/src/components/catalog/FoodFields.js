@@ -14,6 +14,7 @@ import { foodOf } from './food-form';
 import { useLabelScan } from './label-scan';
 import { LabelPhoto } from './LabelPhoto';
 import { useNamesakeHint } from './namesake-hint';
+import { useRevealFields } from './reveal-fields';
 import { ScanBox } from './ScanBox';
 
 const segmentsOf = (units) => Object.fromEntries(units.map((unit) => [unit, { label: unit }]));
@@ -91,9 +92,10 @@ function NutrientFields({ scan }) {
 }
 
 /** Everything in a food's form but its buttons. `Group` wraps each set of fields: a Card, or nothing in a sheet. */
-export function FoodFields({ form, foodId, Group }) {
+export function FoodFields({ form, foodId, Group, scrollRef }) {
   const { units } = useSettings();
   const scan = useLabelScan(form, foodId);
+  useRevealFields(scrollRef, form, scan.columns);
   const food = foodOf(form.values);
   const caution = cautionAbout(food);
   const namesakeHint = useNamesakeHint('foods', { ...food, id: foodId });

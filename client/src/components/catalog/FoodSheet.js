@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { AppText } from '../common/AppText';
 import { ButtonPair } from '../common/Button';
 import { Sheet } from '../common/Sheet';
@@ -8,28 +8,39 @@ import { SaveButtons } from './SaveButtons';
 
 const Ungrouped = ({ children }) => children;
 
+const DISCARDING = {
+  title: 'Discard this food?',
+  message: 'It has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
 /** A new food, made without leaving the screen. `start` prefills it. */
 export function FoodSheet({ title, start, onSaved, onClose }) {
-  const form = useFoodForm(start, (food) => {
+  const scrollRef = useRef();
+  const [question, setQuestion] = useState(null);
+  const ask = (asked) =>
+    new Promise((answer) => setQuestion({ ...asked, answer })).finally(() => setQuestion(null));
+  const finish = (food) => {
     onSaved?.(food);
     onClose();
-  });
-  const [isAsking, setAsking] = useState(false);
-  const close = () => (form.dirty ? setAsking(true) : onClose());
+  };
+  const form = useFoodForm(start, finish, ask);
+  const close = async () => (!form.dirty || (await ask(DISCARDING))) && onClose();
   return (
-    <Sheet title={title} onClose={close}>
-      <FoodFields form={form} Group={Ungrouped} />
+    <Sheet title={title} onClose={close} scrollRef={scrollRef}>
+      <FoodFields form={form} Group={Ungrouped} scrollRef={scrollRef} />
       <SaveButtons form={form} label="Save food" onCancel={close} />
       {/* Asked from inside this sheet, since iOS shows only one of two sibling modals. */}
-      {isAsking && (
-        <Sheet title="Discard this food?" onClose={() => setAsking(false)}>
-          <AppText tone="soft">It has not been saved.</AppText>
+      {question && (
+        <Sheet title={question.title} onClose={() => question.answer(false)}>
+          <AppText tone="soft">{question.message}</AppText>
           <ButtonPair
             kind="danger"
-            label="Discard"
-            cancelLabel="Keep editing"
-            onPress={onClose}
-            onCancel={() => setAsking(false)}
+            label={question.confirmLabel}
+            cancelLabel={question.cancelLabel}
+            onPress={() => question.answer(true)}
+            onCancel={() => question.answer(false)}
           />
         </Sheet>
       )}

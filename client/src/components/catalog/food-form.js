@@ -2,9 +2,11 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { readNumber } from '../../../../core/numbers.js';
 import { mapNutrients } from '../../../../core/nutrients.js';
+import { cautionAbout, looksWrong } from '../../../../core/own-foods/cautions.js';
 import { foodSchema } from '../../../../core/records.js';
 import { useAccount, useSettings } from '../../hooks/account';
 import { saveFood } from '../../store/catalog';
+import { confirm } from '../../store/feedback';
 import { errorsOf, numberText } from '../../utils/forms';
 import { amountText, readAmountText, shownUnitOf, storedUnitOf } from './amount-fields';
 
@@ -39,8 +41,15 @@ export const foodOf = (values, start = {}) => ({
   source: values.source,
 });
 
-/** The form for a saved food, or for a new one that `first` may begin. A failed save becomes its `status`. */
-export function useFoodForm(first, onSaved) {
+/** Figures that were saved once, against the same caution, are not asked about again. */
+const needsAsking = (food, start) =>
+  looksWrong(food) && !(start.id && cautionAbout(start) === cautionAbout(food));
+
+/**
+ * The form for a saved food, or for a new one that `first` may begin. A failed save becomes its `status`.
+ * `ask` is as `confirm`.
+ */
+export function useFoodForm(first, onSaved, ask = confirm) {
   const account = useAccount();
   const { units } = useSettings();
   const [start] = useState(first);
@@ -48,9 +57,16 @@ export function useFoodForm(first, onSaved) {
   return useFormik({
     initialValues,
     validate: (values) => errorsOf(typedFoodSchema, foodOf(values, start)),
-    onSubmit(values, { setStatus }) {
+    async onSubmit(values, { setStatus }) {
       const food = { ...(start.id && { id: start.id }), ...foodOf(values, start) };
-      return saveFood(account, food, values.photo).then(onSaved, ({ message }) => setStatus(message));
+      const question = {
+        title: 'Save these values?',
+        message: cautionAbout(food),
+        confirmLabel: 'Save anyway',
+        cancelLabel: 'Keep editing',
+      };
+      if (needsAsking(food, start) && !(await ask(question))) return;
+      await saveFood(account, food, values.photo).then(onSaved, ({ message }) => setStatus(message));
     },
   });
 }

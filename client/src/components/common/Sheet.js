@@ -5,7 +5,7 @@ import { Heading } from './AppText';
 import { IconButton } from './Button';
 
 /** A bottom sheet, open while it is rendered. */
-export function Sheet({ title, onClose, children }) {
+export function Sheet({ title, onClose, scrollRef, children }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -26,6 +26,7 @@ export function Sheet({ title, onClose, children }) {
             <IconButton icon="close" label="Close" tone="soft" onPress={onClose} />
           </View>
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: bottom + space.md }]}
           >
