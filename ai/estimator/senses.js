@@ -1,0 +1,52 @@
+import { setOf } from '../../core/text/word-lists.js';
+
+// Words that the rest of the text gives their meaning.
+
+const ROAST = setOf('roast roasty roastie gravy beef lamb stuffing carvery');
+const OCCASIONS = setOf('birthday wedding anniversary');
+const POURED = setOf('wine glass bottle pub bar');
+
+/** By the word as typed: the name that it stands for, given all the words of the text. */
+const SENSES = new Map(
+  Object.entries({
+    yorkie: (words) => (words.some((word) => ROAST.has(word)) ? 'yorkshire pudding' : 'yorkie bar'),
+    yorkies: () => 'yorkshire pudding',
+    celebrations: (words) => !words.some((word) => OCCASIONS.has(word)) && 'celebration chocolate',
+    roses: (words) => !words.some((word) => POURED.has(word)) && 'cadbury rose',
+    heroes: (words) => !words.some((word) => /^(sandwich|sub|meatball|roll)$/.test(word)) && 'cadbury hero',
+  }),
+);
+
+/** Spells out words with two meanings, such as "yorkie", unless a neighbour already does. */
+export function settleSenses(tokens, text) {
+  const words = tokens.map(({ word }) => word);
+  return tokens.flatMap((token, index) => {
+    const name = SENSES.get(text.slice(token.start, token.end).toLowerCase())?.(words);
+    const isSpeltOut =
+      words[index - 1] === 'cadbury' || ['bar', 'pudding', 'chocolate'].includes(words[index + 1]);
+    return name && !isSpeltOut ? name.split(' ').map((word) => ({ ...token, word, typed: word })) : token;
+  });
+}
+
+const COUNTS = setOf('two three four five six seven eight nine ten couple few');
+const STARTS_A_FOOD = setOf(', . ; + : and plus then had ate also');
+const ENDS_A_FOOD = setOf(', . ; + ! ( and plus then from out at with');
+const NEVER_EATEN = setOf(`
+  friend kid child guest colleague mate other guy call email errand job task class lesson walk run ride swim length
+  session workout exercise game match round nap break note question idea option reason photo mouthful bite sip go
+`);
+
+/** Marks the noun in "a couple of twists from the tin", which was eaten however little it sounds like food. */
+export function markCounted(tokens) {
+  return tokens.map((token, index) => {
+    if (!token.isPlural || NEVER_EATEN.has(token.word)) return token;
+    const at = index - (tokens[index - 1]?.word === 'of' ? 2 : 1);
+    const opening = tokens[at - (tokens[at - 1]?.word === 'a' ? 2 : 1)];
+    const next = tokens[index + 1];
+    const isCounted =
+      (tokens[at]?.value > 1 || COUNTS.has(tokens[at]?.word)) &&
+      (!opening || STARTS_A_FOOD.has(opening.word)) &&
+      (!next || ENDS_A_FOOD.has(next.word));
+    return isCounted ? { ...token, isCountedNoun: true } : token;
+  });
+}
