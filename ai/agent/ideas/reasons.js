@@ -19,12 +19,17 @@ function reasonsFor(idea, { goal, left }, view) {
     origin === 'food' && 'From your saved foods.',
     liked && allergiesIn({ name: liked }, view.allergies).length === 0 && `You like ${escapeText(liked)}.`,
     goal === 'cut' && kcalPerGram < LIGHT_KCAL_PER_GRAM && 'Filling for its calories.',
-    goal === 'bulk' && kcalPerGram > DENSE_KCAL_PER_GRAM && totals.kcal >= PLENTY_KCAL && 'Plenty of energy without a huge plate.',
+    goal === 'bulk' &&
+      kcalPerGram > DENSE_KCAL_PER_GRAM &&
+      totals.kcal >= PLENTY_KCAL &&
+      'Plenty of energy without a huge plate.',
     covered >= 0.95 && 'Finishes your protein for the day.',
     covered >= 0.3 &&
       covered < 0.95 &&
       `Covers ${formatNumber(100 * covered)}% of the protein you still need.`,
-    energyShare(idea, 'proteinG') >= HIGH_PROTEIN_SHARE && totals.proteinG >= HIGH_PROTEIN_G && 'High in protein.',
+    energyShare(idea, 'proteinG') >= HIGH_PROTEIN_SHARE &&
+      totals.proteinG >= HIGH_PROTEIN_G &&
+      'High in protein.',
     tags.includes('no-cook') && 'Needs no cooking.',
     tags.includes('quick') && 'Quick to make.',
     tags.includes('portable') && 'Travels well.',

@@ -32,12 +32,13 @@ export function amountNeeded({ items: [found], warning }, key, wanted, view) {
   if (!(found[key] > 0))
     return { blocks: [warning?.text, `${name} has no ${nameNutrient(key)} that I know of.`] };
   const { item, servings } = sizeFor(found, key, wanted, view);
+  const source = item.unit === name.toLowerCase() ? '' : ` of ${name}`;
   const others = nutrientKeys.filter((each) => each !== key);
   return {
     blocks: [
       warning?.text,
       sentences(
-        `About ${bold(quantityOf(item, view.units))} of ${name} gives ${amountOf(key, wanted)}.`,
+        `About ${bold(quantityOf(item, view.units))}${source} gives ${amountOf(key, wanted)}.`,
         servings,
         `It comes with ${amountsOf(totalAsReviewed([item]), others)}.`,
       ),

@@ -22,7 +22,10 @@ const diaryAfter = (...extra) =>
   diaryWith({
     profile: profileWith({ goal: 'bulk', kcalTarget: 3000, proteinTargetG: 120 }),
     foods: [gainer, turkey, rice],
-    dishes: [dish('Turkey meal prep', 2, [turkey, 600], [rice, 900]), dish('Sunrise blend', 1, [gainer, 250])],
+    dishes: [
+      dish('Turkey meal prep', 2, [turkey, 600], [rice, 900]),
+      dish('Sunrise blend', 1, [gainer, 250]),
+    ],
     meals: [...['2026-03-16', '2026-03-17', '2026-03-18'].flatMap(dayOf), ...extra],
   });
 const [diary, fullDiary] = [diaryAfter(), diaryAfter(meal('2026-03-18', 'dinner', [item('Lasagne', 700)]))];
@@ -43,7 +46,10 @@ test('a food is counted in servings against what is left', () => {
 
 test('a dish is listed by its components', () => {
   for (const question of ['whats in my meal prep', 'ingredients of the turkey meal prep?'])
-    assert.match(converse(question, diary).text, /2 servings from:\s+- Turkey breast, 600 g\n- Jasmine rice, 900 g/);
+    assert.match(
+      converse(question, diary).text,
+      /2 servings from:\s+- Turkey breast, 600 g\n- Jasmine rice, 900 g/,
+    );
 });
 
 test('a count of days says when it has today, which the average leaves out', () => {
