@@ -239,11 +239,47 @@ test('imperial amounts are shown in ounces and stored without drift', async ({ p
     settings: { units: 'imperial', updatedAt: food.updatedAt },
   });
   await openCatalog(page, 'Foods');
-  await button(page, /^Greek yogurt.*per 5.3 oz/).click();
-  await expectFields(page, { 'Serving size': '5.29' });
+  await button(page, /^Greek yogurt.*per 5.3 oz \(150 g\)/).click();
+  await expectFields(page, { 'Serving size': '5.3' });
+  await page.getByRole('radio', { name: 'g', exact: true }).click();
+  await expectFields(page, { 'Serving size': '150' });
+  await page.getByRole('radio', { name: 'oz', exact: true }).click();
   await field(page, 'Calories').fill('141');
   await button(page, 'Save food').click();
   await expect
     .poll(() => syncedRecords(account, 'foods'))
     .toMatchObject([{ kcal: 141, servingQty: 150, servingUnit: 'g' }]);
+});
+
+const imperial = (records) => ({ ...records, settings: { units: 'imperial', updatedAt: aFood().updatedAt } });
+
+test('amounts take fractions and units, and say what they cannot take', async ({ page, openApp }) => {
+  const account = await openApp(imperial(chiliCatalog()));
+  await openCatalog(page, 'Dishes');
+  await button(page, /^Beef chili/).click();
+  await field(page, 'Amount of Beef mince').fill('2 cups');
+  await expect(shown(page, /^Enter a weight/)).toBeVisible();
+  await fillIn(page, { 'Amount of Beef mince': '1/2 lb', 'Cooked weight': '3 lb', Servings: '4 1/2' });
+  await expect(shown(page, '8 oz (227 g)')).toBeVisible();
+  await button(page, 'Save dish').click();
+  await expect
+    .poll(() => syncedRecords(account, 'dishes'))
+    .toMatchObject([{ servings: 4.5, cookedWeightG: 1360.8, components: [{ qty: 226.8 }, { qty: 500 }] }]);
+});
+
+test("a generic name offers the user's food first, and a guessed weight offers servings", async ({
+  page,
+  openApp,
+}) => {
+  const foods = [
+    per100g('93/7 ground beef', 150, 21, 0, 7),
+    aFood({ name: 'Serious Mass', servingQty: 340, kcal: 1250 }),
+  ];
+  await openApp(imperial({ foods }));
+  await describeMeal(page, 'half a pound of ground beef and 2 scoops serious mass');
+  await expect(reviewItems(page)).toContainText([/AI estimate/, /The weight is a guess/]);
+  await expect(button(page, /^Switch to/).first()).toHaveAccessibleName('Switch to 93/7 ground beef');
+  await button(page, 'Switch to 93/7 ground beef').click();
+  await button(page, 'Switch to 1 serving (340 g)').click();
+  await expect(total(page)).toContainText('1,591 kcal');
 });

@@ -1,6 +1,7 @@
 import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { amountHint, unitAfter } from '../components/catalog/amount-fields';
 import { useDishForm } from '../components/catalog/dish-form';
 import { DishComponents } from '../components/catalog/DishComponents';
 import { DishTotals } from '../components/catalog/DishTotals';
@@ -53,7 +54,8 @@ function Editor({ dish, onCancel }) {
               name="cookedWeightG"
               label="Cooked weight"
               placeholder="Optional"
-              trailing={form.weightUnit}
+              trailing={unitAfter(form.values.cookedWeightG, form.weightUnit)}
+              hint={amountHint(form.values.cookedWeightG, form.weightUnit, form.dish.cookedWeightG)}
               style={layout.grow}
             />
           </View>

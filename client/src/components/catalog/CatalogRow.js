@@ -1,9 +1,9 @@
 import { dishShare } from '../../../../core/dishes.js';
-import { formatAmount } from '../../../../core/measures.js';
 import { formatNumber } from '../../../../core/numbers.js';
 import { useRecords, useSettings } from '../../hooks/account';
 import { ListRow } from '../common/ListRow';
 import { MacroLine } from '../common/MacroLine';
+import { describeAmount, shownUnitOf } from './amount-fields';
 
 /** A food or a dish, with the values of one serving. */
 export function CatalogRow({ record, withIcon, ...props }) {
@@ -11,7 +11,9 @@ export function CatalogRow({ record, withIcon, ...props }) {
   const foods = useRecords((state) => state.foods);
   const isDish = Boolean(record.components);
   const values = isDish ? dishShare(record, foods) : record;
-  const serving = isDish ? 'serving' : formatAmount(record.servingQty, record.servingUnit, units);
+  const serving = isDish
+    ? 'serving'
+    : describeAmount(record.servingQty, shownUnitOf(record.servingUnit, units));
   const details = [
     record.brand,
     `${formatNumber(values.kcal)} kcal per ${serving.replace(/^1 piece$/, 'piece')}`,

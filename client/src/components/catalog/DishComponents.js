@@ -12,6 +12,7 @@ import { Card } from '../common/Card';
 import { MacroLine } from '../common/MacroLine';
 import { Sheet } from '../common/Sheet';
 import { FieldError, TextField } from '../common/TextField';
+import { amountHint, unitAfter } from './amount-fields';
 import { CatalogPicker } from './CatalogPicker';
 import { FoodSheet } from './FoodSheet';
 
@@ -22,6 +23,7 @@ function ComponentBlock({ form, index }) {
   const food = foodOfComponent(component, foods);
   const name = food ? nameWithBrand(food) : 'Unknown food';
   const values = componentNutrients(component, foods);
+  const hint = amountHint(qty, unit, component.qty);
   const error = (qty !== '' || form.submitCount > 0) && getIn(form.errors, `components.${index}.qty`);
   return (
     <View role="group" aria-label={name} style={styles.block}>
@@ -34,7 +36,7 @@ function ComponentBlock({ form, index }) {
           aria-label={`Amount of ${name}`}
           value={qty}
           invalid={Boolean(error)}
-          trailing={food && unit}
+          trailing={food && unitAfter(qty, unit)}
           onChangeText={(text) => form.setFieldValue(`components.${index}.qty`, text)}
           style={styles.amount}
           boxStyle={styles.amountBox}
@@ -45,6 +47,11 @@ function ComponentBlock({ form, index }) {
       <View style={[layout.wrap, styles.values]}>
         <AppText variant="tag">{formatNumber(values.kcal)} kcal</AppText>
         <MacroLine values={values} />
+        {hint && (
+          <AppText variant="caption" tone="soft">
+            {hint}
+          </AppText>
+        )}
       </View>
       {!foods.has(component.foodId) && (
         <AppText variant="caption" tone="amber">

@@ -10,7 +10,7 @@ import { Chip } from '../common/Chip';
 import { FormField } from '../common/FormField';
 import { Notice } from '../common/Notice';
 import { Segments } from '../common/Segments';
-import { foodOf } from './food-form';
+import { amountHint } from './amount-fields';
 import { useLabelScan } from './label-scan';
 import { LabelPhoto } from './LabelPhoto';
 import { useNamesakeHint } from './namesake-hint';
@@ -23,10 +23,10 @@ const unitOptions = {
   imperial: segmentsOf(['oz', 'fl oz', 'g', 'ml', 'piece']),
 };
 
-const NumberField = ({ doubt, isCompact, ...props }) => (
+const NumberField = ({ doubt, hint, isCompact, ...props }) => (
   <FormField
     numeric
-    hint={doubt}
+    hint={doubt ?? hint}
     boxStyle={[isCompact && styles.compact, doubt && styles.doubtful]}
     {...props}
   />
@@ -96,7 +96,7 @@ export function FoodFields({ form, foodId, Group, scrollRef }) {
   const { units } = useSettings();
   const scan = useLabelScan(form, foodId);
   useRevealFields(scrollRef, form, scan.columns);
-  const food = foodOf(form.values);
+  const { food, values } = form;
   const caution = cautionAbout(food);
   const namesakeHint = useNamesakeHint('foods', { ...food, id: foodId });
   return (
@@ -113,6 +113,7 @@ export function FoodFields({ form, foodId, Group, scrollRef }) {
             name="servingQty"
             label="Serving size"
             doubt={scan.doubts.servingQty}
+            hint={amountHint(values.servingQty, values.servingUnit, food.servingQty)}
             style={styles.size}
           />
           <View style={[styles.unit, units === 'imperial' && styles.wideUnit]}>
@@ -120,8 +121,8 @@ export function FoodFields({ form, foodId, Group, scrollRef }) {
             <Segments
               label="Serving unit"
               options={unitOptions[units]}
-              value={form.values.servingUnit}
-              onChange={(unit) => form.setFieldValue('servingUnit', unit)}
+              value={values.servingUnit}
+              onChange={form.changeUnit}
             />
           </View>
         </View>

@@ -1,4 +1,7 @@
+import { setIn } from 'formik';
+import { formatAmount } from '../../../../core/measures.js';
 import { readNumber, roundTo } from '../../../../core/numbers.js';
+import { readTypedAmount } from '../../../../core/own-foods/typed-amount.js';
 import { toGrams, toMillilitres } from '../../../../core/text/units.js';
 import { numberText } from '../../utils/forms';
 
@@ -13,12 +16,44 @@ export const shownUnitOf = (storedUnit, system) =>
   (system === 'imperial' && Object.keys(STORED_UNITS).find((unit) => STORED_UNITS[unit] === storedUnit)) ||
   storedUnit;
 
-export const amountText = (qty, shownUnit) =>
-  qty ? numberText(qty / sizeOf(shownUnit), qty < sizeOf(shownUnit) ? 4 : 2) : '';
-
-/** A field's amount in the stored unit: null when blank, NaN when it is no number. */
-export function readAmountText(text, shownUnit, storedQty) {
-  if (storedQty && text === amountText(storedQty, shownUnit)) return storedQty;
-  const typed = readNumber(text);
-  return typed && roundTo(typed * sizeOf(shownUnit), 4);
+/** Ounces that were typed come back as typed, and converted ones are rounded. */
+export function amountText(qty, shownUnit) {
+  if (!qty) return '';
+  const shown = qty / sizeOf(shownUnit);
+  if (shown < 0.1) return numberText(shown, 4);
+  const isExact = !STORED_UNITS[shownUnit] || Math.abs(shown - roundTo(shown, 2)) < 1e-5;
+  return numberText(shown, isExact || shown < 1 ? 2 : 1);
 }
+
+/** "31 g", or "1.1 oz (31 g)" where ounces are shown. */
+export function describeAmount(qty, shownUnit) {
+  const storedUnit = storedUnitOf(shownUnit);
+  if (storedUnit === shownUnit) return formatAmount(qty, storedUnit);
+  return `${amountText(qty, shownUnit)} ${shownUnit} (${formatAmount(roundTo(qty, qty < 10 ? 2 : qty < 100 ? 1 : 0), storedUnit)})`;
+}
+
+const readField = (text, shownUnit) => readTypedAmount(text, shownUnit, storedUnitOf(shownUnit));
+
+export const isUntouched = (text, shownUnit, storedQty) =>
+  Boolean(storedQty) && text === amountText(storedQty, shownUnit);
+
+/** A field's amount in the stored unit: null when blank, NaN when it can't be read. */
+export function readAmountText(text, shownUnit, storedQty) {
+  if (isUntouched(text, shownUnit, storedQty)) return storedQty;
+  const { qty } = readField(text, shownUnit);
+  return qty && roundTo(qty, 4);
+}
+
+/** How a field was read, unless its text says it all. */
+export const amountHint = (text, shownUnit, qty) =>
+  qty > 0 && readNumber(text) !== roundTo(qty, 2) ? describeAmount(qty, shownUnit) : undefined;
+
+/** The unit to show after a field, unless one was typed in it. */
+export const unitAfter = (text, shownUnit) => (/[a-z]/i.test(text) ? undefined : shownUnit);
+
+/** A form's `errors`, with the cause for each of `fields`, `[path, text, shownUnit]`, that can't be read. */
+export const withAmountErrors = (errors, fields) =>
+  fields.reduce((all, [path, text, shownUnit]) => {
+    const { problem } = readField(text, shownUnit);
+    return problem ? setIn(all, path, problem) : all;
+  }, errors);

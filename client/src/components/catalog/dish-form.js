@@ -3,12 +3,11 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { foodOfComponent } from '../../../../core/dishes.js';
 import { limits } from '../../../../core/limits.js';
-import { readNumber } from '../../../../core/numbers.js';
 import { dishSchema } from '../../../../core/records.js';
 import { useAccount, useRecords, useSettings } from '../../hooks/account';
 import { saveDish } from '../../store/catalog';
-import { errorsOf, numberText } from '../../utils/forms';
-import { amountText, readAmountText, shownUnitOf } from './amount-fields';
+import { errorsOf } from '../../utils/forms';
+import { amountText, readAmountText, shownUnitOf, withAmountErrors } from './amount-fields';
 
 const typedDishSchema = dishSchema.omit({ id: true, updatedAt: true });
 
@@ -37,7 +36,7 @@ export function useDishForm(first, onSaved) {
   const dishOf = (values) => ({
     ...(start.id && { id: start.id }),
     name: values.name.trim(),
-    servings: readNumber(values.servings) ?? 1,
+    servings: readAmountText(values.servings, 'piece', start.servings) ?? 1,
     cookedWeightG: readAmountText(values.cookedWeightG, weightUnit, start.cookedWeightG),
     components: values.components.map(({ component: { foodId, qty: storedQty }, seen, unit, qty }) => ({
       foodId,
@@ -48,13 +47,17 @@ export function useDishForm(first, onSaved) {
 
   const [initialValues] = useState(() => ({
     name: start.name ?? '',
-    servings: numberText(start.servings ?? 1),
+    servings: amountText(start.servings ?? 1, 'piece'),
     cookedWeightG: amountText(start.cookedWeightG, weightUnit),
     components: (start.components ?? []).map((component) => rowOf(component)),
   }));
   const form = useFormik({
     initialValues,
-    validate: (values) => validate(dishOf(values)),
+    validate: (values) =>
+      withAmountErrors(validate(dishOf(values)), [
+        ['cookedWeightG', values.cookedWeightG, weightUnit],
+        ...values.components.map(({ qty, unit }, index) => [`components.${index}.qty`, qty, unit]),
+      ]),
     onSubmit: (values, { setStatus }) =>
       saveDish(account, dishOf(values)).then(onSaved, ({ message }) => setStatus(message)),
   });

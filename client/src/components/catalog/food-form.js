@@ -8,7 +8,14 @@ import { useAccount, useSettings } from '../../hooks/account';
 import { saveFood } from '../../store/catalog';
 import { confirm } from '../../store/feedback';
 import { errorsOf, numberText } from '../../utils/forms';
-import { amountText, readAmountText, shownUnitOf, storedUnitOf } from './amount-fields';
+import {
+  amountText,
+  isUntouched,
+  readAmountText,
+  shownUnitOf,
+  storedUnitOf,
+  withAmountErrors,
+} from './amount-fields';
 
 const typedFoodSchema = foodSchema.omit({ id: true, updatedAt: true });
 
@@ -32,7 +39,7 @@ function valuesOf(start, system) {
   };
 }
 
-export const foodOf = (values, start = {}) => ({
+const foodOf = (values, start) => ({
   name: values.name.trim(),
   brand: values.brand.trim() || null,
   servingQty: readAmountText(values.servingQty, values.servingUnit, start.servingQty),
@@ -54,9 +61,12 @@ export function useFoodForm(first, onSaved, ask = confirm) {
   const { units } = useSettings();
   const [start] = useState(first);
   const [initialValues] = useState(() => valuesOf(start, units));
-  return useFormik({
+  const form = useFormik({
     initialValues,
-    validate: (values) => errorsOf(typedFoodSchema, foodOf(values, start)),
+    validate: (values) =>
+      withAmountErrors(errorsOf(typedFoodSchema, foodOf(values, start)), [
+        ['servingQty', values.servingQty, values.servingUnit],
+      ]),
     async onSubmit(values, { setStatus }) {
       const food = { ...(start.id && { id: start.id }), ...foodOf(values, start) };
       const question = {
@@ -69,4 +79,16 @@ export function useFoodForm(first, onSaved, ask = confirm) {
       await saveFood(account, food, values.photo).then(onSaved, ({ message }) => setStatus(message));
     },
   });
+
+  // A saved serving is the same in another unit, while a figure just typed was meant for the unit chosen next.
+  function changeUnit(servingUnit) {
+    const { values } = form;
+    const isConverted =
+      storedUnitOf(servingUnit) === storedUnitOf(values.servingUnit) &&
+      isUntouched(values.servingQty, values.servingUnit, start.servingQty);
+    const servingQty = isConverted ? amountText(start.servingQty, servingUnit) : values.servingQty;
+    form.setValues({ ...values, servingQty, servingUnit });
+  }
+
+  return { ...form, food: foodOf(form.values, start), changeUnit };
 }
