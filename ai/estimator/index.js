@@ -1,4 +1,4 @@
-import { applyCatalogMatches } from './catalog-matches.js';
+import { applyCatalogMatches, ownSpansOf } from './catalog-matches.js';
 import { resolveDishes } from './dishes.js';
 import { loadEnglish } from './english.js';
 import { toItems } from './items.js';
@@ -7,16 +7,17 @@ import { findMentions } from './mentions.js';
 import { readText } from './reading.js';
 import { expandRecipes } from './recipes.js';
 import { loadDictionary } from './spelling.js';
+import { settleStates } from './states.js';
 
 /** Reads a meal's text into `{items, overruledMatches}`, as `parseMealReplySchema` describes them. */
 export function estimateMeal({ text, catalogMatches = [] }) {
   const { mentions, overruledMatches } = applyCatalogMatches(
-    joinMentions(findMentions(readText(text), text)),
+    joinMentions(findMentions(readText(text, ownSpansOf(text, catalogMatches)), text)),
     text,
     catalogMatches,
   );
   const counted = resolveDishes(expandRecipes(mentions)).filter(({ isFromCatalog }) => !isFromCatalog);
-  return { items: toItems(counted, text), overruledMatches };
+  return { items: toItems(settleStates(counted), text), overruledMatches };
 }
 
 /** Loads and indexes the knowledge, so that the first estimate is as quick as the rest. */
