@@ -283,3 +283,21 @@ test("a generic name offers the user's food first, and a guessed weight offers s
   await button(page, 'Switch to 1 serving (340 g)').click();
   await expect(total(page)).toContainText('1,591 kcal');
 });
+
+test('a food that the catalog lacks is estimated inside the dish editor', async ({ page, openApp }) => {
+  const account = await openApp();
+  await openCatalog(page, 'Dishes');
+  await button(page, 'Add dish').click();
+  await button(page, 'Add a food').click();
+  await field(page, 'Search foods').fill('banana and an apple');
+  await button(page, /^Estimate/).click();
+  await expect(shown(page, /several foods/)).toBeVisible();
+  await field(page, 'Search foods').fill('banana');
+  await button(page, 'Estimate “banana”').click();
+  await expect(field(page, 'Calories')).toHaveValue(/^\d+$/);
+  expect(await syncedRecords(account, 'foods')).toEqual([]);
+  await field(page, 'Calories').fill('1050');
+  await button(page, 'Save food').click();
+  await button(page, 'Save anyway').click();
+  await expect(totals(page)).toContainText('1,050 kcal');
+});

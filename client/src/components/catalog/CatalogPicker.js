@@ -4,12 +4,13 @@ import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { useCatalogSearch } from './catalog-search';
 import { CatalogRow } from './CatalogRow';
+import { EstimateButton } from './EstimateButton';
 import { SearchBox } from './SearchBox';
 
 const SHOWN = 25;
 
-/** Search and browse inside a sheet. With `onCreate`, what was typed can begin a new food. */
-export function CatalogPicker({ kinds, label, onPick, onCreate }) {
+/** Search and browse inside a sheet. With `onCreate` and `onEstimated`, what was typed can begin a new food. */
+export function CatalogPicker({ kinds, label, onPick, onCreate, onEstimated }) {
   const { query, setQuery, found, isEmpty } = useCatalogSearch(kinds);
   const typed = query.trim();
   const remark = isEmpty
@@ -19,7 +20,8 @@ export function CatalogPicker({ kinds, label, onPick, onCreate }) {
       : found.length > SHOWN && `${formatNumber(found.length - SHOWN)} more. Search to narrow the list.`;
   return (
     <>
-      {!isEmpty && <SearchBox label={label} value={query} onChange={setQuery} />}
+      {(!isEmpty || onEstimated) && <SearchBox label={label} value={query} onChange={setQuery} />}
+      {onEstimated && typed !== '' && <EstimateButton key={typed} words={typed} onEstimated={onEstimated} />}
       {onCreate && (
         <Button
           kind="dashed"

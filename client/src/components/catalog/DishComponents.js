@@ -16,6 +16,8 @@ import { amountHint, unitAfter } from './amount-fields';
 import { CatalogPicker } from './CatalogPicker';
 import { FoodSheet } from './FoodSheet';
 
+const ESTIMATED = 'These values are an AI estimate. Check them, then save.';
+
 function ComponentBlock({ form, index }) {
   const foods = useRecords((state) => state.foods);
   const { key, qty, unit } = form.values.components[index];
@@ -83,12 +85,13 @@ export function DishComponents({ form }) {
             kinds={['foods']}
             label="Search foods"
             onPick={afterPicking(form.addFood)}
-            onCreate={afterPicking((name) => setNewFood({ name }))}
+            onCreate={afterPicking((name) => setNewFood({ start: { name } }))}
+            onEstimated={afterPicking((start) => setNewFood({ start, note: ESTIMATED }))}
           />
         </Sheet>
       )}
       {newFood && (
-        <FoodSheet title="New food" start={newFood} onSaved={form.addFood} onClose={() => setNewFood(null)} />
+        <FoodSheet title="New food" {...newFood} onSaved={form.addFood} onClose={() => setNewFood(null)} />
       )}
     </Card>
   );

@@ -15,8 +15,8 @@ const DISCARDING = {
   cancelLabel: 'Keep editing',
 };
 
-/** A new food, made without leaving the screen. `start` prefills it. */
-export function FoodSheet({ title, start, onSaved, onClose }) {
+/** A new food, made without leaving the screen. `start` prefills it, and `note` may say from where. */
+export function FoodSheet({ title, note, start, onSaved, onClose }) {
   const scrollRef = useRef();
   const [question, setQuestion] = useState(null);
   const ask = (asked) =>
@@ -29,6 +29,7 @@ export function FoodSheet({ title, start, onSaved, onClose }) {
   const close = async () => (!form.dirty || (await ask(DISCARDING))) && onClose();
   return (
     <Sheet title={title} onClose={close} scrollRef={scrollRef}>
+      {note && <AppText tone="soft">{note}</AppText>}
       <FoodFields form={form} Group={Ungrouped} scrollRef={scrollRef} />
       <SaveButtons form={form} label="Save food" onCancel={close} />
       {/* Asked from inside this sheet, since iOS shows only one of two sibling modals. */}
