@@ -9,6 +9,10 @@ function occurrences(text, phrase) {
   return spans;
 }
 
+/** Everywhere that the phrases of the phone's matches stand in the text. */
+export const ownSpansOf = (text, catalogMatches) =>
+  catalogMatches.flatMap(({ phrase }) => occurrences(text.toLowerCase(), phrase));
+
 /** Whether the span holds every word that names the mention's food. */
 const covers = (span, { naming }) => {
   const nouns = naming.filter(({ role }) => role === 'word');

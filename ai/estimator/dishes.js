@@ -1,5 +1,13 @@
 import { isMadeUpWith } from './blends.js';
-import { breadedKinds, canHold, drinkKinds, fleshKinds, isDish, toppingKinds } from './food-kinds.js';
+import {
+  breadedKinds,
+  canHold,
+  drinkKinds,
+  fleshKinds,
+  isDish,
+  isUncooked,
+  toppingKinds,
+} from './food-kinds.js';
 import { headOf, keywordsOf } from './lexicon.js';
 import { hasAmount, hasArticleOnly, identify, isWeighed, says, times } from './mentions.js';
 import { isTooMuchForAFilling } from './portions.js';
@@ -15,6 +23,30 @@ const SERVED_APART = new Set(['grain', 'pasta', 'potato', 'bread']);
 const BAKED = new Set(['cake', 'cookie', 'bar', 'candy', 'pastry', 'bread']);
 const BAKED_IN = new Set(['dried-fruit', 'nut', 'seed', 'spice', 'candy']);
 const TOPPED_ONE_BY_ONE = new Set(['bread', 'coffee', 'tea', 'sandwich', 'burger', 'spirit']);
+
+// Their names leave the fillings open, so fillings that are listed only describe them.
+const ANY_FILLING = /^(club|breakfast|sub|cold cut|italian) (sub|sandwich)$/i;
+const LAYER_WORDS = new Set(['filling', 'coating', 'coated', 'topping']);
+
+/** What a sentence lists after a frozen meal, without amounts, is on its tray. */
+const isOnTray = (part, head) =>
+  /frozen .*(dinner|meal)$/i.test(head.food?.name ?? '') &&
+  part.isProse &&
+  !hasAmount(part) &&
+  (isDish(part.food) || canHold(head.food, part.food));
+
+/** Whether a part only says what the dish is like: a menu item's fillings, a bar's coating, "on rye". */
+function describesDish(part, { food: dish }) {
+  if (breadedKinds.has(dish.kind) && part.link === 'on' && part.food.kind === 'grain') return true;
+  if (dish.kind === 'coffee') return part.words.at(-1) === 'bean';
+  if (!isDish(dish)) return dish.per100g.kcal > 300 && LAYER_WORDS.has(part.words.at(-1));
+  const isSetRecipe = dish.tags.includes('brand') || ANY_FILLING.test(dish.name);
+  const isFilling =
+    canHold(dish, part.food) && !toppingKinds.has(part.food.kind) && !SERVED_APART.has(part.food.kind);
+  return (
+    part.isProse && isFilling && (isSetRecipe || (dish.kind === 'dumpling' && fleshKinds.has(part.food.kind)))
+  );
+}
 
 /** "A soft taco with meat that weighs 103 g" gives the taco's weight. */
 function weighsTheDish(part, { head, parts }) {
@@ -32,8 +64,29 @@ function weighsTheDish(part, { head, parts }) {
   );
 }
 
+/** "A cheese sandwich on two slices of rye" has no more bread than any other. */
+const isOwnBread = (part, head) =>
+  breadedKinds.has(head.food?.kind) &&
+  !head.isFromCatalog &&
+  part.link === 'on' &&
+  part.food?.kind === 'bread' &&
+  !isWeighed(part) &&
+  part.amount.count <= 2;
+
 function isPart(part, dish) {
   const { head, parts } = dish;
+  // Among weighed foods, what a weighed dish is said to hold is never another course.
+  const isUnweighedPart = part.chain && !hasAmount(part) && part.isProse && part.isWeigher && isWeighed(head);
+  if (
+    isUnweighedPart &&
+    part.link === 'and' &&
+    isDish(head.food) &&
+    isDish(part.food) &&
+    !part.stated &&
+    !part.links.includes(',')
+  )
+    return true;
+  if (isOnTray(part, head) && !part.stated && part.link !== '.') return true;
   const isOwnCourse =
     (isDish(part.food) && head.food?.kind !== 'baby-food') ||
     (drinkKinds.has(part.food?.kind) && !drinkKinds.has(head.food?.kind) && part.chain !== 'made');
@@ -54,6 +107,7 @@ function isPart(part, dish) {
     return false;
   if (!hasAmount(part) || (head.food?.kind === 'burger' && part.words.includes('patty') && !isWeighed(part)))
     return true;
+  if (isOwnBread(part, head)) return true;
   if (weighsTheDish(part, dish)) return !isListed || !part.amount.count;
   if (part.link === 'is' && part.amount.count < 1 && !part.amount.unit) return true;
   if (part.link === 'from') return part.amount.count === 1 && !isWeighed(part);
@@ -79,7 +133,7 @@ function group(mentions) {
       isWeighed(dish.head) &&
       (mention.link === ','
         ? next && !hasAmount(next)
-        : mention.start - dish.head.end === 1 && mention.link === 'and');
+        : mention.link === 'and' && !mention.links.includes(','));
     const chain = OPENING_LINKS.has(mention.link)
       ? mention.link
       : (dish?.parts.at(-1)?.chain ?? (isInList ? 'with' : undefined));
@@ -121,6 +175,9 @@ function nameWhole(head, parts, omitted) {
     isDish(match?.food) ||
     match?.food.kind === 'baby-food';
   if (!match?.hasHead || !isSameSort || match.absent > (head.match?.absent ?? 0) || losesOwnWord) return head;
+  // "Beans made from dried beans" were still eaten cooked.
+  if (head.food && isUncooked(match.food) && parts.some(({ chain }) => ['made', 'from'].includes(chain)))
+    return head;
   const isForAPart =
     parts.some((part) => isInName(part, { match }) || part.details.length > 0) || without.length > 0;
   if (head.food && !isForAPart && match.food.kind !== 'baby-food') return head;
@@ -145,7 +202,8 @@ function isIncluded(part, head) {
   if (!head.food || !part.food) return !part.food && (part.isProse || part.link === 'from');
   if (part.link === 'from' || part.link === 'is' || isInName(part, head)) return true;
   const [dish, { kind }] = [head.food, part.food];
-  if (/^Frozen .*dinner$/.test(dish.name) && part.isProse) return true;
+  if (head.isFromCatalog) return false;
+  if (isOnTray(part, head) || describesDish(part, head)) return true;
   if (isServedApart(part, head)) return false;
   if (dish.kind === 'baby-food' || (isWeighed(head) && head.isWeigher && head.isProse)) return true;
   if (kind === 'bread') return breadedKinds.has(dish.kind);
@@ -162,7 +220,8 @@ function isIncluded(part, head) {
     head.isProse &&
     !drinkKinds.has(dish.kind) &&
     !drinkKinds.has(kind) &&
-    dish.kind !== 'cereal'
+    dish.kind !== 'cereal' &&
+    kind !== 'dressing'
   )
     return true;
   if (!canHold(dish, part.food)) return false;
@@ -197,10 +256,12 @@ function isIncluded(part, head) {
   );
 }
 
+const isDressedBy = (dish, part) => dish.kind === 'salad' && dish.per100g.fatG < 1 && part.kind === 'oil';
+
 const sharesWeight = (part, head) =>
   isMadeUpWith(head.food, part.food)
     ? isWeighed(head) && head.amount.quantity > 100
-    : ['with', 'on'].includes(part.chain) && !isDish(head.food);
+    : ['with', 'on'].includes(part.chain) && (!isDish(head.food) || isDressedBy(head.food, part.food));
 
 function settle({ head: bare, parts, omitted }) {
   const weighed = parts.find(isWeighed);

@@ -54,6 +54,20 @@ test("the phone's matches are left out, unless they are part of a longer food", 
   assert.deepEqual([names(overruled), overruled.overruledMatches], [['Macaroni and cheese'], ['cheese']]);
 });
 
+test("the user's own food is used, and no food beside it is lost", () => {
+  for (const [text, phrase, rest] of [
+    ['milk and almond milk', 'milk', 'Almond milk'],
+    ['egg and egg fried rice', 'egg', 'Egg fried rice'],
+    ['chicken in curry sauce', 'chicken', 'Curry sauce'],
+    ['chicken in a wrap', 'chicken', 'Flour tortilla'],
+    ['chicken and rice', 'chicken', 'White rice'],
+    ['2 eggs fried in butter', '2 eggs', 'Butter'],
+  ]) {
+    const { items, overruledMatches } = estimateMeal({ text, catalogMatches: [{ phrase, name: 'Mine' }] });
+    assert.deepEqual([items.map(({ name }) => name), overruledMatches], [[rest], []], text);
+  }
+});
+
 const PIECES =
   `2 0 1/2 100g 99999 1e9 0,5 x each per of a half cup slice large kcal 300 protein with and no or on in from
   left ate shared between people more twice total , . ( ) : - / ? rice egg cheese sandwich salad pizza milk coffee bun

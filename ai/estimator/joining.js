@@ -1,4 +1,4 @@
-import { canHold, isDish } from './food-kinds.js';
+import { canHold, fleshKinds, isDish } from './food-kinds.js';
 import { foodNamed, isDescribing, keywordsOf } from './lexicon.js';
 import { hasAmount, hasArticleOnly, identify, isWeighed, says, times } from './mentions.js';
 import { mildWords } from './word-kinds.js';
@@ -6,6 +6,7 @@ import { mildWords } from './word-kinds.js';
 // Commas, "and" and "or" do not always start a new food. These steps join the mentions that are really one.
 
 const MOST_FILLINGS = 5;
+const CUTS = new Set(['leg', 'thigh', 'breast', 'wing', 'drumstick']);
 
 const nounsOf = ({ words }) => keywordsOf(words).filter((word) => !isDescribing(word));
 const isLinkedBy = ({ links }, ...allowed) =>
@@ -59,6 +60,46 @@ function joinApposition(before, mention) {
   return joined([before, mention], [...mention.words, ...before.words]);
 }
 
+/** "Tandoori chicken 2 legs" says which pieces, and "4 drumsticks, 300 g of meat in total" what they weighed. */
+function joinPieces(before, mention) {
+  const isFlesh = fleshKinds.has(before.food?.kind) || before.words.at(-1) === 'chicken';
+  if (!isFlesh || mention.negation || before.negation) return undefined;
+  const nouns = nounsOf(mention)
+    .filter((word) => word !== 'piece')
+    .join(' ');
+  if (nouns === 'meat' && isWeighed(mention) && !isWeighed(before) && says(mention, 'total'))
+    return { ...before, amount: mention.amount, end: mention.end };
+  if (!CUTS.has(nouns) || hasAmount(before) || !mention.amount.isCounted) return undefined;
+  if (nounsOf(before).some((word) => CUTS.has(word)) || mention.links.some((link) => !',:('.includes(link)))
+    return undefined;
+  return joined([{ ...before, amount: mention.amount }, mention], [...before.words, nouns]);
+}
+
+/** "Reduced fat (2%) milk" goes on after its brackets. */
+function joinAfterBrackets(before, mention) {
+  if (!isLinkedBy(mention, ')') || hasLeadingAmount(mention) || mention.negation || !before.match)
+    return undefined;
+  const isNamedAlready = nounsOf(mention).some((word) => before.match.name.known.has(word));
+  const whole = isNamedAlready && joined([before, mention], [...before.words, ...mention.words]);
+  return whole?.food ? whole : undefined;
+}
+
+/** "A cheeseburger, that's a Whopper" is the Whopper, and "a sandwich with ham on a biscuit" is a ham biscuit. */
+function joinCloserName(before, mention) {
+  const isSameSort = isDish(mention.food) && before.food?.kind === mention.food.kind;
+  if (!isSameSort || mention.amount.isCounted || mention.negation) return undefined;
+  const isMenuName = mention.link === 'is' && mention.food.tags.includes('brand');
+  const isFilling = before.words.at(-1) === 'sandwich' && ['with', 'made', 'is'].includes(mention.link);
+  return isMenuName || isFilling ? joined([before, mention], mention.words) : undefined;
+}
+
+const joinPair = (before, mention) =>
+  joinEither(before, mention) ??
+  joinCloserName(before, mention) ??
+  joinApposition(before, mention) ??
+  joinPieces(before, mention) ??
+  joinAfterBrackets(before, mention);
+
 /** "Bacon, egg and cheese muffin": singular ingredients before a filled dish are more of its fillings. */
 function joinFillings(earlier, dish) {
   const nouns = nounsOf(dish);
@@ -79,6 +120,7 @@ function joinFillings(earlier, dish) {
       mention.negation ||
       mention.stated ||
       mention.isWeighedAfter ||
+      nounsOf(mention).every((word) => nouns.includes(word)) ||
       isDish(mention.food) ||
       !canHold(dish.food, filling)
     )
@@ -86,7 +128,8 @@ function joinFillings(earlier, dish) {
     fillings.unshift(mention);
     if (hasLeadingAmount(mention) || !isLinkedBy(mention, 'and', ',')) break;
   }
-  const startsWithFilling = canHold(dish.food, foodNamed(nouns.slice(0, 1)));
+  const leading = foodNamed(nouns.slice(0, 1));
+  const startsWithFilling = canHold(dish.food, leading) || leading?.kind === 'salad';
   const isStacked =
     startsWithFilling &&
     ['sandwich', 'burger', 'pizza', 'wrap', 'egg', 'soup', 'dish', 'pastry'].includes(dish.food.kind);
@@ -133,6 +176,16 @@ function restate(before, mention) {
   if (mention.negation)
     return says(mention, 'the') && mention.negation !== 'plan' ? times(before, 0) : undefined;
   if (says(mention, 'the') && share) return times(before, share);
+  // "Porridge, sugar with porridge" and "the rice was cooked in oil" name no second helping.
+  if (
+    !hasAmount(mention) &&
+    before.food === mention.food &&
+    !mention.stated &&
+    (mention.link === 'with' || (says(mention, 'the') && mention.isProse)) &&
+    !says(mention, 'more') &&
+    before.words.join() === mention.words.join()
+  )
+    return before;
   if (mention.isProse && isWeighed(before) && !hasAmount(mention) && before.isWeigher) return before;
   const isDetail =
     says(mention, 'the') ||
@@ -146,8 +199,7 @@ function restate(before, mention) {
 export function joinMentions(mentions) {
   const result = [];
   for (const mention of mentions) {
-    const pair =
-      result.length > 0 && (joinEither(result.at(-1), mention) ?? joinApposition(result.at(-1), mention));
+    const pair = result.length > 0 && joinPair(result.at(-1), mention);
     const { whole, count } = pair
       ? { whole: pair, count: 1 }
       : (joinFillings(result, mention) ?? { whole: mention, count: 0 });

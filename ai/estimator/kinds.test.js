@@ -75,6 +75,64 @@ const KINDS = {
     ['3 biscuits at 70 kcal each', /^Biscuit$/, 210, 210],
     ['40g cereal, 380 kcal/100g', /^Cereal$/, 152, 152],
   ],
+  'counted nouns': [
+    ['two twists from the tin and a coffee', /^Twists; Coffee$/, 0, 10],
+    ['2 heroes, 2 roses and 3 celebrations', /Heroes; .*Roses; Celebrations/, 280, 380],
+    ['3 calls then a banana', /^Banana$/, 90, 130],
+  ],
+  companions: [
+    ['split some nachos with anna and tom', /^Nachos$/, 100, 600],
+    ['shared fries with aioli', /^French fries; Aioli$/, 180, 400],
+  ],
+  'listed plates': [
+    ['roast dinner: lamb, peas, yorkie, gravy', /^Lamb; .*eas; Yorkshire pudding; Gravy$/, 330, 600],
+    ['a yorkie and a coffee', /^Yorkie bar; Coffee$/, 220, 270],
+    ['full english - extra bacon', /^Full English breakfast; Bacon$/, 850, 1100],
+    ['indian takeaway - lamb bhuna, half the naan', /; Naan$/, 500, 900],
+  ],
+  'initials of drinks': [['3 slimline g&ts', /^Gin and diet tonic$/, 250, 350]],
+  'brands that were not named': [
+    ['slice of cake', /^Cake$/, 250, 450],
+    ['tom', /^Tom$/, 0, 0],
+  ],
+  'some of a total': [
+    ['had 3 out of the 8 wings', /wings$/, 200, 330],
+    ['2 waffles, gave half to the dog', /^Waffle$/, 150, 230],
+    ['grapes and blueberries, 160g between them', /^Grapes; Blueberries$/, 95, 120],
+  ],
+  'short units': [
+    ['almonds 20 gms, samosa 2 pcs', /^Almonds; Samosa$/, 350, 800],
+    ['peanut butter 2 tbsp', /^Peanut butter$/, 180, 200],
+    ['40gfeta', /^Feta$/, 100, 115],
+    ['a six inch tuna sub', /^Tuna sub$/, 400, 600],
+  ],
+  'nouns left out': [
+    ['cornflakes with 200ml skimmed', /; Skim milk$/, 150, 260],
+    ['toast and 3 rashers', /^Toast; .*bacon$/i, 180, 320],
+    ['a glass of white', /^White wine$/, 100, 160],
+  ],
+  'names inside other names': [
+    ['milk and oat milk', /^Milk; Oat milk$/, 200, 280],
+    ['a bowl of rice', /^White rice$/, 200, 300],
+    ['half a cup of pasta sauce', /^Tomato pasta sauce$/, 50, 90],
+    ['ribs corn on the cob coleslaw', /; Corn on the cob; Coleslaw$/, 450, 1200],
+    ['100g chicken in a wrap', /^Chicken; Flour tortilla$/, 280, 380],
+  ],
+  'ingredients counted once': [
+    ['salsa, thats 200g tomato 50g onion', /^Tomato; Onion$/, 50, 70],
+    ['made nachos from 50g tortilla chips and 30g cheddar', /^Tortilla chips; Cheddar$/, 340, 400],
+    ['a ham sandwich on two slices of rye bread', /^Ham sandwich/, 200, 400],
+  ],
+  'calories of one': [
+    ['2 crackers @ 35 kcal', /^Crackers$/, 70, 70],
+    ['bar 110 cal x 3', /./, 330, 330],
+    ['wrap 410, apple 80 (calories)', /^Wrap; Apple$/, 490, 490],
+  ],
+  'whose meal it was': [
+    ['me and my wife had a bagel each', /^Bagel$/, 240, 320],
+    ['remind me to get bread', /^$/, 0, 0],
+    ['toast, we were out of butter', /^Toast$/, 70, 100],
+  ],
   chatter: [
     ['weighed 80kg this morning, had 2 eggs', /^Egg$/, 130, 160],
     ["yesterday's dinner: salmon and rice", /^Salmon; White rice$/, 420, 640],

@@ -15,7 +15,7 @@ import {
   variantWords,
 } from './word-kinds.js';
 
-const ENDS_HEAD = new Set(['with', 'without', 'no', 'on', 'in', 'from', ',', '(']);
+const ENDS_HEAD = new Set(['with', 'without', 'no', 'on', 'in', 'from', 'al', 'alla', ',', '(']);
 
 export const isDescribing = (word) =>
   mildWords.has(word) || variantWords.has(word) || /^\d.*(%|inch)$/.test(word);
@@ -61,6 +61,7 @@ function indexNames(food) {
     for (const word of words) known.add(word);
     return {
       food,
+      key: food.nameKeys[index],
       spoken,
       words,
       head,

@@ -1,5 +1,7 @@
 import { isMeasure } from '../../core/text/units.js';
+import { isCompanion } from './companions.js';
 import { isEnglish } from './english.js';
+import { isDish } from './food-kinds.js';
 import { foodNamed, isDescribing, keywordsOf } from './lexicon.js';
 import { rankFoods } from './ranking.js';
 import { cutIntoFoods, wordsIn } from './run-ons.js';
@@ -8,6 +10,8 @@ import { babyWords, chains, partWords } from './word-kinds.js';
 // A mention is one food as the text names it: a phrase, or part of a phrase that runs several foods together.
 
 const VENUES = new Set(['bar', 'cafe', 'deli', 'club']);
+// "A bowl of rice" is no rice bowl.
+const TABLEWARE = new Set(['cup', 'bowl', 'plate']);
 const NO_AMOUNT = { quantity: null, unit: null, size: null, count: null, container: null };
 
 export const hasAmount = ({ amount }) => amount.quantity !== null;
@@ -38,6 +42,22 @@ const SERVED_WITH_FRIES = new Set([
 const isBareChips = ({ words, amount, negation }) =>
   words.join() === 'chip' && !negation && !['bag', 'packet', 'handful', 'g', 'oz'].includes(amount.unit);
 
+/** In "chicken in a wrap" the wrap is only the bread. */
+function asCarrier(mention, index) {
+  const { link, words, amount } = mention;
+  if (
+    index === 0 ||
+    !['in', 'on'].includes(link) ||
+    isWeighed(mention) ||
+    !words.slice(0, -1).every(isDescribing)
+  )
+    return mention;
+  if (words.at(-1) === 'wrap') return { ...mention, words: [...words.slice(0, -1), 'tortilla'] };
+  if (words.at(-1) !== 'sandwich') return mention;
+  const slices = { ...amount, quantity: 2 * (amount.count ?? 1), unit: 'slice', isCounted: true };
+  return { ...mention, words: [...words.slice(0, -1), 'bread'], amount: slices };
+}
+
 const isTelling = ({ word }) => isDescribing(word) || partWords.has(word) || babyWords.has(word);
 
 /** The terms that name the food. An ordinary word counts only when it stands next to them. */
@@ -50,10 +70,28 @@ function namingTerms(terms) {
   );
 }
 
+/** "Tom" is no Turkey Tom: one word finds a branded food only as its whole name or its brand. */
+const isStrayBrand = ({ food, name, absent }, words) =>
+  food.tags.includes('brand') && absent > 0 && words.length === 1 && name.words[0] !== words[0];
+
+/** With no entry of its own, "haddock stew" is a fish stew. */
+function bestMatch(words, options) {
+  const match = rankFoods(words, options).find((each) => !isStrayBrand(each, words));
+  const fish =
+    isDish(match?.food) &&
+    match.unexplained.find((word) => words.includes(word) && foodNamed([word])?.kind === 'fish');
+  if (!fish) return match;
+  const [general] = rankFoods(
+    words.map((word) => (word === fish ? 'fish' : word)),
+    options,
+  );
+  return general.absent === 0 && general.hasHead ? general : match;
+}
+
 /** Gives a mention its best match, or none if its words only brush against some name. */
 export function identify(mention, parts = mention.details) {
   const { words, hints, isPlural, amount, isChatty, link } = mention;
-  const [match] = rankFoods(words, { parts, hints, isPlural });
+  const match = bestMatch(words, { parts, hints, isPlural });
   const isClear = match?.absent === 0 && match.hasHead;
   const namesFood = mention.naming.some(({ role, word }) => role === 'word' && foodNamed([word]));
   const isSetOut = namesFood || Boolean(amount.unit) || (hasAmount(mention) && link !== 'from') || !isChatty;
@@ -91,7 +129,7 @@ function mentionsOf(phrase, chainHints) {
       details: isLast
         ? keywordsOf(wordsIn(phrase.remarks.filter((term) => term.role === 'detail' && isTelling(term))))
         : [],
-      hints: [...chainHints, ...(index === ownerAt ? [size, container !== 'cup' && container] : [])],
+      hints: [...chainHints, ...(index === ownerAt ? [size, !TABLEWARE.has(container) && container] : [])],
       isPlural: Boolean(run.findLast(({ role }) => role === 'word')?.isPlural),
       isChatty: fillers.length > 0 || (phrase.isProse && !hasAmount(phrase)),
       notes: [],
@@ -124,6 +162,7 @@ export function findMentions(phrases, text) {
     (link === 'from' || (phrases.length > 1 && !amount.quantity && words[0] !== 'chipotle'));
   return phrases
     .flatMap((phrase) => mentionsOf(phrase, chainHints))
+    .map(asCarrier)
     .map((mention) =>
       isHotMeal && isBareChips(mention) ? { ...mention, words: ['french', 'fry'] } : mention,
     )
@@ -133,5 +172,5 @@ export function findMentions(phrases, text) {
         : mention,
     )
     .map((mention) => (isPlace(mention) ? mention : identify(mention)))
-    .filter((mention) => !isTalk(mention, text));
+    .filter((mention) => !isTalk(mention, text) && !isCompanion(mention, text));
 }

@@ -19,6 +19,8 @@ const RARE_WEIGHT = 1.25;
 const CREDIT = { kindred: 0.75, implied: 0.55, unexplained: -0.25 };
 const BONUS = {
   inOrder: 0.15,
+  exact: 0.1,
+  meatInMeatless: -1.5,
   mainName: 0.02,
   samePlural: 0.01,
   hint: 0.1,
@@ -45,7 +47,9 @@ function scoreName(name, query, weights) {
   let score =
     name.isMain * BONUS.mainName +
     (name.isPlural === query.isPlural) * BONUS.samePlural +
-    isBabyFood * BONUS.babyFood;
+    isBabyFood * BONUS.babyFood +
+    (name.key === query.key) * BONUS.exact +
+    (query.isMeatless && food.diet === 'meat') * BONUS.meatInMeatless;
   let absent = 0;
   const standIns = [];
   name.words.forEach((word, index) => {
@@ -54,7 +58,9 @@ function scoreName(name, query, weights) {
       score +=
         weights.get(word) + (following.get(word) === (name.words[index + 1] ?? '') ? BONUS.inOrder : 0);
     } else if (hints.has(word) && word !== name.head) {
-      score += chains.has(word) ? BONUS.chain : BONUS.hint;
+      // A unit is no reason to choose a brand: a slice of cake is not a packaged cake slice.
+      if (chains.has(word)) score += BONUS.chain;
+      else score += food.tags.includes('brand') ? -BONUS.hint : BONUS.hint;
     } else if (query.groups.has(group)) {
       score += mildWords.has(word) ? 0 : Math.min(weights.get(word), 1) * CREDIT.kindred;
       standIns.push(group);
@@ -117,6 +123,8 @@ function rank(spoken, { parts = [], hints = [], isPlural = false, limit = 1 }) {
     isForBaby: all.some((word) => babyWords.has(word)),
     isHeadAFood: Boolean(foodNamed([headOf(spoken)])),
     first: own[0],
+    key: spoken.join(' '),
+    isMeatless: own.some((word) => kindredOf.get(word) === 'meatless' || word === 'quorn'),
     isPlural,
   };
   const nouns = own.filter((word) => !isDescribing(word));

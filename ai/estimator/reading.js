@@ -1,8 +1,12 @@
+import { compoundNames } from '../../core/text/grammar.js';
 import { readPhrases } from '../../core/text/phrases.js';
-import { tokenize } from '../../core/text/tokens.js';
+import { tokenize, wordsOf } from '../../core/text/tokens.js';
 import { isCommonWord, isEnglish, isInformal } from './english.js';
-import { isDish } from './food-kinds.js';
+import { canHold, isDish } from './food-kinds.js';
+import { supplyNouns } from './implied-nouns.js';
 import { foodNamed, isDescribing, loadLexicon } from './lexicon.js';
+import { markCounted, settleSenses } from './senses.js';
+import { spellOutRatios } from './ratios.js';
 import { correctSpelling } from './spelling.js';
 import { chains, partWords, vagueNouns } from './word-kinds.js';
 
@@ -32,12 +36,29 @@ function isReallyAList({ spoken, food, isMain }, tokens, index) {
   );
 }
 
+const COMPOUNDS = new Set(compoundNames.map((name) => wordsOf(name).join(' ')));
+
+/** "Chicken and rice" is two foods if one of them is the user's own. "Mac and cheese" and "chicken and leek pie" are not. */
+function pairsAnOwnFood({ spoken }, tokens, index) {
+  const at = spoken.findIndex((word) => LINKS.has(word));
+  if (at < 1 || COMPOUNDS.has(spoken.join(' '))) return false;
+  const run = tokens.slice(index, index + spoken.length);
+  const sides = [run.slice(0, at), run.slice(at + 1)].map((side) =>
+    side.filter(({ word }, place) => place === 0 || !isDescribing(word)),
+  );
+  const [first, second] = sides.map((side) => foodNamed(side.map(({ word }) => word)));
+  const isFilling = sides[1].length > 1 && spoken[at] === 'and' && canHold(second, first);
+  return Boolean(first && second) && !isFilling && sides.some((side) => side.every(({ isOwn }) => isOwn));
+}
+
 function findName(tokens, index) {
   const run = loadLexicon().findName(tokens, index);
   // "Cooked green peas" does not start with "cooked greens".
   const last = tokens[index + run?.length - 1];
   if (run?.value.isPlural && isDescribing(last.word) && !last.isPlural) return undefined;
-  if (!run || !isReallyAList(run.value, tokens, index)) return run;
+  if (!run) return undefined;
+  if (pairsAnOwnFood(run.value, tokens, index)) return undefined;
+  if (!isReallyAList(run.value, tokens, index)) return run;
   const firstPart = run.value.spoken.findIndex((word) => LINKS.has(word));
   return loadLexicon().findName(tokens.slice(index, index + firstPart), 0);
 }
@@ -49,6 +70,7 @@ function roleOf(token) {
   if (partWords.has(word)) return 'detail';
   if (isInformal(token)) return 'chatter';
   if (foodNamed([word]) || chains.has(word)) return 'word';
+  if (token.isCountedNoun && !vagueNouns.has(word) && !word.endsWith('ing')) return 'word';
   if (/(ed|ly|ing|er|est|ness)$/.test(word) && !namesHeadedBy.has(word) && isEnglish(token))
     return namesWith.has(word) ? 'detail' : 'chatter';
   if (!/[a-z]{2}|[^\0-\x7f]/.test(word)) return namesWith.has(word) ? 'detail' : 'chatter';
@@ -76,9 +98,15 @@ const PROSE_WORDS = new Set([
 /**
  * The text's phrases, read with every known name and with typos mended. Each carries the text's style:
  * `isProse` for full sentences, and `isWeigher` when it gives grams for several foods.
+ * `ownSpans` say where the user's own foods stand.
  */
-export function readText(text) {
-  const tokens = correctSpelling(tokenize(text));
+export function readText(text, ownSpans = []) {
+  const mended = correctSpelling(settleSenses(spellOutRatios(tokenize(text)), text));
+  const tokens = markCounted(supplyNouns(mended)).map((token) =>
+    ownSpans.some(({ start, end }) => start <= token.start && token.end <= end)
+      ? { ...token, isOwn: true }
+      : token,
+  );
   const phrases = readPhrases(text, tokens, { findName, roleOf });
   const isProse = tokens.some(({ typed }) => PROSE_WORDS.has(typed));
   const inGrams = phrases.filter(({ amount }) => amount.unit === 'g').length;

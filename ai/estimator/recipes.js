@@ -6,9 +6,12 @@ import { mildWords } from './word-kinds.js';
 
 // "Omelette (3 eggs, 30 g cheddar)" lists what the dish is. Then its ingredients are counted and it is not.
 
-const LISTING_LINKS = new Set(['made', ':', '(']);
+const LISTING_LINKS = new Set(['made', 'is', ':', '(']);
 const OPENING_LINKS = new Set([...LISTING_LINKS, 'with', 'on']);
 const BARE_DISH = /^(sandwich|sub|wrap|salad|smoothie|bowl|toastie|panini|stir fry|shake|soup|plate)$/;
+// A plate of separate foods, each in its own usual portion.
+const SPREAD =
+  /\b(dinner|breakfast|fry-up|thali|mixed grill|platter|ploughman's|mezze|takeaway|takeout|buffet)$/i;
 const MIXED_KINDS = new Set([
   'porridge',
   'cereal',
@@ -27,6 +30,12 @@ const MAIN_FILLINGS = ['meat', 'poultry', 'cured-meat', 'fish', 'shellfish', 'eg
 const has = (mentions, ...kinds) => mentions.some(({ food }) => kinds.includes(food?.kind));
 const isBare = ({ words }) => BARE_DISH.test(words.filter((word) => !mildWords.has(word)).join(' '));
 
+const isSpread = ({ food, words }) => SPREAD.test(food?.name ?? words.join(' '));
+
+/** "A quesadilla from 2 tortillas", as against "from the canteen". */
+const isMadeFrom = (part) =>
+  part.link === 'from' && Boolean(part.food) && (isWeighed(part) || part.amount.count > 1);
+
 function kcalOf(mention) {
   const { quantity, each } = findPortion(mention);
   return (quantity * each * mention.food.per100g.kcal) / 100;
@@ -39,6 +48,8 @@ function partsAfter(mentions, index) {
   for (const part of mentions.slice(index + 1)) {
     const opens =
       OPENING_LINKS.has(part.link) ||
+      isMadeFrom(part) ||
+      (part.link === null && head.food?.kind === 'porridge' && hasAmount(part)) ||
       (part.link === null && (head.terms.at(-1)?.value === 'of' || isBare(head)));
     const isOwnCourse =
       (isDish(head.food) && AFTERS.has(part.food?.kind) && hasArticleOnly(part)) ||
@@ -54,7 +65,9 @@ function partsAfter(mentions, index) {
 }
 
 function isRecipe(head, parts) {
-  const foods = parts.filter(({ food, negation, link }) => food && !negation && link !== 'from');
+  const foods = parts.filter(
+    (part) => part.food && !part.negation && (part.link !== 'from' || isMadeFrom(part)),
+  );
   if (foods.length === 0 || isWeighed(head) || head.stated || head.negation || head.isFromCatalog)
     return false;
   const weighsDish = (part) =>
@@ -66,14 +79,24 @@ function isRecipe(head, parts) {
     (part) => hasAmount(part) && !isDish(part.food) && !(hasArticleOnly(part) && part.link === 'on'),
   );
   const isMade =
-    head.terms.at(-1)?.value === 'of' || (foods[0].link === 'made' && !foods[0].links.includes('('));
-  const isMixed = !head.food || isDish(head.food) || MIXED_KINDS.has(head.food.kind);
+    isMadeFrom(foods[0]) ||
+    head.terms.at(-1)?.value === 'of' ||
+    (foods[0].link === 'made' && !foods[0].links.includes('('));
+  const isMixed =
+    !head.food ||
+    (!hasAmount(head) && measured.length > 1) ||
+    isDish(head.food) ||
+    MIXED_KINDS.has(head.food.kind);
   const isListed =
     isMade || (isMixed && (foods[0].link === null || foods[0].links.some((link) => LISTING_LINKS.has(link))));
   if (!head.food) return isListed || isBare(head);
   const { kind, name, per100g } = head.food;
+  // "Roast: lamb, potatoes, peas" lists the plate, and "fry-up - extra bacon" adds to it.
+  const plated = foods.filter(({ food, words }) => !drinkKinds.has(food.kind) && !words.includes('extra'));
+  const fewestParts = /take(away|out)$/i.test(name) ? 1 : 3;
+  if (isSpread(head) && isListed && plated.length >= fewestParts) return true;
   // "A cup of pasta mixed with 2 oz of cheese" adds to the pasta.
-  if (kind === 'bread' || kind === 'potato') return false;
+  if (kind === 'bread' || kind === 'potato') return isListed && measured.length > 1 && has(measured, kind);
   if (head.amount.unit === 'cup' && !isBare(head) && !drinkKinds.has(kind)) return false;
   if (isBare(head)) {
     const isSide = ({ food }) =>
@@ -111,7 +134,13 @@ function isRecipe(head, parts) {
     foods[0].words.includes(headOf(head.words))
   )
     return true;
-  if (isListed && breadedKinds.has(kind) && measured.length > 0 && has(foods, 'bread') && !head.isProse)
+  if (
+    isListed &&
+    breadedKinds.has(kind) &&
+    measured.length > 0 &&
+    has(foods, 'bread') &&
+    (!head.isProse || foods[0].link === 'is')
+  )
     return true;
   // "Spinach salad with nuts" leaves the spinach out of its list.
   const isNamedForMore = kind === 'salad' && !foods.some(({ words }) => words.includes(head.words.at(-2)));
@@ -130,7 +159,7 @@ function isRecipe(head, parts) {
 
 function ingredientsOf(head, parts) {
   const count = head.amount.count ?? 1;
-  const dishName = head.words.at(-1) ?? 'dish';
+  const dishName = head.words.at(-1)?.replace(/^up$/, 'fry-up') ?? 'dish';
   const isPerDish = count < 1 || head.isPerEach || parts.some((part) => part.isPerEach);
   const isWrapped = breadedKinds.has(head.food?.kind) && !head.words.includes('bowl');
   const listed = parts.map((part, index) => {
@@ -141,14 +170,17 @@ function ingredientsOf(head, parts) {
       [...part.food.portions.keys()][0] === 'slice';
     const isSaladBase =
       head.food?.kind === 'salad' && /lettuce|spinach|greens|leaves|kale|arugula/i.test(part.food?.name);
-    const isSauce = part.link === 'in' || part.link === 'from';
+    const isSauce = part.link === 'in' || (part.link === 'from' && !isMadeFrom(part));
     return {
       ...times(
         isSliced ? { ...part, amount: { ...part.amount, quantity: 2, unit: 'slice' } } : part,
         isPerDish || !hasAmount(part) ? count : 1,
       ),
       ...(!isSauce && { link: index === 0 ? head.link : ',', isPerEach: false }),
-      isAddon: !isSaladBase && 'inside',
+      isAddon:
+        !isSaladBase &&
+        !isDish(part.food) &&
+        (isSpread(head) ? toppingKinds.has(part.food?.kind) && 'beside' : 'inside'),
       notes: [`Part of the ${dishName}`],
     };
   });

@@ -13,6 +13,10 @@ const ONE_FLAVOUR = setOf('spread sauce dip oil dressing yogurt bread juice cure
 // What is named before these is on them or beside them.
 const TOPPED = setOf('toast water bacon ham granola cereal milk butter oil');
 
+// "Pumpkin porridge" and "sweet potato burger" are one food each.
+const BAKED_VEGETABLES = /^(Pumpkin|Sweet potato|Carrot|Zucchini|Beetroot)$/;
+const TAKES_VEGETABLES = setOf('porridge pastry cake cookie pancake burger dumpling');
+
 export const wordsIn = (terms) => terms.map(({ word }) => word);
 
 /** Covers the terms with as few known names as possible: `[{terms, food}]`. Other words join the name after them. */
@@ -56,6 +60,7 @@ function belongTogether(first, second, isMeasuredOut) {
   const terms = [...first.terms, ...second.terms];
   if (terms.some(({ isEmoji }) => isEmoji)) return false;
   if (second.terms[0].word === 'and' || first.terms.at(-1).word === 'and') return true;
+  if (first.food === second.food) return true;
   if (second.terms.at(-1).word === 'meat' && first.food.kind === second.food.kind) return true;
   if (second.terms.length === 1 && vagueNouns.has(second.terms[0].word) && second.food.kind !== 'fruit')
     return true;
@@ -90,7 +95,9 @@ function belongTogether(first, second, isMeasuredOut) {
   if (
     comesInFlavours(first.food) &&
     !drinkKinds.has(second.food.kind) &&
-    (isMeasuredOut || first.food.kind === 'ice-cream')
+    (isMeasuredOut ||
+      first.food.kind === 'ice-cream' ||
+      (first.food.kind === 'bar' && ['cookie', 'cake'].includes(second.food.kind)))
   )
     return true;
   if (first.terms.at(-1).isPlural && toppingKinds.has(second.food.kind)) return false;
@@ -101,7 +108,17 @@ function belongTogether(first, second, isMeasuredOut) {
     (food.kind === first.food.kind && isDish(food) && second.food.kind !== 'fruit') ||
     first.food.kind === 'pasta';
   if (absent === 0 && isInOrder && nouns.every((word) => name.words.includes(word))) return true;
+  if (['bread', 'salad'].includes(first.food.kind) && /^(sandwich|wrap)$/.test(lastWord)) return true;
   if (first.food.kind === 'bread' && second.food.kind === 'sandwich') return true;
+  if (second.food.kind === 'flour' && foodNamed(wordsIn([...second.terms, ...first.terms]))) return true;
+  if (
+    BAKED_VEGETABLES.test(first.food.name) &&
+    TAKES_VEGETABLES.has(second.food.kind) &&
+    !TOPPED.has(lastWord)
+  )
+    return true;
+  // The one food that they would make has to be of the second's sort, or the second is lost.
+  if (!name.known.has(lastWord) && food.kind !== second.food.kind) return false;
   if (first.terms.at(-1).isPlural || !canHold(second.food, first.food) || TOPPED.has(lastWord)) return false;
   // A plain salad's entry has no fish in it.
   if (isDish(second.food)) return !(second.food.kind === 'salad' && fleshKinds.has(first.food.kind));

@@ -56,7 +56,7 @@ function nearestWord({ word, typed }) {
     );
     // A short word may also have lost a letter of a much-used one: "chese", "mlk".
     const isDropped = slips === 1 && known.length > typed.length && uses.get(known) > 20;
-    const cost = slips - Math.log(uses.get(known)) / 20;
+    const cost = slips - Math.log(uses.get(known)) / 6;
     if ((slips <= allowed || isDropped) && !(best?.cost <= cost)) best = { known, cost, slips };
   }
   return best;
@@ -90,11 +90,26 @@ function unglue(typed) {
   return best.at(-1);
 }
 
+/** "50gcheddar" has its unit stuck to the food. */
+function detachUnit(token, index, tokens) {
+  const [, unit, rest] = token.typed?.match(/^(g|ml|oz)(.{3,})$/) ?? [];
+  const { uses } = loadDictionary();
+  if (!unit || !tokens[index - 1]?.value || uses.has(token.word) || !uses.has(wordsOf(rest)[0]))
+    return [token];
+  const middle = token.start + unit.length;
+  return [
+    { word: unit, start: token.start, end: middle },
+    { ...token, word: wordsOf(rest)[0], typed: rest, start: middle },
+  ];
+}
+
 function correct(token) {
   const { uses } = loadDictionary();
   const { typed, word, start, end } = token;
   if (!typed || typed.length < 3 || uses.has(word) || readQuantity([token], 0) || isEnglish(token))
     return [token];
+  if (typed.endsWith('z') && uses.has(typed.slice(0, -1)))
+    return [{ ...token, word: typed.slice(0, -1), isPlural: true }];
   const near = typed.length <= LONGEST_WORD + 2 ? nearestWord(token) : undefined;
   const glued = typed.length >= 6 && !(near?.slips <= 1) ? unglue(typed) : undefined;
   const isAllFood = glued?.parts.every((part) => foodNamed([part.word]) || isDescribing(part.word));
@@ -114,4 +129,4 @@ function correct(token) {
 }
 
 /** Mends typos and words run together. A mended token keeps what was typed in `misspelt`. */
-export const correctSpelling = (tokens) => respell(tokens.flatMap(correct));
+export const correctSpelling = (tokens) => respell(tokens.flatMap(detachUnit).flatMap(correct));

@@ -95,6 +95,9 @@ export function applyVariants(food, mention) {
   // "Cooked 500 g dry pasta" was still weighed dry.
   if (spoken.some((word) => word === 'dry' || word === 'uncooked') || food.kind === 'flour')
     asked.delete('weighed cooked');
+  // So were "dried beans, boiled afterwards".
+  if (spoken.includes('dried') && !spoken.some((word) => CHANGE_OF_WORD.get(word) === 'weighed cooked'))
+    asked.delete('weighed cooked');
   if (isDryWeight(food, mention) && !spoken.includes('cooked')) asked.add('weighed dry');
   const changes = [...asked].filter((name) => CHANGES[name](food));
   return {

@@ -11,7 +11,7 @@ export const mildWords = setOf(`
   readymade frozen chilled cold hot warm iced soft crispy crunchy crisp chewy creamy chunky smooth spicy mild salted
   unsalted lightly seasoned unseasoned marinated classic original traditional simple basic common assorted mixed various
   fortified enriched unenriched refined pasteurized uht iodized iodised edible bottled unbottled boneless bonein
-  seedless drained rinsed melted brewed flavored lowsodium caffeinated restaurant fastfood takeaway cafeteria
+  seedless drained rinsed melted blended brewed flavored lowsodium caffeinated restaurant fastfood takeaway cafeteria
   store bought leftover whole extra mediumcrust mediumrare skinon prepared reconstituted based liquid 100% real pure
   cow hen juicy nice carbonated artificial processed polished autumn spring summer footlong airfried nobake unsweetened ground white red green yellow brown black dark young long short wild local style
 `);

@@ -5,6 +5,22 @@ const KJ_PER_KCAL = 4.184;
 export const hasCue = (terms, cue) => terms.some(({ role, value }) => role === 'cue' && value === cue);
 const isFigure = (term) => term?.role === 'number' && !term.isArticle;
 
+const PACKS = new Set(['serving', 'packet', 'bag', 'can', 'bottle', 'pot', 'tub', 'carton']);
+
+/** Whether the number at `index` is the total that some were taken from: "4 out of the 10". */
+function isOutOf(terms, index) {
+  const at = terms
+    .slice(0, index)
+    .findLastIndex(({ role, value }) => role !== 'filler' && value !== 'of' && value !== 'the');
+  const taken = terms[at];
+  return (
+    isFigure(taken) &&
+    taken.value >= 1 &&
+    taken.value <= terms[index].value &&
+    hasCue(terms.slice(at, index), 'of')
+  );
+}
+
 /** Takes "440 kcal per 100 g" and "20 g protein" out of the terms: `{stated, rest}`. */
 function takeStated(terms) {
   const stated = {};
@@ -23,6 +39,11 @@ function takeStated(terms) {
     else stated.kcal ??= Math.round(terms[at].value / KJ_PER_KCAL);
     if (term.role === 'macro') return;
     const next = Math.max(at, index) + 1;
+    // "95 cal x 4", "3 biscuits @ 62 cal", "3 servings of 140 cal".
+    const isOfOne =
+      terms[next]?.value === 'times' ||
+      terms[at - 1]?.word === '@' ||
+      (terms[at - 1]?.value === 'of' && terms[at - 2]?.role === 'unit');
     const isLeading = terms.slice(next).some(({ role }) => role === 'word');
     if (['per', 'each'].includes(terms[next]?.value) || terms[next]?.isArticle) {
       const hasFigure = isFigure(terms[next + 1]);
@@ -30,7 +51,7 @@ function takeStated(terms) {
       const hasUnit = unit?.role === 'unit';
       stated.per = { quantity: hasFigure ? terms[next + 1].value : 1, unit: hasUnit ? unit.value : null };
       take(next, ...(hasFigure ? [next + 1] : []), ...(hasUnit ? [next + 1 + Number(hasFigure)] : []));
-    } else if (isLeading && terms.slice(0, at).some(({ role }) => role === 'number')) {
+    } else if (isOfOne || (isLeading && terms.slice(0, at).some(({ role }) => role === 'number'))) {
       // "Half of a 900 calorie pizza" describes one pizza.
       stated.per = { quantity: 1, unit: null };
     }
@@ -61,7 +82,9 @@ export function readAmount(allTerms) {
         !hasCue(terms, 'total') && (!isAfterFood || hasCue(terms, 'each') || hasCue(terms, 'times'));
       if (amount.measure?.unit === 'lb' && term.value === 'oz') amount.measure.quantity += quantity / 16;
       else if (!amount.measure || (amount.measure.isBare && isFigure(before))) {
-        const isTotal = !isEach || (amount.container && !hasCue(terms, 'each') && !hasCue(terms, 'times'));
+        const isOfPacks = PACKS.has(amount.container) && terms[index - 2]?.value === 'of' && !isAfterFood;
+        const isTotal =
+          !isEach || (amount.container && !isOfPacks && !hasCue(terms, 'each') && !hasCue(terms, 'times'));
         amount.measure = {
           quantity,
           unit: term.value,
@@ -76,6 +99,7 @@ export function readAmount(allTerms) {
     } else if (term.role === 'number' && !(after?.role === 'unit' && isMeasure(after.value))) {
       if (
         (isAfterFood && term.isArticle) ||
+        isOutOf(terms, index) ||
         (amount.measure && before?.value !== 'times' && after?.value !== 'times')
       )
         return;

@@ -45,7 +45,7 @@ function settleShapes(terms) {
       before?.role !== 'word' &&
       !(before?.role === 'detail' && !terms.slice(0, index).some(({ role }) => role === 'number')) &&
       ['word', 'detail'].includes(after?.role);
-    const isBare = !terms.some(isWord) && !['roll', 'nugget', 'wedge', 'bar', 'patty'].includes(term.value);
+    const isBare = !terms.some(isWord) && !['roll', 'wedge', 'bar', 'patty'].includes(term.value);
     const isAfterCount = before?.role === 'number' && !before.isArticle && !after && index > 1;
     const isPer = before?.value === 'per';
     const isUnit =

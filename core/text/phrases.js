@@ -4,7 +4,7 @@ import { compoundNames } from './grammar.js';
 import { applyRemark, latestDish, readSharers } from './remarks.js';
 import { readTerms } from './terms.js';
 import { tokenize, wordsOf } from './tokens.js';
-import { runFinder } from './word-lists.js';
+import { runFinder, setOf } from './word-lists.js';
 
 const LINKS_BY_STRENGTH = [
   'also',
@@ -22,6 +22,8 @@ const LINKS_BY_STRENGTH = [
   'and',
   ',',
 ];
+
+const FOOD_UNITS = setOf('g oz ml tsp tbsp cup scoop slice bowl serving handful can packet');
 
 const isNaming = ({ role }) => role === 'word' || role === 'detail';
 const isSpoken = ({ role, value }) => role !== 'filler' && !(role === 'cue' && ['the', 'of'].includes(value));
@@ -59,6 +61,22 @@ function spreadNegation(drafts) {
       drafts[at].negation = 'plan';
       if (!isListed(drafts[at])) break;
     }
+  });
+}
+
+/** "A scoop of black label" and the "8 oz" of "8 oz with rice" were eaten, though no word names a food. */
+function asUnknownFood(clause, next) {
+  const { terms } = clause;
+  const unitAt = terms.findLastIndex(({ role }) => role === 'unit');
+  if (!FOOD_UNITS.has(terms[unitAt]?.value) || clause.amount.stated) return undefined;
+  const name = terms.slice(unitAt + (terms[unitAt + 1]?.value === 'of' ? 2 : 1));
+  if (name.length === 0) return clause.amount.measure && !clause.link && next?.link === 'with' && clause;
+  const mayName = ({ role, isChatter, word }) =>
+    (role === 'detail' || role === 'size' || isChatter) && !/(ly|ing|ed)$/.test(word);
+  if (!name.every(mayName) || name.every(({ role }) => role === 'size')) return undefined;
+  return draft({
+    ...clause,
+    terms: terms.map((term) => (name.includes(term) ? { ...term, role: 'word' } : term)),
   });
 }
 
@@ -111,10 +129,19 @@ function foldRemarks(drafts) {
     if (amount.container && hasCue(terms, 'of') && isNaming(terms.at(-1))) return phrases.push(each);
     if (amount.measure && isNaming(terms.at(-1)) && (eaten.length === 0 || eaten.at(-1).amount.measure))
       return phrases.push(each);
+    const isOwnFood =
+      eaten.length === 0 || (['and', 'with'].includes(each.link) && drafts[index - 1].hasFood);
+    const unknown = isOwnFood && asUnknownFood(each, next);
+    if (unknown) return phrases.push(unknown);
     each.isFirstOfTwo = amount.measure && next?.link === 'and' && next.amount.measure && !next.hasFood;
     const isApplied = eaten.length > 0 && applyRemark(eaten, each);
     const last = eaten.at(-1);
     if (last && (isApplied || terms.some(isNaming))) last.remarks = [...(last.remarks ?? []), ...terms];
+    // "A bagel made with whole wheat and raisins": the list goes on.
+    const opensList = last && ['with', 'made'].includes(each.link) && terms.some(isNaming);
+    const isBareNext = next && !next.amount.count && !next.amount.measure && !next.amount.container;
+    if (opensList && isBareNext && ['and', ','].includes(next.link))
+      Object.assign(next, { link: each.link, links: [each.link] });
     // "2 teas, each with milk": the cue belongs to what follows.
     if (next && !isApplied && hasCue(terms, 'each')) next.isPerEach = true;
     return undefined;

@@ -2,6 +2,8 @@ import { hasCue } from './amounts.js';
 
 // A remark is a clause without a food, which speaks of the foods before it: "ate half", "250 g total", "2 of each".
 
+const LEAST_BARE_KCAL = 20;
+
 const isFigure = ({ role, isArticle }) => role === 'number' && !isArticle;
 
 /** The phrases of the latest dish: the last food, and those that it came with. */
@@ -34,8 +36,10 @@ function applyShare(phrases, { terms, amount }) {
   else if (head.sharers && !measure) keep(count / head.sharers);
   else if (count < head.amount.count && (container ?? head.amount.container) === head.amount.container) {
     keep(count / head.amount.count);
-  } else if (container && !isLeft)
-    Object.assign(head.amount, { count, container, measure, size: amount.size });
+  } else if (amount.isWhole && head.amount.stated) keep(1);
+  else if (measure && !isLeft && !container && !head.amount.measure)
+    head.amount.measure = { ...measure, isEach: false };
+  else if (container && !isLeft) Object.assign(head.amount, { count, container, measure, size: amount.size });
   else return false;
   return true;
 }
@@ -49,7 +53,11 @@ function nextToWeigh(phrases, { isFirstOfTwo }) {
 function fillAmount(phrase, { count, container, size, measure, isCounted }, terms) {
   const { amount } = phrase;
   if (measure && !amount.measure) {
-    amount.measure = { ...measure, isEach: hasCue(terms, 'each') || count > 1, isTrailing: true };
+    amount.measure = {
+      ...measure,
+      isEach: hasCue(terms, 'each') || hasCue(terms, 'per') || count > 1,
+      isTrailing: true,
+    };
   }
   if (isCounted && hasCue(terms, 'times')) phrase.times *= count;
   else if ((isCounted || container) && !amount.isCounted) Object.assign(amount, { count, isCounted });
@@ -57,24 +65,64 @@ function fillAmount(phrase, { count, container, size, measure, isCounted }, term
   amount.size ??= size;
 }
 
+/** The latest foods that "and" joins. */
+const latestList = (phrases) =>
+  phrases.slice(
+    Math.max(
+      phrases.findLastIndex(({ link }) => link !== 'and'),
+      0,
+    ),
+  );
+
+const hasNoAmount = ({ amount }) => !amount.count && !amount.container && !amount.measure;
+
+/** "Wrap 430, crisps 130 (calories)" says at the end what its figures are. */
+function readFiguresAsEnergy(phrases) {
+  for (const { amount } of phrases) {
+    if (amount.count >= LEAST_BARE_KCAL && !amount.container && !amount.measure && !amount.stated)
+      Object.assign(amount, { stated: { kcal: amount.count }, count: null, isCounted: false });
+  }
+}
+
+/** "One kiwi in the morning, two at night". */
+const isAnotherCount = ({ terms, links }, last) =>
+  terms.length === 1 &&
+  isFigure(terms[0]) &&
+  terms[0].value >= 1 &&
+  terms[0].value < 10 &&
+  last.amount.isCounted &&
+  links.every((link) => link === ',' || link === 'and');
+
 /** Applies a remark to the phrases before it. Gives whether it said anything about them. */
 export function applyRemark(phrases, remark) {
   const { terms, amount, links } = remark;
   const last = phrases.at(-1);
   const sharers = readSharers(terms);
   const hasAmount = amount.isCounted || amount.measure;
+  const list = latestList(phrases);
   if (sharers || hasCue(terms, 'shared')) {
     const count = sharers?.count ?? (amount.count > 1 ? amount.count : 2);
     for (const phrase of latestDish(phrases)) Object.assign(phrase, { sharers: count, fraction: 1 / count });
+    latestDish(phrases)[0].amount.count ??= 1;
   } else if (amount.stated) {
     const owner = latestDish(phrases)[0];
     owner.amount.stated = { ...owner.amount.stated, ...amount.stated };
     if (hasCue(terms, 'each')) owner.amount.stated.per ??= { quantity: 1, unit: null };
     owner.statesTotal ||= hasCue(terms, 'total');
     fillAmount(last, amount, terms);
+  } else if (terms.some(({ value }) => value === 'kcal') && !hasAmount) {
+    readFiguresAsEnergy(phrases);
+  } else if (amount.measure && hasCue(terms, 'total') && list.length > 1 && list.every(hasNoAmount)) {
+    const measure = { ...amount.measure, quantity: amount.measure.quantity / list.length };
+    for (const phrase of list) fillAmount(phrase, { ...amount, measure }, terms);
+  } else if (amount.isCounted && !amount.measure && hasCue(terms, 'times') && links.join() === ',') {
+    for (const phrase of list) phrase.times *= amount.count;
   } else if (hasCue(terms, 'twice')) {
     for (const phrase of latestDish(phrases)) phrase.times *= 2;
-  } else if (hasCue(terms, 'more') && (amount.isCounted || !remark.hasChatter)) {
+  } else if (
+    isAnotherCount(remark, last) ||
+    (hasCue(terms, 'more') && (amount.isCounted || !remark.hasChatter))
+  ) {
     const [head] = latestDish(phrases);
     head.times *= 1 + (amount.count ?? 1) / (head.amount.count ?? 1);
   } else if (hasCue(terms, 'each') && hasAmount) {

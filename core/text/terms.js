@@ -13,7 +13,22 @@ const findGrammar = runFinder(
 const MACROS = new Map(
   meaningsOf({ proteinG: 'protein, p', carbG: 'carb, carbohydrate, c', fatG: 'fat, f' }),
 );
-const LABELS = new Set(['day', 'week', 'number', 'table', 'till', 'until']);
+// Units only in an amount, since "my gal" and "after PT" are not.
+const SHORT_UNITS = new Map(meaningsOf({ gallon: 'gal', quart: 'qt', pint: 'pt' }));
+const LABELS = new Set([
+  'day',
+  'week',
+  'number',
+  'table',
+  'till',
+  'until',
+  'turned',
+  'aged',
+  'exit',
+  'gate',
+  'room',
+  'route',
+]);
 
 function readTerm(tokens, index, previous) {
   const { word, isAside } = tokens[index];
@@ -54,11 +69,23 @@ function isMeasuredOut(terms, index) {
   return terms[lead]?.value === 'of' ? terms[lead - 1]?.role === 'unit' : terms[lead]?.value === 'g';
 }
 
+// "Me and my son had" includes the writer.
+const isWithTheWriter = (terms, index) =>
+  ['me', 'i'].includes(terms[index - 3]?.word) &&
+  terms[index - 2].word === 'and' &&
+  terms[index - 1].word === 'my';
+
 // Some terms show their part only beside their neighbours.
 function settle(term, index, terms) {
   const [before, after] = [terms[index - 1], terms[index + 1]];
   const become = (role, value) => Object.assign(term, { role, value });
-  if (term.role === 'number' && !term.isArticle) {
+  if (term.word === 'zero' && before?.role === 'word' && !['word', 'energy', 'unit'].includes(after?.role)) {
+    become('detail');
+  } else if (term.word === '@' && after?.role !== 'number') {
+    become('link', 'from');
+  } else if (term.value === 'plan' && isWithTheWriter(terms, index)) {
+    become('link', 'also');
+  } else if (term.role === 'number' && !term.isArticle) {
     const isClock = before?.word === 'at' && (!after || after.role === 'link' || after.role === 'filler');
     if (after?.role === 'tally' || isClock || (LABELS.has(before?.word) && after?.role !== 'unit'))
       become('filler');
@@ -70,6 +97,11 @@ function settle(term, index, terms) {
     become('filler');
   } else if (term.word === 'c' && before?.role === 'number' && after?.role === 'word' && before.value < 5) {
     become('unit', 'cup');
+  } else if (
+    SHORT_UNITS.has(term.word) &&
+    ((before?.role === 'number' && !before.isArticle) || after?.value === 'of')
+  ) {
+    Object.assign(become('unit', SHORT_UNITS.get(term.word)), { isChatter: false });
   } else if (term.isChatter && isMeasuredOut(terms, index)) {
     Object.assign(term, { role: 'word', isChatter: false });
   } else if (['word', 'detail', 'filler'].includes(term.role) && MACROS.has(term.word) && !term.isInName) {
@@ -97,7 +129,9 @@ export function readTerms(tokens, { findName, roleOf = () => 'word' }) {
       : tokens[index - 1]?.value
         ? index
         : -1;
-    const isAmount = isMeasure(findGrammar(tokens, unitAt)?.value.value);
+    const unit = findGrammar(tokens, unitAt)?.value;
+    // Nor is "peanut butter 2 tbsp" PB2.
+    const isAmount = isMeasure(unit?.value) || (unit?.role === 'unit' && unitAt > index);
     if (name && name.length >= Math.max(length, 2) && !isAmount) {
       const run = tokens.slice(index, index + name.length);
       terms.push(...run.map((token) => ({ ...token, role: 'word', isInName: true })));

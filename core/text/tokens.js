@@ -12,7 +12,7 @@ const TOKEN = new RegExp(
     '(\\d+ ?[/⁄] ?\\d+(?:rds?|ths?)?|[¼-¾⅐-⅞])',
     '([1-9]\\d{0,2}(?:,\\d{3})+(?!\\d)(?:\\.\\d+)?|\\d+(?:[.,]\\d+)?|\\B\\.\\d+)',
     `(${LETTER}+(?:['’\`]${LETTER}+)*)`,
-    '([,.;:()[\\]+&=/!?\\n×*–—•]|\\B-|-(?=\\d))',
+    '([,.;:()[\\]+&=/!?\\n×*–—•@]|\\B-|-(?=\\d))',
     '[\\ud800-\\udbff][\\udc00-\\udfff]|☕',
   ].join('|'),
   'gi',
@@ -21,7 +21,7 @@ const TOKEN = new RegExp(
 // Plurals that only lose their "s", where the general rules would take more.
 const PLAIN_PLURAL =
   /(cookie|bikkie|brownie|blondie|smoothie|veggie|hoagie|toastie|calorie|sammie|sarnie|krispie|twinkie|smartie|brie|quiche|brioche|mousse|sloe|joe|aloe|olive|endive|chive|base|slice)s$/;
-const NOT_PLURAL = /(ss|us|^.?.s|^this|^thats|^was|^has|^its|^yes|^sans|^does)$/;
+const NOT_PLURAL = /(ss|us|^.?[aeiou]s|^.s|^[aeiu].s|^this|^thats|^was|^has|^its|^yes|^sans|^does)$/;
 
 function singular(word) {
   if (!word.endsWith('s') || NOT_PLURAL.test(word)) return word;

@@ -24,12 +24,12 @@ export function toMillilitres(quantity, unit, density) {
 export const shapeUnits = setOf(`
   bar stick roll patty fillet link ball cube cone strip square wedge ring round head ear clove leaf stalk sprig spear
   floret loaf block sheet skewer rack chunk segment section shot drink drop tablet capsule pot bowl plate pat knob
-  bite tube nugget finger kernel pod
+  bite tube finger kernel pod
 `);
 
 const PLAIN_UNITS = setOf(`
-  slice cup glass mug can bottle carton jar tub box bag pouch container scoop handful pinch dash splash drizzle
-  sprinkle dollop smear squeeze squirt sip rasher sliver bunch punnet tray bucket basket ladle katori pitcher jug
+  slice cup glass mug can bottle carton jar tub box bag pouch container handful pinch dash splash drizzle
+  sprinkle dollop smear squeeze squirt sip rasher sliver bunch punnet tray bucket basket katori pitcher jug
   pint quart gallon schooner sleeve slab
 `);
 
@@ -51,6 +51,8 @@ export const unitSpellings = {
   tbsp: 'tbsp, tbs, tb, tbl, tblsp, tablespoon, table spoon, tablespoonful',
   spoon: 'spoon, spoonful',
   cup: 'cup, cupful',
+  scoop: 'scoop, serving spoon, serving spoonful',
+  ladle: 'ladle, ladleful',
   can: 'can, tin',
   bowl: 'bowl, bowlful',
   plate: 'plate, plateful, platter',
@@ -58,7 +60,10 @@ export const unitSpellings = {
   bite: 'bite, mouthful, forkful, nibble, taste',
   sip: 'sip, swig, gulp',
   sprinkle: 'sprinkle, sprinkling, dusting',
-  piece: 'piece, pc, pce',
+  piece: 'piece, pc, pce, count, ct',
+  container: 'container, prepackaged bowl, single serve bowl',
+  'cubic inch': 'cubic inch, inch cube',
+  'square inch': 'square inch, surface inch',
   serving: 'serving, portion, helping, order',
   side: 'side of, side order',
   packet: 'packet, pack, package, sachet, pkt, pkg, envelope',
@@ -68,10 +73,10 @@ export const unitSpellings = {
 export const sizeSpellings = {
   mini: 'mini, miniature, tiny, bite size, bite sized, bitesize',
   'fun-size': 'fun size, fun sized, funsize, snack size, snack sized, treat size',
-  small:
-    'small, sm, sml, smallish, little, kid size, kid sized, child size, child sized, kid meal, wee, modest, scant',
+  small: 'small, sm, sml, smallish, little, wee, modest, scant',
+  child: 'kid size, kid sized, child size, child sized, kid meal',
   medium: 'medium, med, mid size, medium size',
-  regular: 'regular, reg, normal, standard, average',
+  regular: 'regular, reg, normal, standard, average, bun size, bun sized',
   large: 'large, lg, lrg, big, generous, hefty',
   'extra-large': 'extra large, xl, x large, huge, giant, jumbo, massive, enormous, very large, very big',
   'king-size': 'king size, king sized, share size, sharing size',
