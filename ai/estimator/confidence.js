@@ -1,6 +1,6 @@
 import { isDish } from './food-kinds.js';
-import { isDescribing } from './lexicon.js';
-import { chains, partWords, variantWords } from './word-kinds.js';
+import { foodNamed, isCalled, isDescribing } from './lexicon.js';
+import { chains, partWords, vagueNouns, variantWords } from './word-kinds.js';
 
 // An estimate is as sure as its likely error is small, in kcal: a vague pinch of salt is still "high".
 const HIGH_UP_TO = { kcal: 24, share: 0.15 };
@@ -10,6 +10,13 @@ const MEDIUM_UP_TO = { kcal: 70, share: 0.42 };
 export const strayWords = ({ match }) =>
   match.unexplained.filter((word) => !isDescribing(word) && !chains.has(word) && !partWords.has(word));
 
+/** A branded food found by everyday words alone, as in "lemon slice", may well be another maker's. */
+const isAssumedBrand = ({ food, match, words }) =>
+  food.tags.includes('brand') &&
+  !match.name.isMain &&
+  words.every((word) => vagueNouns.has(word) || foodNamed([word])?.tags.includes('brand') === false) &&
+  !isCalled(food, words[0]);
+
 function foodError(mention) {
   const { match, food, included = [] } = mention;
   const base = isDish(food) && !food.tags.includes('brand') ? 0.13 : 0.07;
@@ -17,7 +24,7 @@ function foodError(mention) {
     base +
     0.05 * match.unexplained.filter((word) => variantWords.has(word) && word !== 'raw').length +
     0.1 * strayWords(mention).length +
-    0.2 * match.absent +
+    0.2 * (match.absent + Number(isAssumedBrand(mention))) +
     0.06 * included.length
   );
 }
@@ -39,6 +46,7 @@ export function judgeConfidence(mention, portion, kcal) {
   if (!mention.match.hasHead || mention.match.absent > 0) return 'low';
   const share = Math.hypot(foodError(mention), portionError(mention, portion));
   const isWithin = (limit) => share <= limit.share || share * kcal <= limit.kcal;
-  if (isWithin(HIGH_UP_TO) && !mention.naming.some(({ misspelt }) => misspelt)) return 'high';
+  const isFullyRead = strayWords(mention).length === 0 && !mention.naming.some(({ misspelt }) => misspelt);
+  if (isWithin(HIGH_UP_TO) && isFullyRead) return 'high';
   return isWithin(MEDIUM_UP_TO) ? 'med' : 'low';
 }

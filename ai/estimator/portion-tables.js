@@ -4,6 +4,7 @@ export const sizeFactors = {
   'king-size': 1.7,
   'fun-size': 0.33,
   mini: 0.4,
+  child: 0.6,
   small: 0.7,
   medium: 1,
   regular: 1,
@@ -18,6 +19,7 @@ export const sizeFallbacks = {
   'extra-large': ['jumbo'],
   'fun-size': ['snack-size', 'mini'],
   mini: ['bite-size', 'fun-size'],
+  child: ['kids', 'small'],
   individual: ['personal', 'single-serving'],
   thin: ['small'],
   thick: ['large'],
@@ -29,7 +31,7 @@ const POTS = ['container', 'pot', 'tub', 'carton'];
 /**
  * What a unit weighs when the entry does not list it. In order: a portion that is the `same` thing, one that is
  * `like` it, a volume (`ml`, or `drinkMl` for drinks), a weight (`byKind`, `grams`), or a `share` of the usual portion.
- * With `isOrder`, a size alone names it: a "large glass" is the entry's "large".
+ * With `isOrder`, a size alone names it: a "large glass" is the entry's "large". With `isOrderOf`, only that size does.
  */
 export const householdUnits = {
   tsp: { same: ['teaspoon'], ml: 5, isExact: true },
@@ -79,7 +81,7 @@ export const householdUnits = {
   pot: { same: ['container', 'tub'], share: 1 },
   tub: { like: POTS, share: 1.5 },
   jar: { like: POTS, byKind: { 'baby-food': 113 }, grams: 300 },
-  box: { same: ['juice-box'], like: ['carton', ...PACKS], drinkMl: 200, share: 1.5 },
+  box: { same: ['juice-box'], like: ['carton', ...PACKS], drinkMl: 200, share: 1.5, isOrderOf: 'fun-size' },
   pouch: { like: [...PACKS, 'bag', 'box'], drinkMl: 180, share: 1 },
   bag: { same: PACKS, like: ['small-bag', 'pouch'], share: 1.3 },
   packet: {
@@ -129,6 +131,8 @@ export const householdUnits = {
   wedge: { like: ['slice'], grams: 35 },
   square: { byKind: { candy: 10 }, share: 1 },
   cube: { byKind: { sweetener: 4, spice: 5 }, grams: 15 },
+  'cubic inch': { byKind: { bread: 4, cake: 6, pastry: 8, 'ice-cream': 9, fruit: 12 }, grams: 17 },
+  'square inch': { byKind: { pizza: 6, pancake: 2.5, cookie: 5 }, grams: 9 },
   chunk: { grams: 25 },
   segment: { grams: 12 },
   section: { grams: 15 },

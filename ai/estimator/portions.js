@@ -5,10 +5,13 @@ import { addonGrams, householdUnits, sizeFactors, sizeFallbacks } from './portio
 
 const MOST_COUNTED_GRAMS = 1500;
 const NOT_A_COUNT = new Set(['ml', 'addon']);
+const EATEN_WHOLE = new Set(['poultry', 'fish', 'pizza', 'cake', 'fruit']);
+const TAKES_MILK = new Set(['cereal', 'porridge', 'supplement']);
 const HELPINGS =
   /^(serving|cup|bowl|plate|handful|glass|mug|bag|packet|package|tablespoon|tbsp|teaspoon|tsp|small-bag|scoop|box|pot|container|can|bottle)$/;
 
 const firstOf = (food, keys) => keys.find((key) => food.portions.has(key));
+const guessedServing = (each) => ({ quantity: 1, unit: 'serving', each, isGuess: true });
 const isSizedByName = (food, size) => food.name.toLowerCase().includes(size);
 const usualKey = (food) => [...food.portions.keys()].find((key) => !NOT_A_COUNT.has(key)) ?? 'addon';
 export const usualGrams = (food) => food.portions.get(usualKey(food));
@@ -46,18 +49,20 @@ function unitOfKey(key, food) {
 const sizedKeys = (size, unit) =>
   size ? [size, ...(sizeFallbacks[size] ?? [])].map((each) => (unit ? `${each}-${unit}` : each)) : [];
 
+/** Whether the size alone names the portion. A large cup of rice, or a large piece of pizza, is not a large order. */
+function isSizedAsOrder(food, unit, size, rule) {
+  if (unit === 'cup') return drinkKinds.has(food.kind) || food.kind === 'ice-cream';
+  if (unit === 'piece' && food.kind === 'pizza') return false;
+  return rule.isOrder || rule.isOrderOf === size;
+}
+
 /** One `unit` of the food: `{grams, isKnown}`, where known means that its entry gives the weight. */
 function weighUnit(food, unit, size) {
   const rule = householdUnits[unit] ?? { like: ['piece'], share: 1 };
   const names = [unit, ...(unit === 'piece' && food.kind === 'pizza' ? ['slice'] : []), ...(rule.same ?? [])];
-  const isOrder =
-    rule.isOrder &&
-    size &&
-    (unit !== 'cup' || drinkKinds.has(food.kind) || food.kind === 'ice-cream') &&
-    (unit !== 'piece' || food.kind !== 'pizza');
   const sized = firstOf(food, [
     ...names.flatMap((name) => sizedKeys(size, name)),
-    ...(isOrder ? sizedKeys(size) : []),
+    ...(isSizedAsOrder(food, unit, size, rule) ? sizedKeys(size) : []),
   ]);
   if (sized) return { grams: food.portions.get(sized), isKnown: true };
   // A snack-size pot is the usual pot, while a fun-size bar is a third of one.
@@ -95,82 +100,85 @@ function countedKey(food, words) {
   );
 }
 
-function countPieces({ food, words, amount, isPlural, isAddon, servedWith }) {
-  const { count, isWhole } = amount;
+/** "Half a pizza" and "a whole chicken" speak of the whole, and not of a slice or helping. */
+function meansWhole({ food, words, amount: { count, fraction, isWhole } }) {
+  const isShared = (count !== null && count < 1) || (count === 1 && fraction < 1 && food.kind === 'pizza');
+  const saysWhole = words[0] === 'whole' && EATEN_WHOLE.has(food.kind) && !isCalled(food, 'whole');
+  return (isWhole || isShared || saysWhole) && food.portions.has('whole');
+}
+
+/** "An almond" is one piece, while "a fries" or "a salad" is a helping. */
+function meansHelping({ food, amount: { count, isCounted }, isPlural, isAddon }, pieceGrams) {
+  const hasPluralName = food.name.endsWith('s');
+  if (count <= 1 && isPlural) return true;
+  if (count === null) {
+    const isOneOfFew = hasPluralName && pieceGrams * 3 > usualGrams(food) && !isAddon;
+    return !isOneOfFew;
+  }
+  const isTinyPiece = pieceGrams * 12 < usualGrams(food) && food.kind !== 'candy';
+  return count === 1 && !isCounted && isTinyPiece && (isDish(food) || !hasPluralName);
+}
+
+/** The portion of a food that comes in or on another, unless it is a side of its own. */
+function addonPortion({ food, isAddon, servedWith }) {
+  const isSmall = isAddon === 'inside' || toppingKinds.has(food.kind) || food.portions.has('addon');
+  if (!isAddon || !isSmall) return undefined;
+  const isOnCereal = food.kind === 'milk' && TAKES_MILK.has(servedWith?.kind);
+  return guessedServing(isOnCereal ? addonGrams.milk : fillingGrams(food));
+}
+
+/** "Cookies" are more than one, while "baked beans" and "Skittles" are just the name. */
+const meansSeveral = ({ food, amount, isPlural }, key) =>
+  amount.count === null &&
+  isPlural &&
+  !HELPINGS.test(key) &&
+  !food.name.endsWith('s') &&
+  !food.tags.includes('brand') &&
+  !drinkKinds.has(food.kind);
+
+/** The grams in one `key` portion at the spoken size. `sized` is the entry's own portion of that size, if any. */
+function weighPiece({ food, words }, key, size, sized) {
+  const isDoubledSub = words.includes('footlong') && !food.portions.has('footlong') && usualGrams(food) < 300;
+  if (isDoubledSub) return usualGrams(food) * 2;
+  if (isSizedByName(food, size)) return food.portions.get(key);
+  return sized ? food.portions.get(sized) : food.portions.get(key) * (sizeFactors[size] ?? 1);
+}
+
+function countPieces(mention) {
+  const { food, words, amount } = mention;
+  const { count } = amount;
+  const isDrink = drinkKinds.has(food.kind);
   const size = amount.size ?? words.find((word) => Object.hasOwn(sizeFactors, word));
   const counted = countedKey(food, words);
   const saysPortion = words.includes(counted) && !isCalled(food, counted);
-  const isShared =
-    (count !== null && count < 1) || (count === 1 && amount.fraction < 1 && food.kind === 'pizza');
-  const saysWhole =
-    words[0] === 'whole' &&
-    ['poultry', 'pizza', 'cake', 'fruit'].includes(food.kind) &&
-    !isCalled(food, 'whole');
-  const isWholeOne = (isWhole || isShared || saysWhole) && food.portions.has('whole');
-  // "An almond" is one, and "a fries" or "a salad" is an order.
-  const isOneOfFew =
-    !isPlural && food.name.endsWith('s') && food.portions.get(counted) * 3 > usualGrams(food) && !isAddon;
-  const isOrdered =
-    count === 1 &&
-    !amount.isCounted &&
-    food.portions.get(counted) * 12 < usualGrams(food) &&
-    (isDish(food) || !food.name.endsWith('s')) &&
-    food.kind !== 'candy';
-  const isOrder = isOrdered || (count === null && !isOneOfFew) || (count <= 1 && isPlural);
-  const key = isWholeOne && !size ? 'whole' : isOrder && !saysPortion ? usualKey(food) : counted;
-  const sized = firstOf(
-    food,
-    saysPortion && key !== usualKey(food)
-      ? sizedKeys(size, key)
-      : [...sizedKeys(size), ...sizedKeys(size, key)],
-  );
-  if (count === null && !size && isAddon && !saysPortion) {
-    const isSmall = isAddon === 'inside' || toppingKinds.has(food.kind) || food.portions.has('addon');
-    const isOnCereal =
-      food.kind === 'milk' && ['cereal', 'porridge', 'supplement'].includes(servedWith?.kind);
-    if (isSmall)
-      return {
-        quantity: 1,
-        unit: 'serving',
-        each: isOnCereal ? addonGrams.milk : fillingGrams(food),
-        isGuess: true,
-      };
-  }
+  const addon = count === null && !size && !saysPortion && addonPortion(mention);
+  if (addon) return addon;
+
+  // A pizza's sizes are of whole ones, and a fish's are of fillets.
+  const isWhole = meansWhole(mention) && (!size || food.kind === 'fish');
+  const isHelping = !saysPortion && meansHelping(mention, food.portions.get(counted));
+  const key = isWhole ? 'whole' : isHelping ? usualKey(food) : counted;
   // "6 fried shrimp" are not six servings.
-  if (count > 2 && key === 'serving' && !drinkKinds.has(food.kind))
+  if (count > 2 && key === 'serving' && !isDrink)
     return {
       quantity: count,
       unit: 'piece',
       each: Math.max(usualGrams(food) / 6, Math.min(usualGrams(food), 20)),
     };
-  const isSeveral =
-    count === null &&
-    isPlural &&
-    !HELPINGS.test(key) &&
-    !/s$/.test(food.name) &&
-    !food.tags.includes('brand') &&
-    !drinkKinds.has(food.kind);
-  if (isSeveral && !size && food.portions.has('serving'))
-    return { quantity: 1, unit: 'serving', each: food.portions.get('serving'), isGuess: true };
-  const isFootlong = words.includes('footlong') && !food.portions.has('footlong') && usualGrams(food) < 300;
-  const each = isFootlong
-    ? usualGrams(food) * 2
-    : sized && !isSizedByName(food, size)
-      ? food.portions.get(sized)
-      : food.portions.get(key) * (isSizedByName(food, size) ? 1 : (sizeFactors[size] ?? 1));
+  const isSeveral = meansSeveral(mention, key);
+  if (isSeveral && !size && food.portions.has('serving')) return guessedServing(food.portions.get('serving'));
+
+  const isOtherShape = isWhole || (saysPortion && key !== usualKey(food));
+  const sized = firstOf(food, [...(isOtherShape ? [] : sizedKeys(size)), ...sizedKeys(size, key)]);
+  const each = weighPiece(mention, key, size, sized);
+  const isGuess = count === null && (isSeveral || HELPINGS.test(key));
   return {
     quantity: count ?? (isSeveral && each < 200 ? 2 : 1),
-    unit:
-      sized && food.kind === 'pizza'
-        ? 'pizza'
-        : unitOfKey(sized && drinkKinds.has(food.kind) ? sized : key, food),
+    unit: sized && food.kind === 'pizza' ? 'pizza' : unitOfKey(sized && isDrink ? sized : key, food),
     size,
     each,
-    isKnown:
-      (count !== null || !HELPINGS.test(key)) &&
-      !isSeveral &&
-      (!size || size === 'regular' || Boolean(sized)),
-    isGuess: count === null && (isSeveral || HELPINGS.test(key)),
+    isKnown: !isGuess && (!size || size === 'regular' || Boolean(sized)),
+    isGuess,
   };
 }
 
