@@ -17,12 +17,18 @@ const isAssumedBrand = ({ food, match, words }) =>
   words.every((word) => vagueNouns.has(word) || foodNamed([word])?.tags.includes('brand') === false) &&
   !isCalled(food, words[0]);
 
+// How much water and fat these hold differs from one kitchen to the next.
+const HOME_MADE_KINDS = new Set(['bread', 'porridge', 'pancake', 'curry', 'stew']);
+const variesByCook = ({ kind, reference, tags }) =>
+  HOME_MADE_KINDS.has(kind) && !reference && !tags.includes('brand');
+
 function foodError(mention) {
   const { match, food, included = [] } = mention;
   const base = isDish(food) && !food.tags.includes('brand') ? 0.13 : 0.07;
   return (
     base +
     0.05 * match.unexplained.filter((word) => variantWords.has(word) && word !== 'raw').length +
+    0.1 * (Number(variesByCook(food)) + Number(Boolean(mention.isStateAssumed))) +
     0.1 * strayWords(mention).length +
     0.2 * (match.absent + Number(isAssumedBrand(mention))) +
     0.06 * included.length

@@ -21,6 +21,7 @@ const DRY_TWINS = twins({
 const MADE_UP_TWINS = twins({
   'Millet tô': 'sorghum flour, millet flour',
   Ugali: 'maize flour, cornmeal',
+  Porridge: 'oats',
   'Cream of wheat': 'semolina',
   'Malted milk drink': 'malted drink powder',
   'Whole milk': 'milk powder',
@@ -29,44 +30,73 @@ const MADE_UP_TWINS = twins({
 const POWDER_TWINS = twins({
   'Fruit drink powder': 'fruit-flavored drink, fruit-flavored drink with vitamin c, kool-aid',
   'Chocolate drink powder': 'chocolate drink, hot chocolate',
+  'Atole powder': 'atole, atole de avena, atol blanco, cereal atole, incaparina',
+  'Sweetened coffee powder': 'sweetened black coffee',
 });
 
 const COOKED = /^(cooked|boiled|steamed|fried|stewed|sauteed|baked|canned|tinned|leftover)$/;
 const DRY = /^(dry|dried|raw|uncooked|dehydrated)$/;
-const GRAMS = { spoonful: 22, mostDry: 250 };
+const GRAMS = { spoonful: 22, mostPowder: 40, mostDry: 250, mostDryInAPot: 400 };
 
 const gramsOf = ({ amount }) => (amount.unit === 'g' ? amount.quantity : undefined);
-const saysAny = ({ terms, remarks }, pattern) =>
-  [...terms, ...remarks].some(({ word }) => pattern.test(word));
 
-function findTwin(mention, { weighsSalt, isLongList }) {
-  const grams = gramsOf(mention);
-  const name = mention.food.name.toLowerCase();
-  const isIngredient = weighsSalt || (isLongList && grams <= GRAMS.spoonful);
-  if (isIngredient && !saysAny(mention, COOKED)) {
-    if (DRY_TWINS.has(name)) return [DRY_TWINS.get(name), 'Read as a dry ingredient'];
-    if (name === 'sweetcorn' && mention.words.includes('maize'))
-      return ['Dried maize', 'Read as a dry ingredient'];
+/** Whether the food is described so. In "I boiled 100 g of rice" the rice was weighed first. */
+function isSaidToBe({ terms, remarks, isWeighedAfter }, pattern) {
+  const from = isWeighedAfter ? 0 : (terms.find(({ role }) => role === 'number')?.start ?? 0);
+  return [...terms, ...remarks].some(({ word, start }) => start >= from && pattern.test(word));
+}
+
+function dryTwin(mention, name, meal) {
+  const isIngredient =
+    meal.weighsSalt || meal.weighsFlour || (meal.isLongList && gramsOf(mention) <= GRAMS.spoonful);
+  if (!isIngredient || (isSaidToBe(mention, COOKED) && !meal.boilsFlour)) return undefined;
+  return name === 'sweetcorn' && mention.words.includes('maize') ? 'Dried maize' : DRY_TWINS.get(name);
+}
+
+function powderTwin(mention, name) {
+  const isSweetCoffee =
+    /^(instant )?coffee$/.test(name) && mention.included?.some(({ food }) => food?.name === 'Sugar');
+  const twin = POWDER_TWINS.get(isSweetCoffee ? 'sweetened black coffee' : name);
+  return gramsOf(mention) <= GRAMS.mostPowder && twin;
+}
+
+function madeUpTwin(mention, name, meal) {
+  const most = meal.weighsSalt || meal.isLongList ? GRAMS.mostDryInAPot : GRAMS.mostDry;
+  const isServed = mention.isProse && !isSaidToBe(mention, DRY) && !mention.blended?.length;
+  return gramsOf(mention) >= most && isServed && MADE_UP_TWINS.get(name);
+}
+
+const READINGS = [
+  [dryTwin, 'Read as a dry ingredient'],
+  [powderTwin, 'Read as the powder'],
+  [madeUpTwin, 'Read as made up, not dry'],
+];
+
+function settle(mention, meal) {
+  for (const [findTwin, note] of READINGS) {
+    const twin = findTwin(mention, mention.food.name.toLowerCase(), meal);
+    if (twin) {
+      const food = loadLexicon().findFood(twin);
+      return { ...mention, food, isStateAssumed: true, notes: [...mention.notes, note] };
+    }
   }
-  if (grams <= GRAMS.spoonful && POWDER_TWINS.has(name))
-    return [POWDER_TWINS.get(name), 'Read as the powder'];
-  const isServed = mention.isProse && !saysAny(mention, DRY) && !mention.blended?.length;
-  if (grams >= GRAMS.mostDry && isServed && MADE_UP_TWINS.has(name))
-    return [MADE_UP_TWINS.get(name), 'Read as made up with water'];
-  return [];
+  return mention;
 }
 
 /** Whoever weighs the salt is weighing what goes into the pot, and 400 g of flour at one sitting is porridge. */
 export function settleStates(mentions) {
   const weighed = mentions.filter((mention) => mention.food && gramsOf(mention) > 0);
+  const flours = weighed.filter(
+    (mention) => mention.food.kind === 'flour' && gramsOf(mention) < GRAMS.mostDry,
+  );
   const meal = {
     weighsSalt: weighed.some(({ food }) => food.name === 'Salt'),
+    weighsFlour: flours.length > 0 && weighed.length > 3,
+    // "60 g of boiled flour" is a dry weight, so this writer's "boiled" names the method.
+    boilsFlour: flours.some((mention) => isSaidToBe(mention, /^boiled$/)),
     isLongList: weighed.length > 3,
   };
-  return mentions.map((mention) => {
-    const [name, note] = weighed.includes(mention) && !mention.stated ? findTwin(mention, meal) : [];
-    return name
-      ? { ...mention, food: loadLexicon().findFood(name), notes: [...mention.notes, note] }
-      : mention;
-  });
+  return mentions.map((mention) =>
+    weighed.includes(mention) && !mention.stated ? settle(mention, meal) : mention,
+  );
 }

@@ -98,6 +98,7 @@ export function applyVariants(food, mention) {
   // So were "dried beans, boiled afterwards".
   if (spoken.includes('dried') && !spoken.some((word) => CHANGE_OF_WORD.get(word) === 'weighed cooked'))
     asked.delete('weighed cooked');
+  if (spoken.indexOf('raw') > 0 && spoken[0] === 'cooked') asked.delete('weighed cooked');
   if (isDryWeight(food, mention) && !spoken.includes('cooked')) asked.add('weighed dry');
   const changes = [...asked].filter((name) => CHANGES[name](food));
   return {
