@@ -1,60 +1,25 @@
 import { isMadeUpWith } from './blends.js';
-import {
-  breadedKinds,
-  canHold,
-  drinkKinds,
-  fleshKinds,
-  isDish,
-  isUncooked,
-  toppingKinds,
-} from './food-kinds.js';
+import { breadedKinds, canHold, drinkKinds, isDish, isUncooked, toppingKinds } from './food-kinds.js';
+import { DESCRIBING_LINKS, isIncluded, isInName, isOnTray, isServedApart, isLayer } from './inclusions.js';
 import { headOf, keywordsOf } from './lexicon.js';
 import { hasAmount, hasArticleOnly, identify, isWeighed, says, times } from './mentions.js';
 import { isTooMuchForAFilling } from './portions.js';
-import { mildWords } from './word-kinds.js';
+import { chains, mildWords } from './word-kinds.js';
 
 // A dish is a food and what the text puts with, on or in it without an amount. Each part is counted once:
 // in the dish's own entry if that holds it, and otherwise as an item of its own.
 
 const OPENING_LINKS = new Set(['with', 'made', 'is', 'on', 'in', 'fried', ':', '(', 'from']);
-const DESCRIBING_LINKS = new Set(['made', 'is', 'in', 'from', '(']);
 const LISTING_LINKS = new Set(['and', ',', null]);
-const SERVED_APART = new Set(['grain', 'pasta', 'potato', 'bread']);
-const BAKED = new Set(['cake', 'cookie', 'bar', 'candy', 'pastry', 'bread']);
-const BAKED_IN = new Set(['dried-fruit', 'nut', 'seed', 'spice', 'candy']);
 const TOPPED_ONE_BY_ONE = new Set(['bread', 'coffee', 'tea', 'sandwich', 'burger', 'spirit']);
-
-// Their names leave the fillings open, so fillings that are listed only describe them.
-const ANY_FILLING = /^(club|breakfast|sub|cold cut|italian) (sub|sandwich)$/i;
-const LAYER_WORDS = new Set(['filling', 'coating', 'coated', 'topping']);
-
-/** What a sentence lists after a frozen meal, without amounts, is on its tray. */
-const isOnTray = (part, head) =>
-  /frozen .*(dinner|meal)$/i.test(head.food?.name ?? '') &&
-  part.isProse &&
-  !hasAmount(part) &&
-  (isDish(part.food) || canHold(head.food, part.food));
-
-/** Whether a part only says what the dish is like: a menu item's fillings, a bar's coating, "on rye". */
-function describesDish(part, { food: dish }) {
-  if (breadedKinds.has(dish.kind) && part.link === 'on' && part.food.kind === 'grain') return true;
-  if (dish.kind === 'coffee') return part.words.at(-1) === 'bean';
-  if (!isDish(dish)) return dish.per100g.kcal > 300 && LAYER_WORDS.has(part.words.at(-1));
-  const isSetRecipe = dish.tags.includes('brand') || ANY_FILLING.test(dish.name);
-  const isFilling =
-    canHold(dish, part.food) && !toppingKinds.has(part.food.kind) && !SERVED_APART.has(part.food.kind);
-  return (
-    part.isProse && isFilling && (isSetRecipe || (dish.kind === 'dumpling' && fleshKinds.has(part.food.kind)))
-  );
-}
 
 /** "A soft taco with meat that weighs 103 g" gives the taco's weight. */
 function weighsTheDish(part, { head, parts }) {
   if (!isWeighed(part) || isWeighed(head) || parts.some(isWeighed) || !head.food) return false;
   if (!part.isProse) return says(part, 'total');
   const isInside = canHold(head.food, part.food) || part.chain !== 'with' || says(part, 'weighing');
-  if (part.isWeighedAfter)
-    return (isInside || part.isWeigher) && !(part.amount.count === 1 && part.chain === 'with' && !isInside);
+  const isOneSide = part.amount.count === 1 && part.chain === 'with' && !isInside;
+  if (part.isWeighedAfter) return (isInside || part.isWeigher) && !isOneSide;
   return (
     part.amount.unit === 'g' &&
     !part.amount.count &&
@@ -77,15 +42,9 @@ function isPart(part, dish) {
   const { head, parts } = dish;
   // Among weighed foods, what a weighed dish is said to hold is never another course.
   const isUnweighedPart = part.chain && !hasAmount(part) && part.isProse && part.isWeigher && isWeighed(head);
-  if (
-    isUnweighedPart &&
-    part.link === 'and' &&
-    isDish(head.food) &&
-    isDish(part.food) &&
-    !part.stated &&
-    !part.links.includes(',')
-  )
-    return true;
+  const isDishInDish =
+    isDish(head.food) && isDish(part.food) && part.link === 'and' && !part.links.includes(',');
+  if (isUnweighedPart && isDishInDish && !part.stated) return true;
   if (isOnTray(part, head) && !part.stated && part.link !== '.') return true;
   const isOwnCourse =
     (isDish(part.food) && head.food?.kind !== 'baby-food') ||
@@ -97,19 +56,14 @@ function isPart(part, dish) {
     part.chain !== 'from' &&
     !part.links.includes(')') &&
     !(parts.some((each) => each.isWeighedAfter) && part.link !== 'with');
-  if (
-    part.stated ||
-    says(part, 'more') ||
-    part.isFromCatalog ||
-    part.host ||
-    !(OPENING_LINKS.has(part.link) || isListed)
-  )
-    return false;
-  if (!hasAmount(part) || (head.food?.kind === 'burger' && part.words.includes('patty') && !isWeighed(part)))
-    return true;
-  if (isOwnBread(part, head)) return true;
+  const standsAlone = part.stated || says(part, 'more') || part.isFromCatalog || part.host;
+  if (standsAlone || !(OPENING_LINKS.has(part.link) || isListed)) return false;
+  const isOwnPatty = head.food?.kind === 'burger' && part.words.includes('patty') && !isWeighed(part);
+  const isOwnLayer = hasArticleOnly(part) && isLayer(part);
+  if (!hasAmount(part) || isOwnLayer || isOwnPatty || isOwnBread(part, head)) return true;
   if (weighsTheDish(part, dish)) return !isListed || !part.amount.count;
-  if (part.link === 'is' && part.amount.count < 1 && !part.amount.unit) return true;
+  const isShareOfDish = part.link === 'is' && part.amount.count < 1 && !part.amount.unit;
+  if (isShareOfDish) return true;
   if (part.link === 'from') return part.amount.count === 1 && !isWeighed(part);
   const isComponent =
     isDish(head.food) && (['sauce', 'bread'].includes(part.food?.kind) || part.words.includes('patty'));
@@ -149,14 +103,6 @@ function group(mentions) {
   return dishes;
 }
 
-/** "200 g chicken with rice" weighs the chicken alone. */
-const isServedApart = (part, head) =>
-  part.chain === 'with' &&
-  SERVED_APART.has(part.food?.kind) &&
-  !head.isWeigher &&
-  head.amount.container !== 'cup' &&
-  (fleshKinds.has(head.food?.kind) || ['curry', 'stew', 'soup'].includes(head.food?.kind));
-
 /** Looks for an entry that names the dish with its parts: "pizza with ham and pineapple". */
 function nameWhole(head, parts, omitted) {
   const without = omitted.flatMap(({ words }) =>
@@ -166,15 +112,19 @@ function nameWhole(head, parts, omitted) {
   const words = [...parts.flatMap((part) => [...keywordsOf(part.words), ...part.details]), ...without];
   if (words.length === 0 || head.words.length === 0 || head.isFromCatalog) return head;
   const { match } = identify(head, [...head.details, ...words]);
+  // "A McDonald's sandwich" is told by its fillings.
+  const isDispensable = (word) =>
+    mildWords.has(word) || (chains.has(word) && head.words.at(-1) === 'sandwich');
   const losesOwnWord = match?.unexplained.some(
-    (word) => head.words.includes(word) && !mildWords.has(word) && !head.match?.unexplained.includes(word),
+    (word) => head.words.includes(word) && !isDispensable(word) && !head.match?.unexplained.includes(word),
   );
   const isSameSort =
     match?.name.head === headOf(head.words) ||
     match?.food.kind === head.food?.kind ||
     isDish(match?.food) ||
     match?.food.kind === 'baby-food';
-  if (!match?.hasHead || !isSameSort || match.absent > (head.match?.absent ?? 0) || losesOwnWord) return head;
+  const addsUnsaidWord = match?.absent > (head.match?.absent ?? 0);
+  if (!match?.hasHead || !isSameSort || addsUnsaidWord || losesOwnWord) return head;
   // "Beans made from dried beans" were still eaten cooked.
   if (head.food && isUncooked(match.food) && parts.some(({ chain }) => ['made', 'from'].includes(chain)))
     return head;
@@ -186,74 +136,6 @@ function nameWhole(head, parts, omitted) {
     food: match.food,
     match: { ...match, unexplained: match.unexplained.filter((word) => own.includes(word)) },
   };
-}
-
-function isInName(part, { match }) {
-  const nouns = keywordsOf(part.words).filter((word) => !mildWords.has(word));
-  const isNamed = (word) => match.name.words.includes(word);
-  return (
-    isNamed(nouns.at(-1)) ||
-    (nouns.some(isNamed) && (!part.food || canHold(match.food, part.food) || part.food.kind === 'bread'))
-  );
-}
-
-/** Whether the dish's entry already counts a part. */
-function isIncluded(part, head) {
-  if (!head.food || !part.food) return !part.food && (part.isProse || part.link === 'from');
-  if (part.link === 'from' || part.link === 'is' || isInName(part, head)) return true;
-  const [dish, { kind }] = [head.food, part.food];
-  if (head.isFromCatalog) return false;
-  if (isOnTray(part, head) || describesDish(part, head)) return true;
-  if (isServedApart(part, head)) return false;
-  if (dish.kind === 'baby-food' || (isWeighed(head) && head.isWeigher && head.isProse)) return true;
-  if (kind === 'bread') return breadedKinds.has(dish.kind);
-  if (part.chain === 'fried') return /fried|scrambled|omelet|sauté/i.test(dish.name) || isDish(dish);
-  if (DESCRIBING_LINKS.has(part.chain)) {
-    return (
-      (dish.kind !== 'bread' || BAKED_IN.has(kind)) &&
-      !(drinkKinds.has(dish.kind) && dish.per100g.kcal < 5) &&
-      !(part.link === 'in' && (toppingKinds.has(dish.kind) || dish.kind === 'milk' || isDish(part.food)))
-    );
-  }
-  if (
-    head.amount.container === 'cup' &&
-    head.isProse &&
-    !drinkKinds.has(dish.kind) &&
-    !drinkKinds.has(kind) &&
-    dish.kind !== 'cereal' &&
-    kind !== 'dressing'
-  )
-    return true;
-  if (!canHold(dish, part.food)) return false;
-  if (!isDish(dish))
-    return (
-      BAKED.has(dish.kind) &&
-      (BAKED_IN.has(kind) ||
-        kind === 'grain' ||
-        (kind === 'sweetener' && dish.kind === 'pastry') ||
-        /frosting|icing/i.test(part.food.name) ||
-        (kind === 'fruit' && part.isProse && dish.kind !== 'bread'))
-    );
-  if (dish.kind === 'sandwich' || dish.kind === 'burger') {
-    return (
-      part.words.includes('patty') ||
-      ['vegetable', 'pickle', 'herb', 'spice', 'sauce', 'spread'].includes(kind) ||
-      (kind === 'cheese' && /cheese/i.test(dish.name))
-    );
-  }
-  if (dish.kind === 'salad')
-    return ['vegetable', 'herb', 'spice'].includes(kind) || (kind === 'dressing' && dish.per100g.fatG > 4);
-  if (dish.kind === 'wrap' || dish.kind === 'pizza')
-    return kind !== 'dip' && kind !== 'dressing' && (kind !== 'potato' || part.isProse);
-  // "Green curry with chicken" says which curry. "Lasagne with peas" adds a side.
-  const isMainIngredient =
-    fleshKinds.has(kind) && dish.diet !== 'vegan' && dish.diet !== 'vegetarian' && dish.kind !== 'dumpling';
-  return (
-    isMainIngredient ||
-    kind === 'herb' ||
-    kind === 'spice' ||
-    (part.isProse && !SERVED_APART.has(kind) && kind !== 'dip' && dish.kind !== 'dumpling')
-  );
 }
 
 const isDressedBy = (dish, part) => dish.kind === 'salad' && dish.per100g.fatG < 1 && part.kind === 'oil';

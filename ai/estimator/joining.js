@@ -93,9 +93,32 @@ function joinCloserName(before, mention) {
   return isMenuName || isFilling ? joined([before, mention], mention.words) : undefined;
 }
 
+const isFlavour = ({ words }) => ['flavor', 'flavored'].includes(words.at(-1));
+
+/** "A soda, fruit flavored" and "a fruit-flavored, caffeine-free soda" hold no fruit. */
+function joinFlavour(before, mention) {
+  if (mention.negation || before.negation || (isWeighed(mention) && isWeighed(before))) return undefined;
+  if (isFlavour(before) && isLinkedBy(mention, ',') && !hasLeadingAmount(mention))
+    return joined([before, mention], [...before.words, ...mention.words]);
+  const isTrailing = isFlavour(mention) && [',', 'is', 'with', 'in'].includes(mention.link);
+  const isPlain = !mention.amount.unit && !mention.amount.isCounted && before.food;
+  return isTrailing && isPlain ? joined([before, mention], [...mention.words, ...before.words]) : undefined;
+}
+
+/** "One fruit, an orange" is the orange. */
+function joinExample(before, mention) {
+  const namesKind = before.amount.count === 1 && before.words.join() === mention.food?.kind;
+  const isExample = mention.isProse && isLinkedBy(mention, ',', 'is') && mention.amount.count === 1;
+  return namesKind && isExample && !mention.amount.unit
+    ? joined([before, mention], mention.words)
+    : undefined;
+}
+
 const joinPair = (before, mention) =>
   joinEither(before, mention) ??
   joinCloserName(before, mention) ??
+  joinFlavour(before, mention) ??
+  joinExample(before, mention) ??
   joinApposition(before, mention) ??
   joinPieces(before, mention) ??
   joinAfterBrackets(before, mention);
@@ -181,6 +204,7 @@ function restate(before, mention) {
     !hasAmount(mention) &&
     before.food === mention.food &&
     !mention.stated &&
+    !['with', 'made'].includes(before.link) &&
     (mention.link === 'with' || (says(mention, 'the') && mention.isProse)) &&
     !says(mention, 'more') &&
     before.words.join() === mention.words.join()

@@ -96,7 +96,8 @@ export function identify(mention, parts = mention.details) {
   const namesFood = mention.naming.some(({ role, word }) => role === 'word' && foodNamed([word]));
   const isSetOut = namesFood || Boolean(amount.unit) || (hasAmount(mention) && link !== 'from') || !isChatty;
   const isVenue =
-    words.at(-1) === 'restaurant' || (VENUES.has(words.join()) && says(mention, 'the') && !mention.stated);
+    (words.at(-1) === 'restaurant' && !words.includes('from')) ||
+    (VENUES.has(words.join()) && says(mention, 'the') && !mention.stated);
   const isLikely =
     isSetOut && !isVenue && ((match && namesFood) || match?.score > 0 || (match?.hasHead && amount.unit));
   return (isClear && !isVenue) || isLikely

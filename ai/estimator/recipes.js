@@ -55,13 +55,49 @@ function partsAfter(mentions, index) {
       (isDish(head.food) && AFTERS.has(part.food?.kind) && hasArticleOnly(part)) ||
       (isDish(part.food) && part.food.kind !== 'salad') ||
       (drinkKinds.has(part.food?.kind) && breadedKinds.has(head.food?.kind));
+    // "Soft serve mixed with candy, a large soda and…" goes back to listing the meal.
+    const resumesMeal =
+      head.isProse &&
+      parts.length > 0 &&
+      !parts.some(hasAmount) &&
+      hasAmount(part) &&
+      part.links.includes(',');
     const ends =
+      resumesMeal ||
       ['also', '.'].includes(part.link) ||
       (part.links.includes(')') && !isBare(head) && !isWeighed(parts.at(-1) ?? head));
     if (parts.length === 0 ? !opens : ends || isOwnCourse) break;
     parts.push(part);
   }
   return parts;
+}
+
+/** "A sandwich" or "a salad" says little, so a few parts are enough to stand in for it. */
+function spellsOutBareDish(head, { foods, measured, isListed }) {
+  const { kind } = head.food;
+  const isSide = ({ food }) =>
+    toppingKinds.has(food.kind) ||
+    food.kind === 'savoury-snack' ||
+    (drinkKinds.has(food.kind) && kind !== 'shake');
+  if (kind === 'salad') return has(foods, 'vegetable', 'fruit') && (foods.length > 1 || measured.length > 0);
+  if (kind === 'soup') return isListed && measured.length > 1;
+  if (measured.length > 0) return !measured.every(isSide);
+  if (!breadedKinds.has(kind)) return foods.length > 1 && !head.amount.size && !head.amount.unit;
+  const { match } = identify(
+    head,
+    foods.flatMap(({ words }) => keywordsOf(words)),
+  );
+  return foods.some(
+    (part) => has([part], ...MAIN_FILLINGS) && !part.words.some((word) => match?.name.words.includes(word)),
+  );
+}
+
+/** The milk in "latte with 250 ml oat milk" is most of the latte, while a splash is an extra. */
+function makeUpTheDrink(measured, head) {
+  const own = kcalOf({ ...head, amount: { ...head.amount, count: null } });
+  const listed = measured.reduce((sum, part) => sum + kcalOf(part), 0);
+  const isMilky = head.food.per100g.kcal > 15;
+  return isMilky && has(measured, 'milk', 'supplement') && listed > 0.45 * own;
 }
 
 function isRecipe(head, parts) {
@@ -76,7 +112,11 @@ function isRecipe(head, parts) {
     (part.isWeighedAfter || (part.amount.unit === 'g' && isTooMuchForAFilling(part)));
   if (foods.some(weighsDish)) return false;
   const measured = foods.filter(
-    (part) => hasAmount(part) && !isDish(part.food) && !(hasArticleOnly(part) && part.link === 'on'),
+    (part) =>
+      hasAmount(part) &&
+      !(hasArticleOnly(part) && part.words.includes('patty')) &&
+      !isDish(part.food) &&
+      !(hasArticleOnly(part) && part.link === 'on'),
   );
   const isMade =
     isMadeFrom(foods[0]) ||
@@ -90,71 +130,45 @@ function isRecipe(head, parts) {
   const isListed =
     isMade || (isMixed && (foods[0].link === null || foods[0].links.some((link) => LISTING_LINKS.has(link))));
   if (!head.food) return isListed || isBare(head);
-  const { kind, name, per100g } = head.food;
+  const { kind, name } = head.food;
   // "Roast: lamb, potatoes, peas" lists the plate, and "fry-up - extra bacon" adds to it.
   const plated = foods.filter(({ food, words }) => !drinkKinds.has(food.kind) && !words.includes('extra'));
   const fewestParts = /take(away|out)$/i.test(name) ? 1 : 3;
   if (isSpread(head) && isListed && plated.length >= fewestParts) return true;
-  // "A cup of pasta mixed with 2 oz of cheese" adds to the pasta.
   if (kind === 'bread' || kind === 'potato') return isListed && measured.length > 1 && has(measured, kind);
+  // "A scoop of powder mixed with a cup of milk" is both.
+  const isMeasuredMix =
+    ['packet', 'scoop', 'tbsp', 'tsp'].includes(head.amount.unit) && head.food.per100g.kcal > 300;
+  if (isMeasuredMix) return false;
+  // "A cup of pasta mixed with 2 oz of cheese" adds to the pasta.
   if (head.amount.unit === 'cup' && !isBare(head) && !drinkKinds.has(kind)) return false;
-  if (isBare(head)) {
-    const isSide = ({ food }) =>
-      toppingKinds.has(food.kind) ||
-      food.kind === 'savoury-snack' ||
-      (drinkKinds.has(food.kind) && kind !== 'shake');
-    if (kind === 'salad')
-      return has(foods, 'vegetable', 'fruit') && (foods.length > 1 || measured.length > 0);
-    if (kind === 'soup') return isListed && measured.length > 1;
-    if (measured.length > 0) return !measured.every(isSide);
-    if (!breadedKinds.has(kind)) return foods.length > 1 && !head.amount.size && !head.amount.unit;
-    const { match } = identify(
-      head,
-      foods.flatMap(({ words }) => keywordsOf(words)),
-    );
-    return foods.some(
-      (part) => has([part], ...MAIN_FILLINGS) && !part.words.some((word) => match?.name.words.includes(word)),
-    );
-  }
+  if (isBare(head)) return spellsOutBareDish(head, { foods, measured, isListed });
   if (/omelet|scramble|frittata/i.test(name)) return has(measured, 'egg');
   if (kind === 'porridge') return measured.some(({ food }) => /oat/i.test(food.name) && food.kind !== 'milk');
-  if ((kind === 'coffee' || kind === 'shake') && !(isListed && measured.length > 1)) {
-    const own = kcalOf({ ...head, amount: { ...head.amount, count: null } });
-    return (
-      per100g.kcal > 15 &&
-      has(measured, 'milk', 'supplement') &&
-      measured.reduce((sum, part) => sum + kcalOf(part), 0) > 0.45 * own
+  const isFullList = isListed && measured.length > 1;
+  if ((kind === 'coffee' || kind === 'shake') && !isFullList)
+    return makeUpTheDrink(
+      measured.filter((part) => !hasArticleOnly(part)),
+      head,
     );
-  }
   // "Yogurt bowl with 200 g Greek yogurt" gives the amount of the food itself.
-  if (
-    !head.amount.unit &&
-    !isDish(head.food) &&
-    measured[0] === foods[0] &&
-    foods[0].words.includes(headOf(head.words))
-  )
-    return true;
-  if (
-    isListed &&
-    breadedKinds.has(kind) &&
-    measured.length > 0 &&
-    has(foods, 'bread') &&
-    (!head.isProse || foods[0].link === 'is')
-  )
-    return true;
+  const measuresItself = measured[0] === foods[0] && foods[0].words.includes(headOf(head.words));
+  if (measuresItself && !head.amount.unit && !isDish(head.food)) return true;
+  const listsItsBread = isListed && breadedKinds.has(kind) && has(foods, 'bread');
+  const isDefinition = !head.isProse || foods[0].link === 'is';
+  if (listsItsBread && isDefinition && measured.length > 0) return true;
   // "Spinach salad with nuts" leaves the spinach out of its list.
   const isNamedForMore = kind === 'salad' && !foods.some(({ words }) => words.includes(head.words.at(-2)));
   if (measured.length < 2 || !(isListed || isDish(head.food))) return false;
+  // One who weighs every food in a sentence lists them side by side.
+  const weighsEachFood = head.isWeigher && head.isProse;
   if (breadedKinds.has(kind))
     return (
       has(measured, 'bread') ||
       (head.words.includes('bowl') && has(measured, 'grain')) ||
-      (isListed && !(head.isWeigher && head.isProse))
+      (isListed && !weighsEachFood)
     );
-  return (
-    isListed ||
-    (measured.length > 2 && !isNamedForMore && !has(measured, 'bread') && !(head.isWeigher && head.isProse))
-  );
+  return isListed || (measured.length > 2 && !isNamedForMore && !has(measured, 'bread') && !weighsEachFood);
 }
 
 function ingredientsOf(head, parts) {
@@ -210,24 +224,14 @@ function spreadEach(mentions) {
   result.forEach((mention, index) => {
     const before = result[index - 1];
     if (!before) return;
-    if (
-      before.isPerEach &&
-      says(before, 'of') &&
-      isWeighed(before) &&
-      !hasAmount(mention) &&
-      ['and', ','].includes(mention.link) &&
-      !before.host
-    ) {
+    const weighsEachOfList = before.isPerEach && says(before, 'of') && before.amount.unit && !before.host;
+    const isListedBare = !hasAmount(mention) && ['and', ','].includes(mention.link);
+    if (weighsEachOfList && isListedBare) {
       result[index] = { ...mention, amount: before.amount, terms: before.terms, isPerEach: true };
       return;
     }
-    if (
-      mention.isPerEach &&
-      mention.isWeighedAfter &&
-      mention.link === 'and' &&
-      !hasAmount(before) &&
-      !mention.amount.count
-    ) {
+    const endsWithEachWeight = mention.isPerEach && mention.isWeighedAfter && !mention.amount.count;
+    if (endsWithEachWeight && mention.link === 'and' && !hasAmount(before)) {
       result[index - 1] = { ...before, amount: mention.amount };
       return;
     }
@@ -236,12 +240,12 @@ function spreadEach(mentions) {
       before.host && ['and', ','].includes(mention.link)
         ? before.host
         : result.slice(0, index).findLast(({ amount, host }) => !host && amount.count > 1);
-    const isEach =
-      (mention.isPerEach &&
-        !(says(mention, 'of') && isWeighed(mention) && !isAttached) &&
-        !(mention.amount.count > 1 && isWeighed(mention))) ||
-      (isAttached && host === before && (before.isPerEach || says(before, 'each'))) ||
-      (host && host === before.host && !isDish(mention.food) && !mention.links.includes(','));
+    const eachIsItsOwn =
+      isWeighed(mention) && ((says(mention, 'of') && !isAttached) || mention.amount.count > 1);
+    const followsEach = isAttached && host === before && (before.isPerEach || says(before, 'each'));
+    const continuesEach =
+      host && host === before.host && !isDish(mention.food) && !mention.links.includes(',');
+    const isEach = (mention.isPerEach && !eachIsItsOwn) || followsEach || continuesEach;
     if (host && isEach && (hasAmount(mention) || mention.isPerEach))
       result[index] = { ...times(mention, host.amount.count), host };
   });

@@ -23,7 +23,7 @@ export const grammar = {
       packed with, that has, which has, that have, which have, that had, that include, which include, that contain, and has, it has, that combine,
       that included, which included, that contained, comprised of, comprising, layered with, blended with, i combined,
       i blended, ingredient, ingredient were, ingredient are, =`,
-    is: 'cooked as, prepared as, made into, styled as, that is, thats, which is, which are, that are, its, it is, which was, which were, ie, i . e, i . e ., like, such as',
+    is: 'specifically, namely, cooked as, prepared as, made into, styled as, that is, thats, which is, which are, that are, its, it is, which was, which were, ie, i . e, i . e ., like, such as',
     on: 'on, onto, over, on top of, atop, between',
     in: 'in, into, inside',
     fried: 'fried in, cooked in, cooked with, sauteed in, sauteed with, fried with, roasted in, tossed in',
@@ -75,7 +75,7 @@ export const grammar = {
       just, only, about, around, approx, approximately, roughly, maybe, almost, nearly, some, any, all, too, very,
       really, right now, again, still, now, today, tonight, yesterday, last night, morning, afternoon, evening, night, later,
       earlier, breakfast, brunch, lunch, dinner, supper, for dessert, for tea, for a snack, as a snack, snack,
-      to sip, to sip on, quick bite, please, thank, can you, could you, usual, quick, size, sized, made, prepared, served, worth, weight, on top, in it,
+      a mix of, a mixture of, a blend of, a variety of, a combination of, to sip, to sip on, quick bite, please, thank, can you, could you, usual, quick, size, sized, made, prepared, served, worth, weight, on top, in it,
       on it, level, ish, monday, tuesday, wednesday, thursday, friday, saturday, sunday`,
   },
 };

@@ -8,7 +8,18 @@ const CARDINALS = new Map([
   ...TENS.map((word, index) => [word, 20 + 10 * index]),
 ]);
 const PARTS = new Map(
-  Object.entries({ half: 2, third: 3, quarter: 4, fourth: 4, fifth: 5, sixth: 6, eighth: 8, tenth: 10 }),
+  Object.entries({
+    half: 2,
+    third: 3,
+    quarter: 4,
+    fourth: 4,
+    fifth: 5,
+    sixth: 6,
+    eighth: 8,
+    tenth: 10,
+    twelfth: 12,
+    sixteenth: 16,
+  }),
 );
 const LOOSE = new Map(Object.entries({ single: 1, couple: 2, pair: 2, few: 3, several: 4, dozen: 12 }));
 const RANGE_WORDS = new Set(['-', '–', 'to', 'or']);

@@ -105,6 +105,9 @@ function foldRemarks(drafts) {
     if (each.negation === 'without' && amount.measure?.isTrailing && eaten.length > 0)
       latestDish(eaten)[0].amount.measure ??= amount.measure;
     if (each.hasFood) return phrases.push(each);
+    // "A package containing two bars" starts a new food.
+    if (amount.container && !terms.some(isNaming) && next?.link === 'made' && next.amount.count > 1)
+      return Object.assign(next, { link: each.link, links: each.links });
     if (each.negation) return terms.some(isNaming) && phrases.push(each);
     if (next?.links.includes('(') && hasCue(terms, 'times')) return (groupTimes = amount.count ?? 1);
     // "A cup of plain, light popcorn" and "Calories: 450".

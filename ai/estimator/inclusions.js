@@ -1,0 +1,123 @@
+import { breadedKinds, canHold, drinkKinds, fleshKinds, isDish, toppingKinds } from './food-kinds.js';
+import { keywordsOf } from './lexicon.js';
+import { hasAmount, isWeighed } from './mentions.js';
+import { mildWords } from './word-kinds.js';
+
+// Which of the parts named with a dish its entry already counts.
+
+export const DESCRIBING_LINKS = new Set(['made', 'is', 'in', 'from', '(']);
+const SERVED_APART = new Set(['grain', 'pasta', 'potato', 'bread']);
+const BAKED = new Set(['cake', 'cookie', 'bar', 'candy', 'pastry', 'bread']);
+const BAKED_IN = new Set(['dried-fruit', 'nut', 'seed', 'spice', 'candy']);
+
+// Their names leave the fillings open, so fillings that are listed only describe them.
+const ANY_FILLING = /^(club|breakfast|sub|cold cut|italian) (sub|sandwich)$/i;
+const LAYER_WORDS = new Set(['filling', 'coating', 'coated', 'topping', 'crust', 'flavor']);
+
+export const isLayer = ({ words }) => LAYER_WORDS.has(words.at(-1));
+
+/** What a sentence lists after a frozen meal, without amounts, is on its tray. */
+export const isOnTray = (part, head) =>
+  /frozen .*(dinner|meal)$/i.test(head.food?.name ?? '') &&
+  part.isProse &&
+  !hasAmount(part) &&
+  (isDish(part.food) || canHold(head.food, part.food));
+
+/** Whether a part only says what the dish is like: a menu item's fillings, a bar's coating, "on rye". */
+function describesDish(part, { food: dish }) {
+  if (breadedKinds.has(dish.kind) && part.link === 'on' && part.food.kind === 'grain') return true;
+  if (dish.kind === 'coffee') return part.words.at(-1) === 'bean';
+  const isSavouryPastry = dish.kind === 'pastry' && /empanada|pocket|pasty|samosa/i.test(dish.name);
+  if (isSavouryPastry)
+    return (
+      part.isProse && (fleshKinds.has(part.food.kind) || ['cheese', 'vegetable'].includes(part.food.kind))
+    );
+  if (!isDish(dish)) return dish.per100g.kcal > 300 && isLayer(part);
+  const isSetRecipe = dish.tags.includes('brand') || ANY_FILLING.test(dish.name);
+  const isFilling =
+    canHold(dish, part.food) && !toppingKinds.has(part.food.kind) && !SERVED_APART.has(part.food.kind);
+  return (
+    part.isProse && isFilling && (isSetRecipe || (dish.kind === 'dumpling' && fleshKinds.has(part.food.kind)))
+  );
+}
+
+/** "200 g chicken with rice" weighs the chicken alone. */
+export const isServedApart = (part, head) =>
+  part.chain === 'with' &&
+  SERVED_APART.has(part.food?.kind) &&
+  !head.isWeigher &&
+  head.amount.container !== 'cup' &&
+  (fleshKinds.has(head.food?.kind) || ['curry', 'stew', 'soup'].includes(head.food?.kind));
+
+export function isInName(part, { match }) {
+  const nouns = keywordsOf(part.words).filter((word) => !mildWords.has(word));
+  const isNamed = (word) => match.name.words.includes(word);
+  return (
+    isNamed(nouns.at(-1)) ||
+    (nouns.some(isNamed) && (!part.food || canHold(match.food, part.food) || part.food.kind === 'bread'))
+  );
+}
+
+/** Whether "made with" or "in" names an ingredient that the entry has. */
+function isMadeInto(part, dish) {
+  const isOnBread = dish.kind === 'bread' && !BAKED_IN.has(part.food.kind);
+  const isPlainDrink = drinkKinds.has(dish.kind) && dish.per100g.kcal < 5;
+  const isAddedToPart =
+    part.link === 'in' && (toppingKinds.has(dish.kind) || dish.kind === 'milk' || isDish(part.food));
+  return !isOnBread && !isPlainDrink && !isAddedToPart;
+}
+
+/** "A cup of broccoli with carrots" is one cup of both. */
+function sharesTheCup(part, head) {
+  const isPouredOn = drinkKinds.has(part.food.kind) || part.food.kind === 'dressing';
+  const takesExtras = drinkKinds.has(head.food.kind) || head.food.kind === 'cereal';
+  return head.amount.container === 'cup' && head.isProse && !isPouredOn && !takesExtras;
+}
+
+function isBakedIn({ food: { kind, name }, isProse }, dish) {
+  const isIcing = /frosting|icing/i.test(name) || (kind === 'sweetener' && dish.kind === 'pastry');
+  const isFruitFilling = kind === 'fruit' && isProse && dish.kind !== 'bread';
+  return BAKED.has(dish.kind) && (BAKED_IN.has(kind) || kind === 'grain' || isIcing || isFruitFilling);
+}
+
+/** Whether the dish's entry already counts a part. */
+export function isIncluded(part, head) {
+  if (!head.food || !part.food) return !part.food && (part.isProse || part.link === 'from');
+  if (part.link === 'from' || part.link === 'is' || isInName(part, head)) return true;
+  const [dish, { kind }] = [head.food, part.food];
+  if (head.isFromCatalog) return false;
+  if (isOnTray(part, head) || describesDish(part, head)) return true;
+  if (isServedApart(part, head)) return false;
+  if (dish.kind === 'baby-food' || (isWeighed(head) && head.isWeigher && head.isProse)) return true;
+  if (kind === 'bread') return breadedKinds.has(dish.kind);
+  if (part.chain === 'fried') return /fried|scrambled|omelet|sauté/i.test(dish.name) || isDish(dish);
+  if (DESCRIBING_LINKS.has(part.chain)) return isMadeInto(part, dish);
+  if (sharesTheCup(part, head)) return true;
+  if (!canHold(dish, part.food)) return false;
+  return isDish(dish) ? isUsualFilling(part, dish) : isBakedIn(part, dish);
+}
+
+/** Whether a dish of this kind comes with the part anyway. */
+function isUsualFilling(part, dish) {
+  const { kind } = part.food;
+  if (dish.kind === 'sandwich' || dish.kind === 'burger') {
+    return (
+      part.words.includes('patty') ||
+      ['vegetable', 'pickle', 'herb', 'spice', 'sauce', 'spread'].includes(kind) ||
+      (kind === 'cheese' && /cheese/i.test(dish.name))
+    );
+  }
+  if (dish.kind === 'salad')
+    return ['vegetable', 'herb', 'spice'].includes(kind) || (kind === 'dressing' && dish.per100g.fatG > 4);
+  if (dish.kind === 'wrap' || dish.kind === 'pizza')
+    return kind !== 'dip' && kind !== 'dressing' && (kind !== 'potato' || part.isProse);
+  // "Green curry with chicken" says which curry. "Lasagne with peas" adds a side.
+  const isMainIngredient =
+    fleshKinds.has(kind) && dish.diet !== 'vegan' && dish.diet !== 'vegetarian' && dish.kind !== 'dumpling';
+  return (
+    isMainIngredient ||
+    kind === 'herb' ||
+    kind === 'spice' ||
+    (part.isProse && !SERVED_APART.has(kind) && kind !== 'dip' && dish.kind !== 'dumpling')
+  );
+}
