@@ -23,20 +23,26 @@ const MADE_UP_TWINS = twins({
   Ugali: 'maize flour, cornmeal',
   Porridge: 'oats',
   'Cream of wheat': 'semolina',
+});
+// Nobody takes a cupful of these as they are.
+const DISSOLVED_TWINS = twins({
   'Malted milk drink': 'malted drink powder',
   'Whole milk': 'milk powder',
   'Skim milk': 'skim milk powder',
+  'Instant coffee': 'instant coffee powder',
+  'Gelatin dessert': 'gelatin powder',
 });
 const POWDER_TWINS = twins({
   'Fruit drink powder': 'fruit-flavored drink, fruit-flavored drink with vitamin c, kool-aid',
   'Chocolate drink powder': 'chocolate drink, hot chocolate',
   'Atole powder': 'atole, atole de avena, atol blanco, cereal atole, incaparina',
+  'Formula powder': 'infant formula, toddler formula, aptamil formula',
   'Sweetened coffee powder': 'sweetened black coffee',
 });
 
 const COOKED = /^(cooked|boiled|steamed|fried|stewed|sauteed|baked|canned|tinned|leftover)$/;
 const DRY = /^(dry|dried|raw|uncooked|dehydrated)$/;
-const GRAMS = { spoonful: 22, mostPowder: 40, mostDry: 250, mostDryInAPot: 400 };
+const GRAMS = { spoonful: 22, mostPowder: 40, mostToDissolve: 150, mostDry: 250, mostDryInAPot: 400 };
 
 const gramsOf = ({ amount }) => (amount.unit === 'g' ? amount.quantity : undefined);
 
@@ -49,7 +55,8 @@ function isSaidToBe({ terms, remarks, isWeighedAfter }, pattern) {
 function dryTwin(mention, name, meal) {
   const isIngredient =
     meal.weighsSalt || meal.weighsFlour || (meal.isLongList && gramsOf(mention) <= GRAMS.spoonful);
-  if (!isIngredient || (isSaidToBe(mention, COOKED) && !meal.boilsFlour)) return undefined;
+  if (!isIngredient || gramsOf(mention) > GRAMS.mostDryInAPot) return undefined;
+  if (isSaidToBe(mention, COOKED) && !meal.boilsFlour) return undefined;
   return name === 'sweetcorn' && mention.words.includes('maize') ? 'Dried maize' : DRY_TWINS.get(name);
 }
 
@@ -61,9 +68,14 @@ function powderTwin(mention, name) {
 }
 
 function madeUpTwin(mention, name, meal) {
-  const most = meal.weighsSalt || meal.isLongList ? GRAMS.mostDryInAPot : GRAMS.mostDry;
-  const isServed = mention.isProse && !isSaidToBe(mention, DRY) && !mention.blended?.length;
-  return gramsOf(mention) >= most && isServed && MADE_UP_TWINS.get(name);
+  if (!mention.isProse || isSaidToBe(mention, DRY) || mention.blended?.length) return undefined;
+  const grams = gramsOf(mention);
+  if (DISSOLVED_TWINS.has(name)) return grams >= GRAMS.mostToDissolve && DISSOLVED_TWINS.get(name);
+  const isPorridge =
+    meal.weighsSalt || meal.isLongList
+      ? grams >= GRAMS.mostDryInAPot && isSaidToBe(mention, COOKED)
+      : grams >= GRAMS.mostDry;
+  return isPorridge && MADE_UP_TWINS.get(name);
 }
 
 const READINGS = [
@@ -91,7 +103,8 @@ export function settleStates(mentions) {
   );
   const meal = {
     weighsSalt: weighed.some(({ food }) => food.name === 'Salt'),
-    weighsFlour: flours.length > 0 && weighed.length > 3,
+    // Cassava flour is also sprinkled on at the table.
+    weighsFlour: weighed.length > 3 && flours.some(({ food }) => food.name !== 'Cassava flour'),
     // "60 g of boiled flour" is a dry weight, so this writer's "boiled" names the method.
     boilsFlour: flours.some((mention) => isSaidToBe(mention, /^boiled$/)),
     isLongList: weighed.length > 3,
