@@ -35,16 +35,22 @@ function foodError(mention) {
   );
 }
 
+const PACK_UNITS = new Set(['bag', 'packet', 'box', 'bottle', 'container', 'scoop', 'bowl']);
+const STANDARD_UNITS = new Set(['cup', 'tbsp', 'tsp', 'can']);
+// One of these may be any size. For the baked ones, "small" or "large" narrows it down.
+const SIZED_BY_BAKER = new Set(['pastry', 'cookie']);
+const ANY_SIZE = new Set(['cake', 'meat', 'poultry', 'fish', 'candy', ...SIZED_BY_BAKER]);
+
 function portionError({ food, amount }, { isWeighed, isKnown, isGuess, unit }) {
   if (isWeighed) return 0;
   if (isGuess || amount.isLoose) return 0.3;
   if (!isKnown) return 0.35;
-  if (['bag', 'packet', 'box', 'bottle', 'container', 'scoop', 'bowl'].includes(unit) && !amount.size)
-    return 0.2;
-  if (food.tags.includes('brand') || ['cup', 'tbsp', 'tsp', 'can'].includes(unit)) return 0.08;
-  return isDish(food) || ['cake', 'pastry', 'meat', 'poultry', 'fish', 'cookie', 'candy'].includes(food.kind)
-    ? 0.25
-    : 0.12;
+  const isUnsizedPack = PACK_UNITS.has(unit) && !amount.size;
+  const isLooselyPacked = unit === 'cup' && food.kind === 'meat';
+  if (isUnsizedPack || isLooselyPacked) return 0.2;
+  if (food.tags.includes('brand') || STANDARD_UNITS.has(unit)) return 0.08;
+  if (amount.size && SIZED_BY_BAKER.has(food.kind)) return 0.12;
+  return isDish(food) || ANY_SIZE.has(food.kind) ? 0.25 : 0.12;
 }
 
 export function judgeConfidence(mention, portion, kcal) {

@@ -26,7 +26,6 @@ export const isOnTray = (part, head) =>
 /** Whether a part only says what the dish is like: a menu item's fillings, a bar's coating, "on rye". */
 function describesDish(part, { food: dish }) {
   if (breadedKinds.has(dish.kind) && part.link === 'on' && part.food.kind === 'grain') return true;
-  if (dish.kind === 'coffee') return part.words.at(-1) === 'bean';
   const isSavouryPastry = dish.kind === 'pastry' && /empanada|pocket|pasty|samosa/i.test(dish.name);
   if (isSavouryPastry)
     return (

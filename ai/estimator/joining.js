@@ -84,6 +84,14 @@ function joinAfterBrackets(before, mention) {
   return whole?.food ? whole : undefined;
 }
 
+/** "Cheese (Goldfish) crackers" is one food, with its brand in the middle. */
+function joinAroundBrackets(earlier, mention) {
+  const [opening, aside] = earlier.slice(-2);
+  const closed = aside?.link === '(' && !hasAmount(aside) && joinAfterBrackets(aside, mention);
+  if (!closed || opening.negation) return undefined;
+  return { whole: joined([opening, closed], [...opening.words, ...closed.words]), count: 2 };
+}
+
 /** "A cheeseburger, that's a Whopper" is the Whopper, and "a sandwich with ham on a biscuit" is a ham biscuit. */
 function joinCloserName(before, mention) {
   const isSameSort = isDish(mention.food) && before.food?.kind === mention.food.kind;
@@ -224,9 +232,8 @@ export function joinMentions(mentions) {
   const result = [];
   for (const mention of mentions) {
     const pair = result.length > 0 && joinPair(result.at(-1), mention);
-    const { whole, count } = pair
-      ? { whole: pair, count: 1 }
-      : (joinFillings(result, mention) ?? { whole: mention, count: 0 });
+    const { whole, count } = joinAroundBrackets(result, mention) ??
+      (pair ? { whole: pair, count: 1 } : joinFillings(result, mention)) ?? { whole: mention, count: 0 };
     const restatedAt = count > 0 ? -1 : result.findLastIndex((before) => restate(before, mention));
     if (restatedAt >= 0) result[restatedAt] = restate(result[restatedAt], mention);
     else result.splice(result.length - count, count, whole);

@@ -137,9 +137,7 @@ function isRecipe(head, parts) {
   if (isSpread(head) && isListed && plated.length >= fewestParts) return true;
   if (kind === 'bread' || kind === 'potato') return isListed && measured.length > 1 && has(measured, kind);
   // "A scoop of powder mixed with a cup of milk" is both.
-  const isMeasuredMix =
-    ['packet', 'scoop', 'tbsp', 'tsp'].includes(head.amount.unit) && head.food.per100g.kcal > 300;
-  if (isMeasuredMix) return false;
+  if (['packet', 'scoop', 'tbsp', 'tsp'].includes(head.amount.unit)) return false;
   // "A cup of pasta mixed with 2 oz of cheese" adds to the pasta.
   if (head.amount.unit === 'cup' && !isBare(head) && !drinkKinds.has(kind)) return false;
   if (isBare(head)) return spellsOutBareDish(head, { foods, measured, isListed });

@@ -75,7 +75,7 @@ export const grammar = {
       just, only, about, around, approx, approximately, roughly, maybe, almost, nearly, some, any, all, too, very,
       really, right now, again, still, now, today, tonight, yesterday, last night, morning, afternoon, evening, night, later,
       earlier, breakfast, brunch, lunch, dinner, supper, for dessert, for tea, for a snack, as a snack, snack,
-      a mix of, a mixture of, a blend of, a variety of, a combination of, to sip, to sip on, quick bite, please, thank, can you, could you, usual, quick, size, sized, made, prepared, served, worth, weight, on top, in it,
+      from dried, a mix of, a mixture of, a blend of, a variety of, a combination of, to sip, to sip on, quick bite, please, thank, can you, could you, usual, quick, size, sized, made, prepared, served, worth, weight, on top, in it,
       on it, level, ish, monday, tuesday, wednesday, thursday, friday, saturday, sunday`,
   },
 };
