@@ -115,7 +115,8 @@ function joinFlavour(before, mention) {
 
 /** "One fruit, an orange" is the orange. */
 function joinExample(before, mention) {
-  const namesKind = before.amount.count === 1 && before.words.join() === mention.food?.kind;
+  const namesKind =
+    before.amount.count === 1 && before.words.join() === mention.food?.kind && !isDish(mention.food);
   const isExample = mention.isProse && isLinkedBy(mention, ',', 'is') && mention.amount.count === 1;
   return namesKind && isExample && !mention.amount.unit
     ? joined([before, mention], mention.words)

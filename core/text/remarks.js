@@ -21,6 +21,8 @@ export function readSharers(terms) {
   );
   const figure = terms[at]?.value === 'serves' ? terms[at + 1] : terms[at - 1];
   if (!figure || !isFigure(figure) || figure.value < 2) return null;
+  // "I make 4 eggs", as against "makes 4".
+  if (terms[at].typed === 'make' && ['word', 'detail'].includes(terms[at + 2]?.role)) return null;
   return { figure, count: figure.value + Number(['friend', 'other'].includes(terms[at].word)) };
 }
 
@@ -112,7 +114,13 @@ export function applyRemark(phrases, remark) {
     fillAmount(last, amount, terms);
   } else if (terms.some(({ value }) => value === 'kcal') && !hasAmount) {
     readFiguresAsEnergy(phrases);
-  } else if (amount.measure && hasCue(terms, 'total') && list.length > 1 && list.every(hasNoAmount)) {
+  } else if (
+    amount.measure &&
+    hasCue(terms, 'total') &&
+    !remark.isFirstOfTwo &&
+    list.length > 1 &&
+    list.every(hasNoAmount)
+  ) {
     const measure = { ...amount.measure, quantity: amount.measure.quantity / list.length };
     for (const phrase of list) fillAmount(phrase, { ...amount, measure }, terms);
   } else if (amount.isCounted && !amount.measure && hasCue(terms, 'times') && links.join() === ',') {
