@@ -75,7 +75,9 @@ function sharesTheCup(part, head) {
 
 function isBakedIn({ food: { kind, name }, isProse }, dish) {
   const isIcing = /frosting|icing/i.test(name) || (kind === 'sweetener' && dish.kind === 'pastry');
-  const isFruitFilling = kind === 'fruit' && isProse && dish.kind !== 'bread';
+  // "A pastry with fruit" is filled, while "a muffin with kiwi" has it on the side.
+  const isFruitFilling =
+    kind === 'fruit' && isProse && dish.kind !== 'bread' && (name === 'Fruit' || dish.kind === 'bar');
   return BAKED.has(dish.kind) && (BAKED_IN.has(kind) || kind === 'grain' || isIcing || isFruitFilling);
 }
 

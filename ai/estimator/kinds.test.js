@@ -123,6 +123,12 @@ const KINDS = {
     ['made nachos from 50g tortilla chips and 30g cheddar', /^Tortilla chips; Cheddar$/, 340, 400],
     ['a ham sandwich on two slices of rye bread', /^Ham sandwich/, 200, 400],
   ],
+  'foods that must not vanish': [
+    ['rice mixed with 100g chicken and 50g peas', /^White rice; Chicken; Peas$/, 330, 480],
+    ['i had a muffin with kiwi', /; Kiwi$/, 300, 550],
+    ['a glass of no pulp orange juice', /^Orange juice$/, 100, 130],
+    ['yogurt 0 protein powder', /; Protein powder$/, 180, 260],
+  ],
   'calories of one': [
     ['2 crackers @ 35 kcal', /^Crackers$/, 70, 70],
     ['bar 110 cal x 3', /./, 330, 330],

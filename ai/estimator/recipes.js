@@ -1,4 +1,4 @@
-import { breadedKinds, drinkKinds, isDish, toppingKinds } from './food-kinds.js';
+import { breadedKinds, drinkKinds, fleshKinds, isDish, toppingKinds } from './food-kinds.js';
 import { headOf, keywordsOf } from './lexicon.js';
 import { hasAmount, hasArticleOnly, identify, isWeighed, says, times } from './mentions.js';
 import { findPortion, isTooMuchForAFilling } from './portions.js';
@@ -24,6 +24,7 @@ const MIXED_KINDS = new Set([
   'dessert',
   'pancake',
 ]);
+const PLAIN_KINDS = new Set(['grain', 'legume', 'vegetable', 'meat', 'poultry', 'fish']);
 const AFTERS = new Set(['cookie', 'cake', 'bar', 'candy', 'pastry', 'ice-cream', 'dessert']);
 const MAIN_FILLINGS = ['meat', 'poultry', 'cured-meat', 'fish', 'shellfish', 'egg', 'meat-substitute'];
 
@@ -141,6 +142,8 @@ function isRecipe(head, parts) {
   // "A cup of pasta mixed with 2 oz of cheese" adds to the pasta.
   if (head.amount.unit === 'cup' && !isBare(head) && !drinkKinds.has(kind)) return false;
   if (isBare(head)) return spellsOutBareDish(head, { foods, measured, isListed });
+  // "Rice mixed with 100 g of chicken and 50 g of peas" still has its rice.
+  if (PLAIN_KINDS.has(kind) && !has(foods, kind, ...(fleshKinds.has(kind) ? fleshKinds : []))) return false;
   if (/omelet|scramble|frittata/i.test(name)) return has(measured, 'egg');
   if (kind === 'porridge') return measured.some(({ food }) => /oat/i.test(food.name) && food.kind !== 'milk');
   const isFullList = isListed && measured.length > 1;

@@ -17,6 +17,10 @@ const TOPPED = setOf('toast water bacon ham granola cereal milk butter oil');
 const BAKED_VEGETABLES = /^(Pumpkin|Sweet potato|Carrot|Zucchini|Beetroot)$/;
 const TAKES_VEGETABLES = setOf('porridge pastry cake cookie pancake burger dumpling');
 
+const FLAVOURS = setOf('fruit dried-fruit candy grain seed potato');
+const ALWAYS_FLAVOURED =
+  /^(salsa|popsicle|dessert|crepe|compote|preserve|chutney|sorbet|fruit juice|\w+berry sauce)$/;
+
 export const wordsIn = (terms) => terms.map(({ word }) => word);
 
 /** Covers the terms with as few known names as possible: `[{terms, food}]`. Other words join the name after them. */
@@ -54,6 +58,22 @@ function cutIntoNames(terms) {
     terms: terms.slice(pieces[index - 1]?.end ?? 0, index === pieces.length - 1 ? terms.length : end),
   }));
 }
+
+/** "Papaya salsa", "chocolate popsicle". */
+const isFlavourOf = (first, second) =>
+  FLAVOURS.has(first.food.kind) &&
+  !first.terms.at(-1).isPlural &&
+  ALWAYS_FLAVOURED.test(wordsIn(second.terms).join(' '));
+
+/** "Sushi rainbow roll" and "Nuun hydration mix" name one thing twice. */
+const isSameThing = (first, second) =>
+  (first.food.kind === second.food.kind &&
+    second.terms.length === 1 &&
+    isCalled(first.food, second.terms[0].word)) ||
+  (wordsIn(first.terms).join() === 'sushi' && second.terms.at(-1).word === 'roll') ||
+  (first.food.tags.includes('brand') &&
+    drinkKinds.has(second.food.kind) &&
+    /^(mix|drink)$/.test(second.terms.at(-1).word));
 
 /** Whether two neighbouring names are one food: "bread wholemeal", "Oreo cookie", "mango ice cream". */
 function belongTogether(first, second, isMeasuredOut) {
@@ -107,9 +127,14 @@ function belongTogether(first, second, isMeasuredOut) {
     name.head === lastWord ||
     (food.kind === first.food.kind && isDish(food) && second.food.kind !== 'fruit') ||
     first.food.kind === 'pasta';
-  if (absent === 0 && isInOrder && nouns.every((word) => name.words.includes(word))) return true;
+  // "Ham cheese" is no sandwich.
+  const addsBread = food.kind === 'sandwich' && name.spoken.includes('and') && !isDish(second.food);
+  if (absent === 0 && isInOrder && !addsBread && nouns.every((word) => name.words.includes(word)))
+    return true;
   if (['bread', 'salad'].includes(first.food.kind) && /^(sandwich|wrap)$/.test(lastWord)) return true;
   if (first.food.kind === 'bread' && second.food.kind === 'sandwich') return true;
+  if (first.food.kind === 'sandwich' && lastWord === 'bread' && second.terms.length > 1) return true;
+  if (isFlavourOf(first, second) || isSameThing(first, second)) return true;
   if (second.food.kind === 'flour' && foodNamed(wordsIn([...second.terms, ...first.terms]))) return true;
   if (
     BAKED_VEGETABLES.test(first.food.name) &&

@@ -53,7 +53,7 @@ export const kindredOf = new Map(meaningsOf(KINDRED));
 /** Nouns too vague to say what a food is, when another noun stands before them. */
 export const vagueNouns = setOf(`
   dish meal food snack mix mixture blend meat flesh fruit product item entree dinner lunch breakfast
-  plate bowl piece slice chunk cube strip stick fillet link patty portion half kernel grain floret spear stalk section
+  plate bowl piece slice chunk cube strip stick fillet link patty portion half kernel grain floret skewer spear stalk section
   powder substitute wedge ring round square side combo platter pack pouch treat variety topping filling thing stuff part ingredient
 `);
 

@@ -94,6 +94,7 @@ export const spellings = {
   chicken: 'chx, chkn, chix',
   mayonnaise: 'mayo',
   footlong: 'foot long',
+  'yogurt nonfat': 'yogurt 0',
   'bite of a': 'corner of a',
   'mug of': 'coffee mug of, coffee mug full of, mug full of',
   'spoon of': 'spoon full of',

@@ -81,6 +81,15 @@ function settle(term, index, terms) {
   const become = (role, value) => Object.assign(term, { role, value });
   if (term.word === 'zero' && before?.role === 'word' && !['word', 'energy', 'unit'].includes(after?.role)) {
     become('detail');
+  } else if (
+    term.word === 'no' &&
+    before?.value === 'of' &&
+    terms[index - 2]?.role === 'unit' &&
+    terms[index + 2]?.role === 'word'
+  ) {
+    // "A cup of no pulp orange juice" was drunk.
+    become('filler');
+    after.role = 'filler';
   } else if (term.word === '@' && after?.role !== 'number') {
     become('link', 'from');
   } else if (term.value === 'plan' && isWithTheWriter(terms, index)) {

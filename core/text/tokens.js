@@ -20,7 +20,7 @@ const TOKEN = new RegExp(
 
 // Plurals that only lose their "s", where the general rules would take more.
 const PLAIN_PLURAL =
-  /(cookie|bikkie|brownie|blondie|smoothie|veggie|hoagie|toastie|calorie|sammie|sarnie|krispie|twinkie|smartie|brie|quiche|brioche|mousse|sloe|joe|aloe|olive|endive|chive|base|slice)s$/;
+  /(cookie|bikkie|brownie|blondie|smoothie|veggie|hoagie|toastie|calorie|sammie|sarnie|krispie|twinkie|smartie|brie|quiche|brioche|mousse|sloe|joe|aloe|olive|endive|chive|base|slice|rutabaga)s$/;
 const NOT_PLURAL = /(ss|us|^.?[aeiou]s|^.s|^[aeiu].s|^this|^thats|^was|^has|^its|^yes|^sans|^does)$/;
 
 function singular(word) {
