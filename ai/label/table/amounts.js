@@ -3,7 +3,7 @@ const UNITS = {
   kcal: 'k ?[ceo]a[l1i]?|kkal|kcl|ca[l1i]s?(?![a-z])|千卡|大卡',
   kj: 'k ?j|k[\\]li1d)u]?(?![a-z])|千焦',
   mg: 'm[gq9]|mcg|[uμ]g|毫克',
-  ml: 'm[l1](?![a-z]{2})|mi(?![a-z])|毫升',
+  ml: 'm[l1](?![a-z]{2})|m[it]?(?![a-z])|毫升',
   g: 'gram(?:me)?s?|gms?(?![a-z])|gr(?![a-z])|g|q(?![a-z])|公?克',
   oz: '(?:fl\\.? ?)?[o0]z',
   '%': '%',
@@ -31,10 +31,15 @@ const REPAIRS = [
   [new RegExp(`(?:(?<![A-Z])[OD]|(?<=^|[^a-zA-Z]|[Ff]at|tein|rate|gars)o)${GRAMS_NEXT}`, 'g'), '0'],
   [/(?<=Calories ?)[OD](?![a-zA-Z])/g, '0'],
   [/(?<![a-zA-Z] ?\d*[a-z])(?<![a-zA-Z])[Il](?=[.,]?\d)|(?<=\d[.,]?)[Il](?=[.,]?\d| ?g| ?k)/g, '1'],
-  [new RegExp(`(?<=^|[^a-zA-Z]|[Ff]at|tein|rate|than)[Il]${GRAMS_NEXT}`, 'g'), '1'],
+  [new RegExp(`(?<=^|[^a-zA-Z]|[Ff]at|tein|rate|than|THAN)[Il]${GRAMS_NEXT}`, 'g'), '1'],
   [/(?<=(?:[Ff]at|tein|rate|Carb\.?) ?\d?)[tTilI]{1,2}(?=\d?g(?![a-z]))|(?<=\d)i(?=g|\d)/g, '1'],
-  [new RegExp(`(?<![a-zA-Z])S${GRAMS_NEXT}`, 'g'), '5'],
-  [new RegExp(`(?<![a-zA-Z])B${GRAMS_NEXT}`, 'g'), '8'],
+  ...Object.entries({ S: '5', B: '8', A: '4', Z: '2', z: '2' }).map(([letter, digit]) => [
+    new RegExp(
+      `(?<=^|[^a-zA-Z]|[Ff]at|tein|rate)${letter}${GRAMS_NEXT}|(?<=\\(\\d?)${letter}(?=\\d{1,2} ?g)`,
+      'g',
+    ),
+    digit,
+  ]),
   // A "g" read as 9, between its own number and the next: "37913%", "3.7912.4g".
   [/(?<=(?:[Ff]at|tein|rate|Carb\.?) ?[\d.]+)9(?=\d{1,2}%)|(?<=\d[.,]\d)9(?=\d+[.,]\d)/g, 'g'],
 ];

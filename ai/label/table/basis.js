@@ -85,7 +85,7 @@ function findHundredColumn({ columns, rows }, { hundreds, servings, tokens, isAm
       kind: 'hundred',
       qty: 100,
       unit: unit === 'ml' ? 'ml' : 'g',
-      isSure: evidence >= 3 && !isContested && hundreds.length > 0,
+      isSure: evidence >= 3 && !isContested && hundreds.length > 0 && Boolean(unit),
       token: head ?? hundreds[0],
     },
   };
@@ -144,12 +144,16 @@ export function withBases(table, rows, readingsOf) {
   const isMixed = (column) =>
     isPrepared && hundred && !proportionOf(hundred.column.values, column.values).holds;
   const serving = table.columns.find((column) => column !== hundred?.column && !isMixed(column));
+  const otherServings = servings.filter(({ token, qty }) => token !== hundred?.basis.token || qty === 100);
   return table.columns.map((column) => {
     if (column === hundred?.column) return { ...column, basis: hundred.basis };
     if (column === serving)
       return {
         ...column,
-        basis: { ...servingBasis(column, hundred?.column, { servings, rows }), kind: 'serving' },
+        basis: {
+          ...servingBasis(column, hundred?.column, { servings: otherServings, rows }),
+          kind: 'serving',
+        },
       };
     const { holds, ratio } = proportionOf(table.columns[0].values, column.values);
     return {

@@ -30,6 +30,9 @@ const energiesOf = (amounts, hint) =>
     .map((amount) => ({ ...amount, hint, source: amount }))
     .filter((amount) => !isDailyEnergy(amount));
 
+// In "adds 12g Total Fat, 0g Carbohydrate" the amount after a name is the next one's.
+const followsItsAmount = ({ name }) => /\d ?[g9] ?$/.test(name.before) && /^ ?[,;] ?\d/.test(name.after);
+
 const distance = (a, b) => Math.hypot((a.x - b.x) / 3, a.y - b.y) / Math.min(a.height, b.height);
 
 /** Energy often takes two rows, kilojoules then calories. */
@@ -158,7 +161,11 @@ function toDraft([energy, ...macros], entries) {
     (entry) => Math.abs(entry.amounts[0].y - entry.name.y) > 1.5 * entry.name.height,
   );
   const cost =
-    sum(picked.map((entry) => (entry.cost ?? 0) + (entry.isInferred ? 0.8 : 0))) +
+    sum(
+      picked.map(
+        (entry) => (entry.cost ?? 0) + (entry.isInferred ? 0.8 : 0) + (followsItsAmount(entry) ? 4 : 0),
+      ),
+    ) +
     0.15 * sum(gaps.map((gap) => Math.max(0, gap - 8))) +
     0.2 * wrapped.length;
   return [{ columns, energy, rows: picked, printsUnits, cost }];

@@ -92,7 +92,7 @@ export function describeTable(table) {
       const described = describeColumn(column, index, table);
       const { kind, unit } = column.basis;
       const rank =
-        (kind === 'serving' ? (unit === 'piece' ? 2 : 0) : kind === 'hundred' ? 0.9 : 12) +
+        (kind === 'serving' ? (unit === 'piece' ? 3.5 : 0) : kind === 'hundred' ? 0.9 : 12) +
         described.doubtful.length +
         (described.doubtful.includes('qty') ? 0.5 : 0) +
         2 * unreadCount(described) +

@@ -97,7 +97,9 @@ function readPage(lines, allLines) {
       addsUp: addsUp(table),
       isSettled: isSettled(item, table),
       isConfirmed: item.confidence === 'high' && isPrintedTwice(table),
-      lacksAmount: table.columns.some(({ basis }) => basis.kind === 'serving' && basis.unit === 'piece'),
+      lacksAmount:
+        item.doubtful.includes('qty') ||
+        table.columns.some(({ basis }) => basis.kind === 'serving' && basis.unit === 'piece'),
       valueSources: linesOf(cells),
       sources: linesOf([...cells, ...table.rows.map(({ name }) => name)]),
     },

@@ -43,6 +43,17 @@ test('R6: kilojoules alone are converted and marked, and printed calories win', 
   assert.deepEqual([printed.kcal, printed.kcalFromKj], [247, false]);
 });
 
+describe('a garbled unit', () => {
+  const withServing = (text) => US_PANEL.replace('2/3 cup (55g)', text);
+  readsAs([
+    ['"g" as a digit', withServing('2/3 cup (550)'), '55 g: 230 kcal, P3 C37 F8'],
+    ['"g" as a letter', withServing('2/3 cup (55a)'), '55 g: 230 kcal, P3 C37 F8'],
+    ['"mL" cut short', withServing('1 cup (240m)'), '240 ml: 230 kcal, P3 C37 F8'],
+  ]);
+  test('leaves a guessed amount in doubt', () =>
+    assert.deepEqual(read(withServing('2/3 cup (550)')).doubtful, ['qty']));
+});
+
 test('R7: each column is named and keeps its own values', () => {
   const item = read(TWO_COLUMNS);
   assert.deepEqual(

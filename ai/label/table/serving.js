@@ -22,6 +22,10 @@ function metricUnitOf(readings) {
   );
 }
 
+/** "(125a)" and "(1250)" after a household measure. */
+const hasGarbledUnit = ({ unit, value, before, after }) =>
+  unit === null && value >= 10 && /\( ?$/.test(before) && /^ ?[a-z]? ?(\)|$)/i.test(after);
+
 /** The tokens that follow a term: the rest of its row, then what stands just below it. */
 function tokensAfter(term, rows, index) {
   const row = rows[index];
@@ -72,8 +76,11 @@ export function findServings(rows, isCell, readingsOf) {
   return [...costs]
     .flatMap(([token, leadCost]) => {
       const readings = readingsOf(token);
-      const unit = metricUnitOf(readings);
+      const readUnit = metricUnitOf(readings);
+      const unit = readUnit ?? (leadCost < 1 && hasGarbledUnit(token) ? 'g' : null);
       if (!unit) return [];
+      // A bracket never closes on a bare number, so that last digit was the unit.
+      const guessCost = (value) => (value === token.value && /^ ?\)/.test(token.after) ? 2 : 1);
       // Brackets alone mark a serving whose heading went unread: "2/3 cup (55g)".
       const cost = Math.min(leadCost, /\( ?$/.test(token.before) ? 2.5 : Infinity);
       return candidatesOf(readings, { printsUnits: true, max: limits.qty })
@@ -84,7 +91,8 @@ export function findServings(rows, isCell, readingsOf) {
           unit,
           token,
           leadCost: cost,
-          cost: cost + candidate.cost,
+          cost: cost + candidate.cost + (readUnit ? 0 : guessCost(candidate.value)),
+          agreement: readUnit ? candidate.agreement : 0,
         }));
     })
     .sort((a, b) => a.cost - b.cost);

@@ -8,7 +8,8 @@ export const vocabulary = {
   energy: terms(`energy, energie, energia, energi, energija, energetique, energetico, energetica,
     energetyczna, energiewaarde, brennwert, energiasisalto, orka, enerji, tenaga, calorific value,
     能量, 热量, 熱量`),
-  calories: terms('calories, calorie, calorias, kalorien, kalori, cals'),
+  // OCR often joins "ri" into "n".
+  calories: terms('calories, calones, calorie, calorias, kalorien, kalori, cals'),
   fat: terms(`fat, fats, total fat, fat total, lipides, lipids, matieres grasses, grasses, mat gr, graisses,
     fett, grasas, grasa, grassi, lipidi, lipidos, gorduras, vet, vetten, tluszcz, tuszcz, fedt, rasva, rasvaa,
     fita, tuky, masti, grasimi, zsir, yag, lemak, 脂肪, 脂質, 脂质`),
