@@ -148,6 +148,7 @@ function isTalk({ food, stated, amount, naming, negation, isChatty, isProse, lin
     /^[A-Z][a-z]+$/.test(text.slice(start, naming.at(-1)?.end))
   )
     return true;
+  if (naming.at(-1)?.word === 'restaurant') return true;
   const isAside = (isChatty && !amount.count) || ['from', 'in', 'on', 'is'].includes(link);
   return naming.every((term) => chains.has(term.word) || (isAside && isEnglish(term)));
 }

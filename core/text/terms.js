@@ -79,7 +79,9 @@ const isWithTheWriter = (terms, index) =>
 function settle(term, index, terms) {
   const [before, after] = [terms[index - 1], terms[index + 1]];
   const become = (role, value) => Object.assign(term, { role, value });
-  if (term.word === 'zero' && before?.role === 'word' && !['word', 'energy', 'unit'].includes(after?.role)) {
+  // In "Monster Ultra Zero" and "triple zero yogurt", zero is no amount.
+  const isInProductName = before?.role === 'detail' || (before?.role === 'word' && after?.role !== 'word');
+  if (term.word === 'zero' && isInProductName && !['energy', 'unit'].includes(after?.role)) {
     become('detail');
   } else if (
     term.word === 'no' &&
