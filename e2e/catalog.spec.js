@@ -143,6 +143,7 @@ test('R12: changing or deleting a food never shrinks a dish or rewrites a meal',
   await button(page, /^Kidney beans/).click();
   await field(page, 'Calories').fill('270');
   await button(page, 'Save food').click();
+  await button(page, 'Save anyway').click();
   await button(page, /^Beef mince/).click();
   await button(page, 'Delete food').click();
   await expect(shown(page, /It is used in “Beef chili”/)).toBeVisible();
@@ -300,4 +301,16 @@ test('a food that the catalog lacks is estimated inside the dish editor', async 
   await button(page, 'Save food').click();
   await button(page, 'Save anyway').click();
   await expect(totals(page)).toContainText('1,050 kcal');
+});
+
+test("on a narrow screen, an ingredient's amount moves under its name", async ({ page, openApp }) => {
+  await openApp(chiliCatalog());
+  await openCatalog(page, 'Dishes');
+  await button(page, /^Beef chili/).click();
+  await page.setViewportSize({ width: 260, height: 600 });
+  await expect(async () => {
+    const name = await shown(page, 'Kidney beans').boundingBox();
+    const amount = await field(page, 'Amount of Kidney beans').boundingBox();
+    expect(amount.y).toBeGreaterThanOrEqual(name.y + name.height);
+  }).toPass();
 });

@@ -29,21 +29,23 @@ function ComponentBlock({ form, index }) {
   const error = (qty !== '' || form.submitCount > 0) && getIn(form.errors, `components.${index}.qty`);
   return (
     <View role="group" aria-label={name} style={styles.block}>
-      <View style={layout.row}>
+      <View style={[layout.wrap, styles.top]}>
         <AppText variant="label" numberOfLines={3} style={styles.name}>
           {name}
         </AppText>
-        <TextField
-          numeric
-          aria-label={`Amount of ${name}`}
-          value={qty}
-          invalid={Boolean(error)}
-          trailing={food && unitAfter(qty, unit)}
-          onChangeText={(text) => form.setFieldValue(`components.${index}.qty`, text)}
-          style={styles.amount}
-          boxStyle={styles.amountBox}
-        />
-        <IconButton icon="close" tone="soft" label={`Remove ${name}`} onPress={() => form.removeRow(key)} />
+        <View style={layout.row}>
+          <TextField
+            numeric
+            aria-label={`Amount of ${name}`}
+            value={qty}
+            invalid={Boolean(error)}
+            trailing={food && unitAfter(qty, unit)}
+            onChangeText={(text) => form.setFieldValue(`components.${index}.qty`, text)}
+            style={styles.amount}
+            boxStyle={styles.amountBox}
+          />
+          <IconButton icon="close" tone="soft" label={`Remove ${name}`} onPress={() => form.removeRow(key)} />
+        </View>
       </View>
       <FieldError>{error}</FieldError>
       <View style={[layout.wrap, styles.values]}>
@@ -106,7 +108,9 @@ const styles = StyleSheet.create({
     borderRadius: corner.tile,
     backgroundColor: palette.inset,
   },
-  name: { ...layout.grow, marginRight: -2 },
+  top: { alignItems: 'center', columnGap: 6, rowGap: 4 },
+  // Where that leaves too little for a word, the amount moves under the name.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   amount: { width: 104, marginRight: -8 },
   amountBox: { minHeight: TOUCH_TARGET, paddingHorizontal: 10, gap: 4 },
   values: { columnGap: 12, rowGap: 0 },
