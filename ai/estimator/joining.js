@@ -6,6 +6,7 @@ import { mildWords } from './word-kinds.js';
 // Commas, "and" and "or" do not always start a new food. These steps join the mentions that are really one.
 
 const MOST_FILLINGS = 5;
+const FURTHEST_RESTATED = 20;
 const CUTS = new Set(['leg', 'thigh', 'breast', 'wing', 'drumstick']);
 
 const nounsOf = ({ words }) => keywordsOf(words).filter((word) => !isDescribing(word));
@@ -235,7 +236,12 @@ export function joinMentions(mentions) {
     const pair = result.length > 0 && joinPair(result.at(-1), mention);
     const { whole, count } = joinAroundBrackets(result, mention) ??
       (pair ? { whole: pair, count: 1 } : joinFillings(result, mention)) ?? { whole: mention, count: 0 };
-    const restatedAt = count > 0 ? -1 : result.findLastIndex((before) => restate(before, mention));
+    const restatedAt =
+      count > 0
+        ? -1
+        : result.findLastIndex(
+            (before, at) => result.length - at <= FURTHEST_RESTATED && restate(before, mention),
+          );
     if (restatedAt >= 0) result[restatedAt] = restate(result[restatedAt], mention);
     else result.splice(result.length - count, count, whole);
   }
