@@ -7,6 +7,16 @@ import { mildWords } from './word-kinds.js';
 
 const MOST_FILLINGS = 5;
 const FURTHEST_RESTATED = 20;
+const VESSELS = new Set([
+  'cereal bowl',
+  'soup bowl',
+  'salad bowl',
+  'shot glass',
+  'wine glass',
+  'coffee cup',
+  'coffee mug',
+  'tea cup',
+]);
 const CUTS = new Set(['leg', 'thigh', 'breast', 'wing', 'drumstick']);
 
 const nounsOf = ({ words }) => keywordsOf(words).filter((word) => !isDescribing(word));
@@ -124,7 +134,33 @@ function joinExample(before, mention) {
     : undefined;
 }
 
+/** "Ramen large bowl" says what the ramen came in. */
+function joinTableware(before, mention) {
+  const { size } = mention.amount;
+  const vessel = mention.words.join();
+  const isTrailing = mention.link === null && size && !hasAmount(mention) && !mention.negation;
+  if (!isTrailing || !['bowl', 'plate'].includes(vessel) || !before.food) return undefined;
+  const served = before.amount.unit
+    ? {}
+    : { quantity: before.amount.count ?? 1, unit: vessel, container: vessel };
+  const amount = { ...before.amount, ...served, size };
+  return { ...before, amount, stated: before.stated ?? mention.stated, end: mention.end };
+}
+
+/** "A cereal bowl of grapes" holds no cereal. */
+function joinVesselName(before, mention) {
+  const isVessel = VESSELS.has(`${before.words.join(' ')} ${mention.amount.container}`);
+  if (!isVessel || mention.link !== null || !says(mention, 'of') || before.amount.unit) return undefined;
+  if (mention.terms[0].role !== 'unit') return undefined;
+  const unit = before.words[0] === 'shot' ? 'shot' : mention.amount.unit;
+  const amount = { ...mention.amount, quantity: before.amount.count ?? 1, unit, container: unit };
+  const { link, links, start, negation } = before;
+  return { ...mention, amount, link, links, start, negation };
+}
+
 const joinPair = (before, mention) =>
+  joinTableware(before, mention) ??
+  joinVesselName(before, mention) ??
   joinEither(before, mention) ??
   joinCloserName(before, mention) ??
   joinFlavour(before, mention) ??

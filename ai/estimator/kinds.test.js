@@ -135,6 +135,24 @@ const KINDS = {
     ['bar 110 cal x 3', /./, 330, 330],
     ['wrap 410, apple 80 (calories)', /^Wrap; Apple$/, 490, 490],
   ],
+  'words that only look like food': [
+    ['dave from work brought me a muffin', /^Muffin$/, 250, 520],
+    ['the curry gave me a headache', /^Curry$/, 250, 520],
+    ['pasta salad 410 kcal on the sticker', /^Pasta salad$/, 410, 410],
+    ['blood sugar was 70, ate a banana', /^Banana$/, 90, 125],
+    ['couscous 150g once steamed', /^Couscous$/, 150, 190],
+    ['pho large bowl', /^[^;]*pho[^;]*$/i, 350, 900],
+    ['soup bowl of strawberries', /^Strawberries$/, 35, 130],
+  ],
+  'neighbours in a run of words': [
+    ['camembert crackers', /^Camembert; Crackers$/, 140, 280],
+    ['a slice of little caesars classic pepperoni', /^Little Caesars[^;]*$/, 240, 330],
+  ],
+  'a dish and its weighed ingredients': [
+    ['beef stew, 200g beef, 100g carrots', /^Beef[^;]*; Carrots?$/, 350, 620],
+    ['stew for me using 250g beef, 100g carrots', /^Beef[^;]*; Carrots?$/, 450, 750],
+    ['chicken curry, 200g rice, 80g peas', /^Chicken curry; White rice; /, 550, 850],
+  ],
   'whose meal it was': [
     ['me and my wife had a bagel each', /^Bagel$/, 240, 320],
     ['remind me to get bread', /^$/, 0, 0],

@@ -1,6 +1,7 @@
 import { compoundNames } from '../../core/text/grammar.js';
 import { readPhrases } from '../../core/text/phrases.js';
 import { tokenize, wordsOf } from '../../core/text/tokens.js';
+import { dropAsides } from './asides.js';
 import { isCommonWord, isEnglish, isInformal } from './english.js';
 import { canHold, isDish } from './food-kinds.js';
 import { supplyNouns } from './implied-nouns.js';
@@ -101,7 +102,7 @@ const PROSE_WORDS = new Set([
  * `ownSpans` say where the user's own foods stand.
  */
 export function readText(text, ownSpans = []) {
-  const mended = correctSpelling(settleSenses(spellOutRatios(tokenize(text)), text));
+  const mended = correctSpelling(settleSenses(spellOutRatios(dropAsides(tokenize(text))), text));
   const tokens = markCounted(supplyNouns(mended)).map((token) =>
     ownSpans.some(({ start, end }) => start <= token.start && token.end <= end)
       ? { ...token, isOwn: true }

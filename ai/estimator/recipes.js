@@ -1,4 +1,4 @@
-import { breadedKinds, drinkKinds, fleshKinds, isDish, toppingKinds } from './food-kinds.js';
+import { breadedKinds, canHold, drinkKinds, fleshKinds, isDish, toppingKinds } from './food-kinds.js';
 import { headOf, keywordsOf } from './lexicon.js';
 import { hasAmount, hasArticleOnly, identify, isWeighed, says, times } from './mentions.js';
 import { findPortion, isTooMuchForAFilling } from './portions.js';
@@ -40,6 +40,30 @@ const isMadeFrom = (part) =>
 function kcalOf(mention) {
   const { quantity, each } = findPortion(mention);
   return (quantity * each * mention.food.per100g.kcal) / 100;
+}
+
+/**
+ * The weighed ingredients straight after an unmeasured dish, whatever links them. After a mere comma they may be its
+ * sides, as in "curry, 200 g rice, 80 g peas", so there they must name the dish or be many and hold no staple.
+ */
+function weighedPartsAfter(mentions, index) {
+  const head = mentions[index];
+  if (!isDish(head.food) || head.amount.unit || head.amount.count > 1) return [];
+  if (head.stated || head.negation || head.isFromCatalog || head.food.tags.includes('brand')) return [];
+  const parts = [];
+  for (let at = index + 1; at < mentions.length; at += 1) {
+    const part = mentions[at];
+    const isApart = part.negation || (parts.length > 0 && ['also', '.'].includes(part.link));
+    if (isApart || !isWeighed(part) || !canHold(head.food, part.food)) break;
+    parts.push(part);
+  }
+  if (parts.length < 2 || OPENING_LINKS.has(parts[0].link) || ['and', 'also'].includes(parts[0].link))
+    return [];
+  const namesDish = parts.some(({ words }) => head.words.includes(headOf(words)));
+  const isFullList =
+    parts.length > 2 && !has(parts, 'grain', 'pasta', 'potato') && !breadedKinds.has(head.food.kind);
+  const fillsDish = parts.reduce((sum, part) => sum + kcalOf(part), 0) > 0.6 * kcalOf(head);
+  return parts[0].link === 'in' || ((namesDish || isFullList) && fillsDish) ? parts : [];
 }
 
 /** The mentions after `index` that could be its ingredients. */
@@ -111,7 +135,11 @@ function isRecipe(head, parts) {
     part === foods.find(isWeighed) &&
     head.isProse &&
     (part.isWeighedAfter || (part.amount.unit === 'g' && isTooMuchForAFilling(part)));
-  if (foods.some(weighsDish)) return false;
+  const weighsIngredients =
+    foods[0].link === 'made' &&
+    foods.length > 1 &&
+    foods.every((part) => isWeighed(part) && !part.isWeighedAfter);
+  if (!weighsIngredients && foods.some(weighsDish)) return false;
   const measured = foods.filter(
     (part) =>
       hasAmount(part) &&
@@ -199,7 +227,7 @@ function ingredientsOf(head, parts) {
       notes: [`Part of the ${dishName}`],
     };
   });
-  if (!isWrapped || has(listed, 'bread', 'pastry')) return listed;
+  if (!isWrapped || has(listed, 'bread', 'pastry') || head.words.at(-2) === 'lettuce') return listed;
   const isWrap = head.food.kind === 'wrap';
   const amount = {
     ...head.amount,
@@ -256,8 +284,10 @@ function spreadEach(mentions) {
 export function expandRecipes(mentions) {
   const result = [];
   for (let index = 0; index < mentions.length; index += 1) {
-    const parts = partsAfter(mentions, index);
-    const isListed = isRecipe(mentions[index], parts);
+    const weighed = weighedPartsAfter(mentions, index).map((part) => ({ ...part, link: ',' }));
+    const linked = partsAfter(mentions, index);
+    const parts = weighed.length > linked.length ? weighed : linked;
+    const isListed = weighed.length > 0 || isRecipe(mentions[index], parts);
     result.push(...(isListed ? ingredientsOf(mentions[index], parts) : [mentions[index]]));
     if (isListed) index += parts.length;
   }

@@ -17,6 +17,9 @@ const TOPPED = setOf('toast water bacon ham granola cereal milk butter oil');
 const BAKED_VEGETABLES = /^(Pumpkin|Sweet potato|Carrot|Zucchini|Beetroot)$/;
 const TAKES_VEGETABLES = setOf('porridge pastry cake cookie pancake burger dumpling');
 
+// Any other cheese is eaten on the crackers.
+const BAKED_CHEESES = /^(Cheese|Cheddar|Parmesan|Asiago)/;
+
 const FLAVOURS = setOf('fruit dried-fruit candy grain seed potato');
 const ALWAYS_FLAVOURED =
   /^(salsa|popsicle|dessert|crepe|compote|preserve|chutney|sorbet|fruit juice|\w+berry sauce)$/;
@@ -65,6 +68,14 @@ const isFlavourOf = (first, second) =>
   !first.terms.at(-1).isPlural &&
   ALWAYS_FLAVOURED.test(wordsIn(second.terms).join(' '));
 
+/** "Chicken coxinha", "beef pastel": a pastry that holds meat anyway, and which meat. */
+const isMeatFilling = (first, second) =>
+  fleshKinds.has(first.food.kind) &&
+  first.terms.length === 1 &&
+  !first.terms[0].isPlural &&
+  ['pastry', 'savoury-snack'].includes(second.food.kind) &&
+  second.food.diet === first.food.diet;
+
 /** "Sushi rainbow roll" and "Nuun hydration mix" name one thing twice. */
 const isSameThing = (first, second) =>
   (first.food.kind === second.food.kind &&
@@ -75,6 +86,29 @@ const isSameThing = (first, second) =>
     drinkKinds.has(second.food.kind) &&
     /^(mix|drink)$/.test(second.terms.at(-1).word));
 
+const nounsIn = (terms) => wordsIn(terms.filter(({ role }) => role === 'word'));
+
+/** "Little Caesars classic pepperoni" and "besan laddu": one's words are part of the other's own name. */
+function isInNameOf(piece, { food }) {
+  const { known } = loadLexicon().mainNames.get(food);
+  if (piece.terms.at(-1).isPlural) return false;
+  if (['flour', 'spice'].includes(piece.food.kind) && ['bread', 'dessert', 'pancake'].includes(food.kind))
+    return nounsIn(piece.terms).every((word) => known.has(word));
+  const isMenuDish = food.tags.includes('brand') && isDish(food) && canHold(food, piece.food);
+  return isMenuDish && nounsIn(piece.terms).every((word) => isCalled(food, word));
+}
+
+/** Where the menu item's name starts that ends with the piece at `last`, as in "Starbucks bacon gruyere egg bites". */
+function startOfMenuName(pieces, last) {
+  for (let from = Math.max(0, last - LONGEST_NAME); from < last - 1; from += 1) {
+    if (!chains.has(pieces[from].terms[0].word)) continue;
+    const terms = pieces.slice(from, last + 1).flatMap((piece) => piece.terms);
+    const [{ food }] = rankFoods(wordsIn(terms));
+    if (nounsIn(terms).every((word) => isCalled(food, word))) return from;
+  }
+  return last;
+}
+
 /** Whether two neighbouring names are one food: "bread wholemeal", "Oreo cookie", "mango ice cream". */
 function belongTogether(first, second, isMeasuredOut) {
   const terms = [...first.terms, ...second.terms];
@@ -84,7 +118,8 @@ function belongTogether(first, second, isMeasuredOut) {
   if (second.terms.at(-1).word === 'meat' && first.food.kind === second.food.kind) return true;
   if (second.terms.length === 1 && vagueNouns.has(second.terms[0].word) && second.food.kind !== 'fruit')
     return true;
-  const nouns = wordsIn(terms.filter(({ role }) => role === 'word'));
+  if (isInNameOf(first, second) || isInNameOf(second, first)) return true;
+  const nouns = nounsIn(terms);
   const lastWord = second.terms.at(-1).word;
   if (chains.has(first.terms.at(-1).word) || (chains.has(second.terms[0].word) && second.terms.length === 1))
     return true;
@@ -134,7 +169,7 @@ function belongTogether(first, second, isMeasuredOut) {
   if (['bread', 'salad'].includes(first.food.kind) && /^(sandwich|wrap)$/.test(lastWord)) return true;
   if (first.food.kind === 'bread' && second.food.kind === 'sandwich') return true;
   if (first.food.kind === 'sandwich' && lastWord === 'bread' && second.terms.length > 1) return true;
-  if (isFlavourOf(first, second) || isSameThing(first, second)) return true;
+  if (isMeatFilling(first, second) || isFlavourOf(first, second) || isSameThing(first, second)) return true;
   if (second.food.kind === 'flour' && foodNamed(wordsIn([...second.terms, ...first.terms]))) return true;
   if (
     BAKED_VEGETABLES.test(first.food.name) &&
@@ -145,6 +180,8 @@ function belongTogether(first, second, isMeasuredOut) {
   // The one food that they would make has to be of the second's sort, or the second is lost.
   if (!name.known.has(lastWord) && food.kind !== second.food.kind) return false;
   if (first.terms.at(-1).isPlural || !canHold(second.food, first.food) || TOPPED.has(lastWord)) return false;
+  if (first.food.kind === 'cheese' && second.food.kind === 'cracker')
+    return BAKED_CHEESES.test(first.food.name);
   // A plain salad's entry has no fish in it.
   if (isDish(second.food)) return !(second.food.kind === 'salad' && fleshKinds.has(first.food.kind));
   if (
@@ -161,6 +198,12 @@ function belongTogether(first, second, isMeasuredOut) {
 /** Cuts words without punctuation, such as "salmon asparagus baked potato", into one run for each food. */
 export function cutIntoFoods(terms, isMeasuredOut) {
   const pieces = cutIntoNames(terms);
+  for (let last = pieces.length - 1; last > 1; last -= 1) {
+    const from = startOfMenuName(pieces, last);
+    const name = pieces.slice(from, last + 1).flatMap((piece) => piece.terms);
+    pieces.splice(from, last + 1 - from, { ...pieces[last], terms: name });
+    last = from;
+  }
   for (let index = pieces.length - 2; index >= 0; index -= 1) {
     const [first, second] = pieces.slice(index, index + 2);
     if (belongTogether(first, second, isMeasuredOut))
