@@ -28,12 +28,23 @@ const FOOD_UNITS = setOf('g oz ml tsp tbsp cup scoop slice bowl serving handful 
 const isNaming = ({ role }) => role === 'word' || role === 'detail';
 const isSpoken = ({ role, value }) => role !== 'filler' && !(role === 'cue' && ['the', 'of'].includes(value));
 
+/** "All but a third of a pie", "all but 2 of the 10 wings". Null when the whole is not counted. */
+function countAllBut(count, terms) {
+  if (count < 1) return 1 - count;
+  const whole = terms.findLast(({ role }) => role === 'number').value;
+  return whole > count ? whole - count : null;
+}
+
 function draft({ links, negation, terms }) {
   const sharers = readSharers(terms);
   const amount = readAmount(terms.filter((term) => term !== sharers?.figure));
   const hasFood = terms.some(({ role }) => role === 'word');
   const share = hasFood ? (sharers?.count ?? (hasCue(terms, 'shared') ? 2 : null)) : null;
-  const isLeft = terms.some(isNaming) && (hasFood || !amount.count) && hasCue(terms, 'left');
+  const allBut = hasFood && terms.some(({ word, value }) => word === 'all' && value === 'left');
+  const isMostlyEaten = allBut && amount.isCounted && hasCue(terms, 'of');
+  if (isMostlyEaten) amount.count = countAllBut(amount.count, terms);
+  const isLeft =
+    terms.some(isNaming) && (hasFood || !amount.count) && hasCue(terms, 'left') && !isMostlyEaten;
   return {
     links,
     link: LINKS_BY_STRENGTH.find((link) => links.includes(link)) ?? null,
@@ -42,7 +53,7 @@ function draft({ links, negation, terms }) {
     amount,
     hasFood,
     hasChatter: terms.some(({ isChatter }) => isChatter),
-    sharers: share,
+    sharers: share ?? terms.find(({ pieces }) => pieces)?.pieces,
     fraction: share ? 1 / share : 1,
     times: hasFood && hasCue(terms, 'twice') ? 2 : 1,
   };
@@ -105,6 +116,7 @@ function foldRemarks(drafts) {
     if (each.negation === 'without' && amount.measure?.isTrailing && eaten.length > 0)
       latestDish(eaten)[0].amount.measure ??= amount.measure;
     if (each.hasFood) return phrases.push(each);
+    if (each.sharers && eaten.length > 0) latestDish(eaten)[0].sharers = each.sharers;
     // "A package containing two bars" starts a new food.
     if (amount.container && !terms.some(isNaming) && next?.link === 'made' && next.amount.count > 1)
       return Object.assign(next, { link: each.link, links: each.links });

@@ -26,6 +26,10 @@ export function readSharers(terms) {
   return { figure, count: figure.value + Number(['friend', 'other'].includes(terms[at].word)) };
 }
 
+// "400 ml of milk, drank 150".
+const isInSameUnit = (figure, { count, measure }) =>
+  !(count > 1) && figure > 1 && figure < measure?.quantity && (figure >= 20 || measure.unit.endsWith('oz'));
+
 function applyShare(phrases, { terms, amount }) {
   const { count, container, measure } = amount;
   const dish = latestDish(phrases);
@@ -36,6 +40,8 @@ function applyShare(phrases, { terms, amount }) {
   else if (measure && head.amount.measure?.unit === measure.unit)
     keep(measure.quantity / head.amount.measure.quantity);
   else if (head.sharers && !measure) keep(count / head.sharers);
+  else if (!measure && !container && isInSameUnit(count, head.amount))
+    keep(count / head.amount.measure.quantity);
   else if (count < head.amount.count && (container ?? head.amount.container) === head.amount.container) {
     keep(count / head.amount.count);
   } else if (amount.isWhole && head.amount.stated) keep(1);

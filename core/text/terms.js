@@ -1,8 +1,9 @@
+import { blankAsides } from './asides.js';
 import { grammar, marks, sentenceEnds } from './grammar.js';
 import { readPart, readQuantity } from './number-words.js';
 import { wordsOf } from './tokens.js';
 import { isMeasure } from './units.js';
-import { meaningsOf, runFinder } from './word-lists.js';
+import { meaningsOf, runFinder, setOf } from './word-lists.js';
 
 const findGrammar = runFinder(
   Object.entries(grammar).flatMap(([role, table]) =>
@@ -30,18 +31,46 @@ const LABELS = new Set([
   'route',
 ]);
 
+const LEAST_BARE_PERCENT = 10;
+const TAKING = setOf('ate eaten drank finished managed left leaving');
+const HEDGES = setOf('about around roughly maybe only just like');
+
+const endsClause = (tokens, index) =>
+  !tokens[index] ||
+  sentenceEnds.has(tokens[index].word) ||
+  Object.hasOwn(marks, tokens[index].word) ||
+  findGrammar(tokens, index)?.value.role === 'link' ||
+  tokens[index].word === 'for';
+
+/** "60% of a pizza" and "left 20%" are shares, as against "2% milk". */
+function readPercentShare(tokens, index) {
+  const { word } = tokens[index];
+  const percent = word.endsWith('%') && parseFloat(word);
+  if (!(percent >= LEAST_BARE_PERCENT && percent <= 100)) return undefined;
+  const verb = tokens.slice(0, index).findLast((token) => !HEDGES.has(token.word));
+  const isShare =
+    tokens[index + 1]?.word === 'of' || (TAKING.has(verb?.word) && endsClause(tokens, index + 1));
+  return isShare ? { value: percent / 100, next: index + 1 } : undefined;
+}
+
 function readTerm(tokens, index, previous) {
   const { word, isAside } = tokens[index];
   if (isAside) return { role: 'filler', length: 1 };
   if (sentenceEnds.has(word)) return { role: 'link', value: word === '?' ? '?' : '.', length: 1 };
   if (Object.hasOwn(marks, word)) return { role: 'link', value: marks[word], length: 1 };
-  // "A cup and a half".
-  const part = word === 'and' && previous?.role === 'unit' && readPart(tokens, index + 1);
-  if (part && !isMeasure(previous.value) && tokens[index + 1].word === 'a') {
+  // "A cup and a half", "a pear and a half".
+  const part = word === 'and' && readPart(tokens, index + 1);
+  const isOfUnit = previous?.role === 'unit' && !isMeasure(previous.value);
+  const isOfFood = part && previous?.role === 'word' && endsClause(tokens, part.next);
+  if (
+    part &&
+    (isOfUnit || (isOfFood && tokens[part.next]?.word !== 'and')) &&
+    tokens[index + 1].word === 'a'
+  ) {
     return { role: 'extra', value: part.value, length: part.next - index };
   }
   const run = findGrammar(tokens, index);
-  const number = readQuantity(tokens, index);
+  const number = readPercentShare(tokens, index) ?? readQuantity(tokens, index);
   if (number && number.next - index >= (run?.length ?? 0)) {
     const { next, ...rest } = number;
     return { role: 'number', ...rest, length: next - index };
@@ -75,6 +104,28 @@ const isWithTheWriter = (terms, index) =>
   terms[index - 2].word === 'and' &&
   terms[index - 1].word === 'my';
 
+// "30 g a slice", as against "30 g a slice of toast".
+const isRate = (terms, index) =>
+  terms[index].isArticle &&
+  isMeasure(terms[index - 1]?.value) &&
+  terms[index + 1]?.role === 'unit' &&
+  (terms[index + 2]?.role ?? 'link') === 'link';
+
+// In "subbed salad for the fries" the second food is the one that went.
+const isSubbedOut = (terms, index) =>
+  terms[index].word === 'for' &&
+  terms[index + 1]?.word === 'the' &&
+  /^sub(bed|stituted)$/.test(terms.slice(0, index).findLast(({ role }) => role === 'link')?.word);
+
+/** "Cut into 6 slices" counts the `pieces` of one food, and says nothing of how many were eaten. */
+function settleCut(term, [figure, unit]) {
+  term.role = 'filler';
+  if (figure?.role !== 'number' || figure.isArticle || isMeasure(unit?.value)) return;
+  term.pieces = figure.value < 1 ? 1 / figure.value : figure.value;
+  for (const each of unit?.role === 'unit' ? [figure, unit] : [figure])
+    Object.assign(each, { role: 'filler', value: undefined });
+}
+
 // Some terms show their part only beside their neighbours.
 function settle(term, index, terms) {
   const [before, after] = [terms[index - 1], terms[index + 1]];
@@ -92,6 +143,14 @@ function settle(term, index, terms) {
     // "A cup of no pulp orange juice" was drunk.
     become('filler');
     after.role = 'filler';
+  } else if (term.value === 'cut') {
+    settleCut(term, terms.slice(index + 1, index + 3));
+  } else if (isRate(terms, index)) {
+    Object.assign(become('cue', 'per'), { isArticle: false });
+  } else if (isSubbedOut(terms, index)) {
+    become('negation', 'instead');
+  } else if (term.word === 'bit' && term.isPlural && before?.role === 'number') {
+    become('unit', 'piece');
   } else if (term.word === '@' && after?.role !== 'number') {
     become('link', 'from');
   } else if (term.value === 'plan' && isWithTheWriter(terms, index)) {
@@ -129,7 +188,8 @@ function settle(term, index, terms) {
  * that `roleOf(token)` gives: "word", "detail" (it only describes one) or "chatter".
  * `findName(tokens, index)` gives the `{length}` of a known name, which stays whole.
  */
-export function readTerms(tokens, { findName, roleOf = () => 'word' }) {
+export function readTerms(allTokens, { findName, roleOf = () => 'word' }) {
+  const tokens = blankAsides(allTokens);
   const terms = [];
   for (let index = 0; index < tokens.length;) {
     const name = findName(tokens, index);
