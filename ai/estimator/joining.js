@@ -7,16 +7,8 @@ import { mildWords } from './word-kinds.js';
 
 const MOST_FILLINGS = 5;
 const FURTHEST_RESTATED = 20;
-const VESSELS = new Set([
-  'cereal bowl',
-  'soup bowl',
-  'salad bowl',
-  'shot glass',
-  'wine glass',
-  'coffee cup',
-  'coffee mug',
-  'tea cup',
-]);
+const VESSELS = new Set(['cereal bowl', 'soup bowl', 'salad bowl', 'shot glass']);
+const STATE = /^(cooked|boiled|steamed|grilled|roasted|baked|drained|raw|dry|uncooked)$/;
 const CUTS = new Set(['leg', 'thigh', 'breast', 'wing', 'drumstick']);
 
 const nounsOf = ({ words }) => keywordsOf(words).filter((word) => !isDescribing(word));
@@ -158,7 +150,15 @@ function joinVesselName(before, mention) {
   return { ...mention, amount, link, links, start, negation };
 }
 
+/** "80 g dry pasta (200 g cooked)" weighs one food twice. */
+function joinSecondWeight(before, mention) {
+  const isReweighed = isWeighed(before) && isWeighed(mention) && STATE.test(mention.words.join(' '));
+  const isBeside = [null, ',', '(', 'is'].includes(mention.link) && !mention.negation && !mention.stated;
+  return isReweighed && isBeside ? { ...before, end: mention.end } : undefined;
+}
+
 const joinPair = (before, mention) =>
+  joinSecondWeight(before, mention) ??
   joinTableware(before, mention) ??
   joinVesselName(before, mention) ??
   joinEither(before, mention) ??

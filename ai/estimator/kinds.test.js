@@ -141,6 +141,7 @@ const KINDS = {
     ['pasta salad 410 kcal on the sticker', /^Pasta salad$/, 410, 410],
     ['blood sugar was 70, ate a banana', /^Banana$/, 90, 125],
     ['couscous 150g once steamed', /^Couscous$/, 150, 190],
+    ['60g dry rice (170g cooked)', /^Dry white rice$/, 205, 230],
     ['pho large bowl', /^[^;]*pho[^;]*$/i, 350, 900],
     ['soup bowl of strawberries', /^Strawberries$/, 35, 130],
   ],
