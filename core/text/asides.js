@@ -25,7 +25,7 @@ const ASIDES = [
   `(?<! ${MEAL} )(?:was|is) a piece of cake`,
   anyOf(`not_my_cup_of_tea couch_potato cool_bean easy_as_pie going_banana went_banana going_nut went_nut
     driving_me_nut drive_me_nut in_a_pickle spill_the_bean spilled_the_bean full_of_bean cold_turkey(?=_on_)
-    icing_on_the_cake bigger_fish_to_fry apple_watch beer_belly muffin_top(?=_is_) egg_on_my_face`),
+    icing_on_the_cake bigger_fish_to_fry apple_watch beer_belly muffin_top(?=_is_) egg_on_my_face thats_nut(?=_$) thats_banana(?=_$)`),
   `\\S+ from ${anyOf('account hr marketing sale reception')}(?= ${anyOf('gave brought made bought')} )`,
   `${OPENING}\\S+ ${anyOf('gave brought bought baked made handed')} (?:me|us)(?= (?:an?|some|\\d+) (?!\\S*ache|bit |little |rash|migraine|stomach|upset))`,
   `(?:${FIGURE} )?${anyOf('episode chapter')} of(?: (?!${NEXT_CLAUSE} )[a-z]+){1,4}(?= (?:${NEXT_CLAUSE}|[.,;!?\\n]) | $)`,

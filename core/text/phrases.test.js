@@ -38,6 +38,8 @@ const CASES = {
   'blood glucose hit 140, 2 plums': ['2 plum'],
   'are eggs good for me?': [],
   'lunch was a piece of cake': ['1 piece cake'],
+  '4 crackers at 5g a pop': ['20 g cracker'],
+  '200g rice, threw half away': ['100 g rice'],
   'at 7am I had 2 plums': ['2 plum'],
 };
 

@@ -110,6 +110,10 @@ export const spellings = {
   '85 g of': `deck of card size piece of, deck of card sized piece of, deck of card size portion of,
     deck of card sized portion of, deck of card size, deck of card sized, deck of card of`,
   '30 g of': 'matchbox size piece of, matchbox sized piece of, matchbox size, matchbox sized, matchbox of',
+  '2 tbsp of':
+    'golf ball size scoop of, golf ball sized scoop of, golf ball size, golf ball sized, golf ball of',
+  'tsp of': 'capful of, cap full of',
+  'left half': 'threw half away, threw half out, threw half of it away, tossed half, gave half away',
   'then 1 more': 'refilled it once, refilled once, a refill, one refill, 1 refill',
   'then 2 more': 'refilled it twice, refilled twice, two refill, 2 refill',
   '6-inch': 'six inch',

@@ -108,7 +108,8 @@ const isWithTheWriter = (terms, index) =>
 const isRate = (terms, index) =>
   terms[index].isArticle &&
   isMeasure(terms[index - 1]?.value) &&
-  terms[index + 1]?.role === 'unit' &&
+  (terms[index + 1]?.role === 'unit' ||
+    ['pop', ...terms.slice(0, index).map(({ word }) => word)].includes(terms[index + 1]?.word)) &&
   (terms[index + 2]?.role ?? 'link') === 'link';
 
 // In "subbed salad for the fries" the second food is the one that went.
