@@ -17,7 +17,9 @@ export function createWorkerQueue(script, { maxJobs, timeoutMs }) {
   function startWorker() {
     const started = fork(script, {
       // The parent's flags (--test, --watch, --inspect) are not meant for this script.
-      execArgv: [],
+      execArgv: ['--max-semi-space-size=4'],
+      // glibc would otherwise keep each freed image for reuse, in a pool per thread.
+      env: { ...process.env, MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: String(2 ** 20) },
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
