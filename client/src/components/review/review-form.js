@@ -57,8 +57,8 @@ export function useReviewForm(meal, onSave) {
     if (isSaved(meal) || !stored.some(isNew)) return;
     const merged = stored.flatMap((row) => own.get(row.id) ?? (isNew(row) ? row : []));
     // A provisional match that the estimate overruled goes, unless the user has touched it.
-    const untouchedGoes = (row) => !merged.includes(row) && (row.edited || !seen.current.has(row.id));
-    const rows = [...merged, ...values.rows.filter(untouchedGoes)];
+    const isUsersOwn = (row) => !merged.includes(row) && (row.edited || !seen.current.has(row.id));
+    const rows = [...merged, ...values.rows.filter(isUsersOwn)];
     for (const { id } of stored) seen.current.add(id);
     setValues({ ...values, rows });
   });
